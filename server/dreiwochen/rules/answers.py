@@ -1,0 +1,28 @@
+"""What the employee enters in the form. An omitted answer is unknown."""
+
+from datetime import date
+from decimal import Decimal
+from typing import Literal
+
+from pydantic import BaseModel, ConfigDict
+
+EmployerSize = Literal["up_to_10", "11_to_20", "over_20"]
+YesNoUnknown = Literal["yes", "no", "unknown"]
+SpecialProtection = Literal[
+    "pregnancy", "parental_leave", "care_leave", "severe_disability", "works_council_member", "apprentice"
+]
+
+
+class Answers(BaseModel):
+    model_config = ConfigDict(frozen=True, extra="forbid")
+
+    received_date: date
+    employment_start: date | None = None
+    employer_size: EmployerSize | None = None
+    works_council: YesNoUnknown = "unknown"
+    signer_is_principal: YesNoUnknown = "unknown"
+    monthly_gross: Decimal | None = None
+    age: int | None = None
+    special_protections: tuple[SpecialProtection, ...] = ()
+    # The employee confirmed that the letter ends a fixed term, and its end date.
+    is_fixed_term_end_confirmed: bool = False
