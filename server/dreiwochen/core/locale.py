@@ -1,0 +1,3 @@
+from typing import Literal
+
+Locale = Literal["de", "en"]

@@ -1,0 +1,36 @@
+"""The base of every JSON body, and the text types that clients may send."""
+
+import re
+import unicodedata
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate. Tab and line feed stay.
+_UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def clean_multiline_text(text: str) -> str:
+    return unicodedata.normalize("NFC", _UNSTORABLE_CHARACTERS.sub("", text)).strip()
+
+
+def clean_single_line_text(text: str) -> str:
+    return " ".join(clean_multiline_text(text).split())
+
+
+MultilineText = Annotated[
+    str, BeforeValidator(lambda value: clean_multiline_text(value) if isinstance(value, str) else value)
+]
+SingleLineText = Annotated[
+    str, BeforeValidator(lambda value: clean_single_line_text(value) if isinstance(value, str) else value)
+]
