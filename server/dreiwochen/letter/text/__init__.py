@@ -1,0 +1,1 @@
+"""Facts from the recognised text of a letter."""

@@ -1,0 +1,44 @@
+"""The result of reading a letter's text."""
+
+from dataclasses import dataclass
+
+from dreiwochen.letter.layout import Line
+from dreiwochen.rules.facts import LetterFacts
+
+
+@dataclass(frozen=True)
+class Passage:
+    """The words of a passage that stand on one line. A wrapped passage has one Passage for each line."""
+
+    page_index: int
+    line: Line
+
+
+@dataclass(frozen=True)
+class Closing:
+    """Where the sender signs. At least one of `greeting` and `signer` is set.
+
+    The lines hold only the sender's column. A contract has no greeting: its `signer` is the caption under
+    the employer's signature line.
+    """
+
+    page_index: int
+    greeting: Line | None
+    # The first printed name or role below the greeting.
+    signer: Line | None
+    # Signatures from this y downwards belong to the employee's receipt or to an enclosure.
+    bottom_limit: int | None = None
+    # Signatures outside these x values belong to the employee, who signs beside the sender.
+    left_limit: int | None = None
+    right_limit: int | None = None
+    # The name is marked "gez.", which stands in for a signature.
+    is_marked_as_signed: bool = False
+
+
+@dataclass(frozen=True)
+class TextFindings:
+    # has_handwritten_signature keeps its default, and document_kind is never "unreadable".
+    facts: LetterFacts
+    # Keyed by LetterFacts field name.
+    evidence: dict[str, list[Passage]]
+    closing: Closing | None
