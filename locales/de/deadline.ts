@@ -1,0 +1,14 @@
+export const deadline = {
+  dayUnit_one: 'Tag',
+  dayUnit_other: 'Tage',
+  dayCount_one: '{{count}} Tag',
+  dayCount_other: '{{count}} Tage',
+  daysLeft_one: 'Noch {{count}} Tag',
+  daysLeft_other: 'Noch {{count}} Tage',
+  lastDay: 'Letzter Tag',
+  passed: 'Frist abgelaufen',
+  endsOn: 'Klagefrist endet am <strong>{{date}}</strong>',
+  endsToday: 'Klagefrist endet heute um Mitternacht: <strong>{{date}}</strong>',
+  endedOn: 'Klagefrist endete am <strong>{{date}}</strong>',
+  lateAdmission: 'Eine Kanzlei kann noch prüfen, ob die Klage nachträglich zugelassen wird.',
+};

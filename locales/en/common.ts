@@ -1,0 +1,27 @@
+import type * as de from '../de';
+
+export const common: typeof de.common = {
+  appName: 'Dreiwochen',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  offline: 'Offline',
+  optional: '(optional)',
+  retry: 'Try again',
+  save: 'Save',
+  yes: 'Yes',
+  no: 'No',
+  unknown: 'Not sure',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  language: 'Language',
+  errorTitle: 'That didn’t work',
+  stepProgress: 'Step {{step}} of {{stepCount}}',
+  datePlaceholder: 'DD.MM.YYYY',
+  openCalendar: '{{label}}: open calendar',
+};

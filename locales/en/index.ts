@@ -1,0 +1,3 @@
+export { common } from './common';
+export { deadline } from './deadline';
+export { errors } from './errors';
