@@ -1,0 +1,15 @@
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  setupFiles: ['<rootDir>/test/setup.ts'],
+  testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a run also pays for transforming React Native.
+  testTimeout: 60_000,
+};
