@@ -1,10 +1,11 @@
 """What the employee enters in the form. An omitted answer is unknown."""
 
-from datetime import date
 from decimal import Decimal
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, Field
+
+from dreiwochen.rules.dates import CalendarDate
 
 EmployerSize = Literal["up_to_10", "11_to_20", "over_20"]
 YesNoUnknown = Literal["yes", "no", "unknown"]
@@ -16,12 +17,12 @@ SpecialProtection = Literal[
 class Answers(BaseModel):
     model_config = ConfigDict(frozen=True, extra="forbid")
 
-    received_date: date
-    employment_start: date | None = None
+    received_date: CalendarDate
+    employment_start: CalendarDate | None = None
     employer_size: EmployerSize | None = None
     works_council: YesNoUnknown = "unknown"
     signer_is_principal: YesNoUnknown = "unknown"
-    monthly_gross: Decimal | None = None
+    monthly_gross: Annotated[Decimal, Field(ge=0, le=100_000)] | None = None
     age: int | None = None
     special_protections: tuple[SpecialProtection, ...] = ()
     # The employee confirmed that the letter ends a fixed term, and its end date.

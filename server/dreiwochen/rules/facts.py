@@ -1,9 +1,10 @@
 """What a letter says. A fact that is not in the letter keeps its default."""
 
-from datetime import date
 from typing import Literal
 
 from pydantic import BaseModel, ConfigDict
+
+from dreiwochen.rules.dates import CalendarDate
 
 DocumentKind = Literal[
     "dismissal",
@@ -31,11 +32,11 @@ class LetterFacts(BaseModel):
     # Street and town on one line: "Hafenstraße 1, 20457 Hamburg".
     employer_address: str | None = None
 
-    notice_date: date | None = None
-    effective_date: date | None = None
+    notice_date: CalendarDate | None = None
+    effective_date: CalendarDate | None = None
     mentions_next_possible_date: bool = False
     # The agreed last day; only for document_kind "fixed_term_end".
-    fixed_term_end_date: date | None = None
+    fixed_term_end_date: CalendarDate | None = None
 
     power_of_attorney: PowerOfAttorney = "none"
     # The signer is shown as Prokurist ("ppa.") or head of HR.
@@ -61,3 +62,10 @@ class LetterFacts(BaseModel):
     mentions_business_transfer: bool = False
     mentions_mass_dismissal: bool = False
     mentions_fixed_term: bool = False
+
+
+def get_dismissal_kind(facts: LetterFacts) -> DismissalKind | None:
+    """Return the kind of dismissal, or None if `facts` describes another kind of document."""
+    if facts.document_kind != "dismissal":
+        return None
+    return facts.dismissal_kind or "ordinary"
