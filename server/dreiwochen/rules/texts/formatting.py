@@ -1,0 +1,29 @@
+"""Dates, amounts and durations in the user's language."""
+
+from datetime import date
+from decimal import Decimal
+from typing import Literal
+
+from babel.dates import format_date
+from babel.numbers import format_currency
+from babel.units import format_unit
+
+from dreiwochen.core.locale import Locale
+
+# British English keeps the day before the month, as the letter does.
+_BABEL_LOCALES: dict[Locale, str] = {"de": "de_DE", "en": "en_GB"}
+_WHOLE_EURO_PATTERNS: dict[Locale, str] = {"de": "#,##0\N{NO-BREAK SPACE}¤", "en": "¤#,##0"}
+
+
+def format_long_date(day: date, locale: Locale) -> str:
+    return format_date(day, "long", _BABEL_LOCALES[locale])
+
+
+def format_euros(amount: Decimal, locale: Locale) -> str:
+    """Format `amount` with cents only if it has any."""
+    pattern = _WHOLE_EURO_PATTERNS[locale] if amount % 1 == 0 else None
+    return format_currency(amount, "EUR", pattern, _BABEL_LOCALES[locale], currency_digits=False)
+
+
+def format_duration(count: int, unit: Literal["day", "month", "year"], locale: Locale) -> str:
+    return format_unit(count, f"duration-{unit}", "long", locale=_BABEL_LOCALES[locale])
