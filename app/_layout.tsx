@@ -1,5 +1,24 @@
-import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { GuardedStack } from '@/components/shell/GuardedStack';
+import { useSessionStore } from '@/store';
+
+void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const isReady = useSessionStore((state) => state.status !== 'restoring');
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <StatusBar style="auto" />
+      <GuardedStack />
+    </>
+  );
 }

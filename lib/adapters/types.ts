@@ -36,7 +36,7 @@ export interface FileStore {
   createFilePart(file: LocalFile): Promise<Blob>;
   /** Streams a response to a temporary file and returns its URI. Rejects unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
-  /** Deletes downloads and the temporary copies left by the camera and the pickers. */
+  /** Deletes downloads, cached images and the copies left by the camera and the pickers. */
   clearDownloads(): Promise<void>;
 }
 
@@ -64,6 +64,8 @@ export interface LocalNotifications {
    * `channelName` is the title that Android shows in its notification settings.
    */
   replaceReminders(reminders: Reminder[], channelName: string): Promise<void>;
+  /** Cancels all scheduled reminders and removes delivered ones. */
+  clearReminders(): Promise<void>;
   /** Reports taps, including the one that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: (href: string) => void): () => void;
 }

@@ -1,0 +1,5 @@
+import { GroupStack } from '@/components/shell/GroupStack';
+
+export default function EmployeeLayout() {
+  return <GroupStack firstScreen="home" />;
+}

@@ -1,0 +1,5 @@
+import { GroupStack } from '@/components/shell/GroupStack';
+
+export default function SettingsLayout() {
+  return <GroupStack />;
+}

@@ -1,0 +1,10 @@
+import type { SessionState } from './session';
+
+/** The part of the app that the user may see. */
+export type Access = 'signedOut' | 'onboarding' | 'employee' | 'lawyer';
+
+export function selectAccess({ account }: SessionState): Access {
+  if (!account) return 'signedOut';
+  if (account.role === 'lawyer') return 'lawyer';
+  return account.hasConsents ? 'employee' : 'onboarding';
+}

@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import type { Api } from '@/api/client';
+
+import type { AccountStores } from './accountStores';
+import type { ConnectionState } from './connection';
+import { useStores } from './context';
+import type { SessionState } from './session';
+import type { SettingsState } from './settings';
+import type { TodayState } from './today';
+
+export function useSettingsStore<Value>(selector: (state: SettingsState) => Value): Value {
+  return useStore(useStores().settings, selector);
+}
+
+export function useConnectionStore<Value>(selector: (state: ConnectionState) => Value): Value {
+  return useStore(useStores().connection, selector);
+}
+
+export function useTodayStore<Value>(selector: (state: TodayState) => Value): Value {
+  return useStore(useStores().today, selector);
+}
+
+export function useSessionStore<Value>(selector: (state: SessionState) => Value): Value {
+  return useStore(useStores().session, selector);
+}
+
+export function useAccountStores(): AccountStores {
+  return useSessionStore((state) => state.accountStores);
+}
+
+/** The current session's API, for files and for requests whose result no store keeps. */
+export function useApi(): Api {
+  return useAccountStores().scope.api;
+}

@@ -1,0 +1,167 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { createApi } from '@/api/client';
+import { ApiError, ignoreApiError } from '@/api/errors';
+import * as sdk from '@/api/generated';
+import type { Account, AccountUpdate } from '@/api/generated';
+
+import { createAccountScope, type Credentials } from './accountScope';
+import { createAccountStores, type AccountStores } from './accountStores';
+import type { Environment } from './environment';
+import { clearAccountData } from './persistence';
+
+export interface PendingSignIn {
+  email: string;
+  inviteCode?: string;
+}
+
+/** Actions that call the server reject with an `ApiError`. */
+export interface SessionState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+  account: Account | null;
+  accountStores: AccountStores;
+  /** The address that a code was sent to. */
+  pendingSignIn: PendingSignIn | null;
+  /** Whether the server ended the last session. The account's data then stays on the phone. */
+  isExpired: boolean;
+  restoreSession(): Promise<void>;
+  requestCode(email: string, inviteCode?: string): Promise<void>;
+  verifyCode(code: string): Promise<void>;
+  acceptConsents(): Promise<void>;
+  refreshAccount(): Promise<void>;
+  updateAccount(changes: AccountUpdate): Promise<void>;
+  /** Works offline, and deletes the account's data from the phone. */
+  signOut(): Promise<void>;
+}
+
+export function createSessionStore(environment: Environment) {
+  const { adapters, settings, transport } = environment;
+  const { tokenStore } = adapters;
+
+  const createStoresFor = (credentials: Credentials | null): AccountStores =>
+    createAccountStores(createAccountScope(environment, credentials, () => void expireSession()));
+
+  const getScope = () => store.getState().accountStores.scope;
+  const getClient = () => getScope().api.client;
+
+  async function startSession(credentials: Credentials): Promise<void> {
+    const accountStores = createStoresFor(credentials);
+    const { scope } = accountStores;
+    const synchronize = () => void synchronizeAccount().catch(ignoreApiError);
+    scope.onStart(() => [
+      scope.socket.subscribeToResync(synchronize),
+      settings.subscribe(synchronize),
+    ]);
+    await scope.load();
+
+    const { account } = credentials;
+    store.setState({
+      status: 'signedIn',
+      account,
+      accountStores,
+      pendingSignIn: null,
+      isExpired: false,
+    });
+    scope.start();
+  }
+
+  async function endSession(isExpired: boolean): Promise<void> {
+    getScope().stop();
+    store.setState({
+      status: 'signedOut',
+      account: null,
+      accountStores: createStoresFor(null),
+      isExpired,
+    });
+    await tokenStore.clearToken();
+  }
+
+  async function expireSession(): Promise<void> {
+    await endSession(true);
+    await adapters.files.clearDownloads();
+  }
+
+  /** The server writes e-mails in the account's `locale`, so that follows the app's language. */
+  async function synchronizeAccount(): Promise<void> {
+    const { account, refreshAccount, updateAccount } = store.getState();
+    const locale = settings.getState().language;
+    await (account?.locale === locale ? refreshAccount() : updateAccount({ locale }));
+  }
+
+  async function storeAccount(request: Promise<{ data: Account }>): Promise<void> {
+    const { data: account } = await request;
+    if (account.id === store.getState().account?.id) store.setState({ account });
+  }
+
+  async function revokeToken(token: string | null): Promise<void> {
+    // The scope's own client is cancelled when the session ends.
+    const { client } = createApi({
+      baseUrl: adapters.apiUrl,
+      token,
+      files: adapters.files,
+      httpAdapter: transport.httpAdapter,
+      getLanguage: () => settings.getState().language,
+    });
+    await sdk.signOut({ client });
+  }
+
+  const store = createStore<SessionState>()(
+    persist(
+      (set, get): SessionState => ({
+        status: 'restoring',
+        account: null,
+        accountStores: createStoresFor(null),
+        pendingSignIn: null,
+        isExpired: false,
+
+        async restoreSession() {
+          await store.persist.rehydrate();
+          const { account } = get();
+          // The iOS keychain outlasts an uninstall. A token without an account is such a leftover.
+          // An unreadable token counts as none, since signing in again replaces it.
+          const token = account && (await tokenStore.readToken().catch(() => null));
+          await (account && token ? startSession({ account, token }) : endSession(false));
+        },
+
+        async requestCode(email, inviteCode) {
+          const pendingSignIn = { email, inviteCode };
+          await sdk.requestCode({ client: getClient(), body: pendingSignIn });
+          set({ pendingSignIn });
+        },
+
+        async verifyCode(code) {
+          const { pendingSignIn } = get();
+          if (!pendingSignIn) throw new ApiError('invalid_code', 'No code has been requested');
+          const body = { email: pendingSignIn.email, code };
+          const { data: credentials } = await sdk.verifyCode({ client: getClient(), body });
+          await tokenStore.writeToken(credentials.token);
+          await startSession(credentials);
+        },
+
+        acceptConsents: () => storeAccount(sdk.acceptConsents({ client: getClient() })),
+
+        refreshAccount: () => storeAccount(sdk.getAccount({ client: getClient() })),
+
+        updateAccount: (body) => storeAccount(sdk.updateAccount({ client: getClient(), body })),
+
+        async signOut() {
+          const scope = getScope();
+          const token = await tokenStore.readToken();
+          await endSession(false);
+          void revokeToken(token).catch(ignoreApiError);
+          await clearAccountData(scope);
+        },
+      }),
+      {
+        name: 'session',
+        version: 1,
+        storage: createJSONStorage(() => AsyncStorage),
+        partialize: ({ account }) => ({ account }),
+        skipHydration: true,
+      },
+    ),
+  );
+  return store;
+}
