@@ -19,6 +19,8 @@ export const errors = {
   unsupported_file_type: 'Dieser Dateityp geht nicht. Bitte wählen Sie ein PDF, JPEG oder PNG.',
 
   // Fields
+  after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
+  before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',
   date_in_future: 'Das Datum darf nicht in der Zukunft liegen.',
   date_incomplete: 'Bitte geben Sie Tag, Monat und Jahr an, zum Beispiel 01.03.2017.',
@@ -31,4 +33,6 @@ export const errors = {
   out_of_range: 'Dieser Wert ist zu groß oder zu klein.',
   required: 'Diese Angabe fehlt noch.',
   too_long: 'Der Text ist zu lang.',
+  unsupported_character:
+    'Ein Zeichen lässt sich nicht drucken. Bitte verwenden Sie lateinische Buchstaben, wie in Ihrem Pass.',
 };

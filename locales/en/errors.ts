@@ -20,6 +20,8 @@ export const errors: typeof de.errors = {
   unsupported_file_type: 'This file type won’t work. Please choose a PDF, JPEG or PNG.',
 
   // Fields
+  after_receipt: 'The date can’t be after the day you received the dismissal.',
+  before_receipt: 'The date can’t be before the day you received the dismissal.',
   date_does_not_exist: 'That month doesn’t have this day.',
   date_in_future: 'The date can’t be in the future.',
   date_incomplete: 'Please enter day, month and year, for example 25.03.2017.',
@@ -32,4 +34,6 @@ export const errors: typeof de.errors = {
   out_of_range: 'This value is too large or too small.',
   required: 'This is still missing.',
   too_long: 'The text is too long.',
+  unsupported_character:
+    'A character here can’t be printed. Please use Latin letters, as in your passport.',
 };
