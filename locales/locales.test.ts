@@ -23,7 +23,9 @@ describe('translateError', () => {
   });
 
   test('translates the code of a thrown error', () => {
-    expect(translateError(t, { code: 'network' })).toBe('Can’t reach the server. Please check your connection.');
+    expect(translateError(t, { code: 'network' })).toBe(
+      'Can’t reach the server. Please check your connection.',
+    );
   });
 
   test.each([['unlisted_code'], ['toString'], [new TypeError('x is undefined')], [null]])(

@@ -21,5 +21,5 @@ export const common = {
   errorTitle: 'Das hat nicht geklappt',
   stepProgress: 'Schritt {{step}} von {{stepCount}}',
   datePlaceholder: 'TT.MM.JJJJ',
-  openCalendar: '{{label}}: Kalender öffnen',
+  openCalendar: 'Kalender öffnen',
 };

@@ -5,13 +5,15 @@ export const errors = {
   file_too_large: 'Die Datei ist größer als 20 MB. Bitte wählen Sie eine kleinere.',
   forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
   image_too_large: 'Das Bild ist zu groß. Bitte wählen Sie eine kleinere Auflösung.',
-  invalid_code: 'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn, oder fordern Sie einen neuen an.',
+  invalid_code:
+    'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn, oder fordern Sie einen neuen an.',
   invalid_input: 'Bitte prüfen Sie Ihre Angaben.',
   invalid_invite: 'Dieser Kanzlei-Code ist ungültig, abgelaufen oder schon benutzt.',
   invalid_state: 'Der Stand hat sich inzwischen geändert. Bitte laden Sie neu.',
   network: 'Der Server ist nicht erreichbar. Bitte prüfen Sie Ihre Verbindung.',
   not_found: 'Das gibt es nicht mehr, oder Sie haben keinen Zugriff darauf.',
-  pdf_password_protected: 'Das PDF ist mit einem Passwort geschützt. Bitte speichern Sie es ohne Passwort.',
+  pdf_password_protected:
+    'Das PDF ist mit einem Passwort geschützt. Bitte speichern Sie es ohne Passwort.',
   too_many_requests: 'Das waren zu viele Versuche. Bitte probieren Sie es später noch einmal.',
   unauthorized: 'Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich neu an.',
   unavailable: 'Der Dienst ist gerade gestört. Bitte versuchen Sie es gleich noch einmal.',
@@ -21,10 +23,13 @@ export const errors = {
   // Fields
   after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
   before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
+  date_ambiguous:
+    'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',
   date_in_future: 'Das Datum darf nicht in der Zukunft liegen.',
   date_incomplete: 'Bitte geben Sie Tag, Monat und Jahr an, zum Beispiel 01.03.2017.',
   date_month_invalid: 'Der Monat muss zwischen 1 und 12 liegen. Der Tag steht zuerst.',
+  date_too_late: 'Das Datum liegt zu spät.',
   date_too_old: 'Das Datum liegt zu weit zurück.',
   date_year_invalid: 'Bitte prüfen Sie das Jahr und geben Sie es mit vier Ziffern an.',
   invalid: 'Bitte prüfen Sie diese Angabe.',

@@ -23,5 +23,5 @@ export const common: typeof de.common = {
   errorTitle: 'That didn’t work',
   stepProgress: 'Step {{step}} of {{stepCount}}',
   datePlaceholder: 'DD.MM.YYYY',
-  openCalendar: '{{label}}: open calendar',
+  openCalendar: 'Open calendar',
 };

@@ -22,10 +22,13 @@ export const errors: typeof de.errors = {
   // Fields
   after_receipt: 'The date can’t be after the day you received the dismissal.',
   before_receipt: 'The date can’t be before the day you received the dismissal.',
+  date_ambiguous:
+    'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
   date_does_not_exist: 'That month doesn’t have this day.',
   date_in_future: 'The date can’t be in the future.',
   date_incomplete: 'Please enter day, month and year, for example 25.03.2017.',
   date_month_invalid: 'The month must be between 1 and 12. The day comes first.',
+  date_too_late: 'The date is too late.',
   date_too_old: 'The date is too far in the past.',
   date_year_invalid: 'Please check the year and enter it with four digits.',
   invalid: 'Please check this entry.',

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  DayGrid,
+  Divider,
+  radius,
+  RichText,
+  spacing,
+  Text,
+  typography,
+  useTheme,
+} from '@/components/ui';
+import { countDaysLeft, type DeadlineStatus, getDeadlineStatus } from '@/lib/deadline';
+import { formatDate } from '@/lib/format';
+import { useLanguage } from '@/locales/useLanguage';
+import { useTodayStore } from '@/store';
+
+const DATE_LINE_KEYS = {
+  open: 'deadline.endsOn',
+  urgent: 'deadline.endsOn',
+  last_day: 'deadline.endsToday',
+  passed: 'deadline.endedOn',
+} as const;
+
+interface DeadlineBannerProps {
+  /** `yyyy-MM-dd` */
+  deadlineDate: string;
+  /** Content above the countdown, in the `onBanner` colour. */
+  header?: ReactNode;
+  /** Content under a divider, in the `onBanner` colour. */
+  footer?: ReactNode;
+}
+
+export function DeadlineBanner({ deadlineDate, header, footer }: DeadlineBannerProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { colors } = useTheme();
+  const today = useTodayStore((state) => state.today);
+  const daysLeft = countDaysLeft(deadlineDate, today);
+  const status = getDeadlineStatus(daysLeft);
+  const tone = status === 'open' ? 'banner' : 'bannerUrgent';
+  const mutedColor = status === 'open' ? 'onBannerMuted' : 'onBannerUrgentMuted';
+
+  return (
+    <View testID="deadline-banner" style={[styles.banner, { backgroundColor: colors[tone] }]}>
+      {header}
+      <View style={styles.countdown}>
+        <Countdown daysLeft={daysLeft} status={status} />
+        <DayGrid daysLeft={daysLeft} size="banner" tone={tone} />
+      </View>
+      <RichText variant="small" color={mutedColor} strongColor="onBanner">
+        {t(DATE_LINE_KEYS[status], { date: formatDate(deadlineDate, language, 'longWithWeekday') })}
+      </RichText>
+      {status === 'passed' && (
+        <Text variant="small" color="onBanner">
+          {t('deadline.lateAdmission')}
+        </Text>
+      )}
+      {footer ? (
+        <View style={styles.footer}>
+          <Divider color="bannerOverlay" />
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+function Countdown({ daysLeft, status }: { daysLeft: number; status: DeadlineStatus }) {
+  const { t } = useTranslation();
+  if (status === 'last_day' || status === 'passed') {
+    return (
+      <Text variant="title" color="onBanner" maxFontSizeMultiplier={1.2} style={styles.statusText}>
+        {t(status === 'passed' ? 'deadline.passed' : 'deadline.lastDay')}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="numeral" color="onBanner">
+      {daysLeft}
+      <Text variant="strong" color="onBanner" maxFontSizeMultiplier={1.2} style={styles.unit}>
+        {` ${t('deadline.dayUnit', { count: daysLeft })}`}
+      </Text>
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 18,
+    borderRadius: radius.banner,
+  },
+  countdown: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    marginRight: -spacing.xs,
+  },
+  statusText: { maxWidth: 156 },
+  // A smaller nested line height would apply to the whole line on a phone.
+  unit: { lineHeight: typography.numeral.lineHeight },
+  footer: { gap: 14, marginTop: 6 },
+});

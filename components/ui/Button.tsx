@@ -1,0 +1,87 @@
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { type ColorName, radius, sizes, spacing, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText';
+
+const VARIANTS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: { foreground: 'primary', background: 'primaryMuted' },
+  text: { foreground: 'primary' },
+  danger: { foreground: 'onDanger', background: 'danger' },
+  dangerText: { foreground: 'danger' },
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  /** `compact` is 44 points high, for buttons inside cards. */
+  size?: 'regular' | 'compact';
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers, where several buttons share one label. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANTS[variant];
+  const isRegular = size === 'regular' && background !== undefined;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isRegular && styles.regular,
+        background && { backgroundColor: colors[background], paddingHorizontal: spacing.lg },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      <Text
+        variant={isRegular ? 'button' : 'strong'}
+        color={foreground}
+        align="center"
+        style={[styles.label, size === 'compact' && styles.compactLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.input,
+  },
+  regular: { minHeight: sizes.button, borderRadius: radius.button },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1 },
+  compactLabel: { fontSize: 15 },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** A centred line of small print, as under a screen's main button. */
+export function Footnote({ children, icon }: { children: string; icon?: IconName }) {
+  return (
+    <View style={styles.footnote}>
+      {icon && <Icon name={icon} size={13} color="textMuted" />}
+      <Text variant="caption" color="textMuted" align="center" style={styles.text}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

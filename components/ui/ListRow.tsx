@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { type ColorName, spacing, type Tone, useIsLargeText } from './theme';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** The tone of the icon tile. */
+  tone?: Tone;
+  titleColor?: ColorName;
+  badge?: BadgeProps;
+  /** Shown at the end of the row. It must not be a control if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+  /** For a row that expands: turns the chevron up or down. */
+  isExpanded?: boolean;
+  /** Shows a spinner in the icon tile and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, badge, onPress, isExpanded, isLoading } = props;
+  if (!onPress) return <ListRowContent {...props} />;
+  return (
+    <Touchable
+      aria-label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={() => onPress()}
+    >
+      <ListRowContent hasChevron {...props} />
+    </Touchable>
+  );
+}
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
+
+function ListRowContent(props: ListRowProps) {
+  const { title, subtitle, icon, tone, titleColor, badge, trailing } = props;
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      {icon && <IconTile icon={icon} tone={tone} isLoading={props.isLoading} />}
+      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+        <View style={!isLargeText && styles.inlineTexts}>
+          <Text variant="strong" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge && <Badge {...badge} />}
+      </View>
+      {trailing}
+      {props.hasChevron && <Icon name={getChevronIcon(props.isExpanded)} color="textMuted" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 13 },
+  content: { flex: 1, alignItems: 'flex-start', columnGap: spacing.sm, rowGap: spacing.xs },
+  // The badge wraps below the texts when they would get less than `flexBasis`.
+  inlineContent: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
