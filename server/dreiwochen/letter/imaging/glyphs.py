@@ -1,0 +1,51 @@
+"""Finds the marks on a photo that have the size and shape of printed characters, at any angle."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from dreiwochen.letter.imaging.arrays import ByteImage, FloatArray, compute_weighted_median
+
+MIN_GLYPH_COUNT = 15
+MIN_GLYPH_AREA = 10
+
+
+@dataclass(frozen=True)
+class Glyphs:
+    # The ink image, with everything but the glyphs erased.
+    ink: ByteImage
+    centers: FloatArray
+    # The typical shorter side in pixels, which is close to the x-height.
+    size: float
+    # The sum of the glyphs' squared contrasts, to compare two readings of one image.
+    strength: float
+
+
+def find_glyphs(ink: ByteImage, mask: ByteImage) -> Glyphs | None:
+    """Return the glyphs among the components of mask, or None if there are too few for a text."""
+    contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    # Outer contours have a negative signed area; holes have a positive one.
+    contours = [contour for contour in contours if cv2.contourArea(contour, oriented=True) <= -MIN_GLYPH_AREA]
+    if len(contours) < MIN_GLYPH_COUNT:
+        return None
+    rectangles = [cv2.minAreaRect(contour) for contour in contours]
+    short_sides, long_sides = (np.sort([sides for _, sides, _ in rectangles], axis=1) + 1).T
+    contrasts = np.array([ink[contour[:, 0, 1], contour[:, 0, 0]].mean() for contour in contours]) / 255
+    is_compact = (long_sides < 7 * short_sides) & (short_sides < max(ink.shape) / 20)
+    if not is_compact.any():
+        return None
+    weights = is_compact * contrasts**2 * np.minimum(short_sides, 15) ** 2
+    size = compute_weighted_median(short_sides, weights)
+    is_glyph = is_compact & (short_sides > 0.4 * size) & (short_sides < 2.5 * size)
+    is_glyph &= contrasts > 0.5 * compute_weighted_median(contrasts, weights)
+    if is_glyph.sum() < MIN_GLYPH_COUNT:
+        return None
+    glyph_mask = np.zeros_like(mask)
+    cv2.drawContours(glyph_mask, [contours[index] for index in np.flatnonzero(is_glyph)], -1, 255, cv2.FILLED)
+    return Glyphs(
+        ink=cv2.bitwise_and(ink, glyph_mask),
+        centers=np.array([center for center, _, _ in rectangles])[is_glyph],
+        size=size,
+        strength=float(weights[is_glyph].sum()),
+    )

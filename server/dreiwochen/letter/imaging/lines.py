@@ -1,0 +1,103 @@
+"""Finds the printed lines of a rectified page and follows their curves."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from dreiwochen.letter.imaging.arrays import ByteImage, FloatArray, IndexArray, create_kernel
+from dreiwochen.letter.imaging.perspective import PAGE_GLYPH_SIZE
+
+
+@dataclass(frozen=True)
+class LineTrack:
+    """The course of one printed line, in pixels of the rectified page."""
+
+    # The baseline's points, from left to right.
+    xs: FloatArray
+    ys: FloatArray
+    # The height of capitals and ascenders above the baseline.
+    cap_height: float
+    # Positive when more ink rises above the x-height than falls below the baseline, as in upright text.
+    ascender_excess: float
+
+    @property
+    def width(self) -> float:
+        return float(self.xs[-1] - self.xs[0])
+
+
+def find_line_tracks(mask: ByteImage) -> list[LineTrack]:
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(_remove_rules(mask))
+    tracks = (
+        _fit_track(labels, statistics, members) for members in _group_components(statistics, mask.shape)
+    )
+    return [track for track in tracks if track is not None]
+
+
+def _remove_rules(mask: ByteImage) -> ByteImage:
+    """Erase underlines, table borders and fold marks, which would join the characters that touch them."""
+    long_runs = cv2.morphologyEx(mask, cv2.MORPH_OPEN, create_kernel(5 * PAGE_GLYPH_SIZE, 1))
+    # The characters of blurred text also merge into long runs, but into thick ones.
+    thick_runs = cv2.morphologyEx(mask, cv2.MORPH_OPEN, create_kernel(5, 0.4 * PAGE_GLYPH_SIZE))
+    return cv2.subtract(mask, cv2.subtract(long_runs, thick_runs))
+
+
+def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> list[IndexArray]:
+    """Return the component labels of each line: those whose middle bands, stretched sideways, touch."""
+    lefts, tops, widths, heights, areas = statistics.T
+    size = PAGE_GLYPH_SIZE
+    is_character = (heights >= 0.4 * size) & (heights < 8 * size) & (widths < 25 * heights) & (areas >= size)
+    # Tall and thin strokes are handwriting, frames or the paper's edges.
+    is_character &= (heights < 2.2 * size) | ((areas > 0.25 * widths * heights) & (widths > 0.12 * heights))
+    is_character[0] = False
+    members = np.flatnonzero(is_character)
+    middles = tops + heights // 2
+    bands = np.zeros(shape, np.uint8)
+    for label in members:
+        reach = int(min(1.1 * heights[label], 0.4 * heights[label] + 1.2 * size))
+        half_band = max(1, int(0.17 * heights[label]))
+        columns = slice(max(0, lefts[label] - reach), lefts[label] + widths[label] + reach)
+        bands[middles[label] - half_band : middles[label] + half_band + 1, columns] = 1
+    line_labels = cv2.connectedComponents(bands)[1][middles[members], lefts[members]]
+    return [members[line_labels == line_label] for line_label in np.unique(line_labels)]
+
+
+def _fit_track(labels: IndexArray, statistics: IndexArray, members: IndexArray) -> LineTrack | None:
+    lefts, tops, widths, heights, _ = statistics[members].T
+    left, top, right, bottom = lefts.min(), tops.min(), (lefts + widths).max(), (tops + heights).max()
+    glyph_height = float(np.median(heights))
+    if right - left < 1.5 * glyph_height:
+        return None
+    rows, columns = np.nonzero(np.isin(labels[top:bottom, left:right], members, kind="table"))
+    xs = np.linspace(0, right - left, int((right - left) / glyph_height) + 2)
+    middle_ys = _fit_middle_curve(columns, rows, xs, glyph_height)
+    offsets = rows - np.interp(columns, xs, middle_ys)
+    offsets = offsets[np.abs(offsets) < 1.5 * glyph_height]
+    if len(offsets) < PAGE_GLYPH_SIZE:
+        return None
+    counts = np.bincount(np.rint(offsets - offsets.min()).astype(int))
+    # The rows between the baseline and the x-height hold far more ink than ascenders and descenders.
+    dense_rows = np.flatnonzero(counts > 0.45 * np.percentile(counts, 85))
+    first_row = np.flatnonzero(counts > 0.04 * counts.max())[0]
+    return LineTrack(
+        xs=xs + left,
+        ys=middle_ys + top + offsets.min() + dense_rows[-1] + 0.5,
+        cap_height=float(dense_rows[-1] + 1 - first_row),
+        ascender_excess=float(counts[: dense_rows[0]].sum() - counts[dense_rows[-1] + 1 :].sum()),
+    )
+
+
+def _fit_middle_curve(
+    columns: IndexArray, rows: IndexArray, xs: FloatArray, glyph_height: float
+) -> FloatArray:
+    """Return the row of the ink's middle at each of xs, by local linear regression."""
+    column_counts = np.bincount(columns)
+    row_sums = np.bincount(columns, weights=rows)
+    distances = (np.arange(len(column_counts)) - xs[:, None]) / glyph_height
+    weights = np.exp(-0.5 * (distances / 6) ** 2)
+    count, first_moment = weights @ column_counts, (weights * distances) @ column_counts
+    # The added term keeps short lines level, whose ascenders would otherwise tilt them.
+    second_moment = (weights * distances**2) @ column_counts + 3 * count
+    numerator = second_moment * (weights @ row_sums) - first_moment * ((weights * distances) @ row_sums)
+    middle_ys: FloatArray = numerator / (second_moment * count - first_moment**2)
+    return middle_ys
