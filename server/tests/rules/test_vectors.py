@@ -10,7 +10,6 @@ from dreiwochen.rules.answers import Answers
 from dreiwochen.rules.assessment import assess_letter
 from dreiwochen.rules.estimate import estimate_success
 from dreiwochen.rules.extra_deadlines import compute_extra_deadlines
-from dreiwochen.rules.facts import LetterFacts
 from dreiwochen.rules.filing_deadline import (
     compute_days_left,
     compute_filing_deadline,
@@ -20,6 +19,7 @@ from dreiwochen.rules.filing_deadline import (
 from dreiwochen.rules.service_length import WAITING_PERIOD_MONTHS, compute_service_months
 from dreiwochen.rules.severance import compute_severance_years
 from dreiwochen.rules.special_protection import get_protection_status
+from tests.rules.builders import split_fields
 
 VECTOR_FILE = Path(__file__).parents[1] / "fixtures" / "rule-vectors.json"
 VECTORS = json.loads(VECTOR_FILE.read_text(encoding="utf-8"))["vectors"]
@@ -33,12 +33,6 @@ def parametrize_vectors(rule):
     ]
     assert parameters
     return pytest.mark.parametrize(("inputs", "expected"), parameters)
-
-
-def split_inputs(inputs):
-    answers = {key: value for key, value in inputs.items() if key in Answers.model_fields}
-    facts = {key: value for key, value in inputs.items() if key not in answers}
-    return Answers(**answers), LetterFacts(**facts)
 
 
 @parametrize_vectors("filing_deadline")
@@ -68,7 +62,7 @@ def test_service_length(inputs, expected):
 
 @parametrize_vectors("earliest_end_date")
 def test_earliest_end_date(inputs, expected):
-    assessment = assess_letter(*split_inputs(inputs)).model_dump(mode="json")
+    assessment = assess_letter(*split_fields(inputs)).model_dump(mode="json")
 
     assert expected == {
         "notice_tier": assessment["notice_tier"],
@@ -80,7 +74,7 @@ def test_earliest_end_date(inputs, expected):
 
 @parametrize_vectors("severance")
 def test_severance(inputs, expected):
-    assessment = assess_letter(*split_inputs(inputs)).model_dump(mode="json")
+    assessment = assess_letter(*split_fields(inputs)).model_dump(mode="json")
 
     assert assessment["severance_min"] == expected["severance_min"]
     assert assessment["severance_max"] == expected["severance_max"]
@@ -88,7 +82,7 @@ def test_severance(inputs, expected):
 
 @parametrize_vectors("extra_deadlines")
 def test_extra_deadlines(inputs, expected):
-    deadlines = compute_extra_deadlines(*split_inputs(inputs))
+    deadlines = compute_extra_deadlines(*split_fields(inputs))
 
     assert deadlines == {code: date.fromisoformat(day) for code, day in expected.items() if day}
 

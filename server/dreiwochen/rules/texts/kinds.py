@@ -13,14 +13,14 @@ class KindText:
 
 
 _EXTRAORDINARY_EXPLANATION = Text(
-    de="Auch hier haben Sie drei Wochen für die Klage. Ihr Lohn endet sofort. Ihr Arbeitgeber braucht "
-    "einen wichtigen Grund und muss binnen zwei Wochen kündigen, nachdem er davon erfahren hat. Auf "
-    "Verlangen muss er den Grund nennen (§ 626 BGB). Beim Arbeitslosengeld droht eine Sperre von zwölf "
-    "Wochen, wie nach jeder Kündigung wegen Verhaltens (§ 159 SGB III).",
-    en="You have the same three weeks to file a claim. Your pay stops at once. Your employer needs a "
-    "serious cause and must act within two weeks of learning of it. On request they must state the "
-    "cause (§ 626 BGB). Unemployment benefit can be suspended for twelve weeks, as after any dismissal "
-    "for conduct (§ 159 SGB III).",
+    de="Auch hier haben Sie drei Wochen für die Klage. Ohne Frist endet Ihr Lohn sofort. Ihr Arbeitgeber "
+    "braucht einen wichtigen Grund und muss binnen zwei Wochen kündigen, nachdem er davon erfahren hat. "
+    "Auf Verlangen muss er den Grund nennen (§ 626 BGB). Beim Arbeitslosengeld droht eine Sperre von "
+    "zwölf Wochen, wie nach jeder Kündigung wegen Verhaltens (§ 159 SGB III).",
+    en="You have the same three weeks to file a claim. Without notice, pay stops at once. Your employer "
+    "needs a serious cause and must act within two weeks of learning of it. On request they must state "
+    "the cause (§ 626 BGB). Unemployment benefit can be suspended for twelve weeks, as after any "
+    "dismissal for conduct (§ 159 SGB III).",
 )
 
 # A dismissal is keyed by its DismissalKind, any other document by its DocumentKind.
