@@ -6,6 +6,8 @@ import * as en from './en';
 
 export type Language = 'de' | 'en';
 
+export const LANGUAGE_NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English' };
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof de };

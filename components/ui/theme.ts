@@ -152,3 +152,8 @@ export function useTheme(): Theme {
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= 1.4;
 }
+
+/** Whether the screen is so low that decoration would push the essentials out of view. */
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < 700;
+}

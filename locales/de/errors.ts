@@ -1,7 +1,9 @@
 /** One sentence per error code. A key is a request code or a field code, as the server or a form spells it. */
 export const errors = {
   // Requests
+  daily_limit_reached: 'Für heute ist das Limit erreicht. Bitte versuchen Sie es morgen wieder.',
   damaged_file: 'Diese Datei ist beschädigt. Bitte wählen Sie eine andere.',
+  email_in_use: 'Diese E-Mail-Adresse gehört schon zu einem anderen Konto.',
   file_too_large: 'Die Datei ist größer als 20 MB. Bitte wählen Sie eine kleinere.',
   forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
   image_too_large: 'Das Bild ist zu groß. Bitte wählen Sie eine kleinere Auflösung.',
@@ -10,10 +12,16 @@ export const errors = {
   invalid_input: 'Bitte prüfen Sie Ihre Angaben.',
   invalid_invite: 'Dieser Kanzlei-Code ist ungültig, abgelaufen oder schon benutzt.',
   invalid_state: 'Der Stand hat sich inzwischen geändert. Bitte laden Sie neu.',
+  mail_unavailable:
+    'Wir konnten die E-Mail nicht senden. Bitte versuchen Sie es gleich noch einmal.',
   network: 'Der Server ist nicht erreichbar. Bitte prüfen Sie Ihre Verbindung.',
   not_found: 'Das gibt es nicht mehr, oder Sie haben keinen Zugriff darauf.',
   pdf_password_protected:
     'Das PDF ist mit einem Passwort geschützt. Bitte speichern Sie es ohne Passwort.',
+  storage_unavailable:
+    'Die Datei ließ sich nicht speichern. Bitte versuchen Sie es gleich noch einmal.',
+  too_many_code_requests:
+    'Sie haben zu viele Codes angefordert. Bitte versuchen Sie es in einer Stunde wieder.',
   too_many_requests: 'Das waren zu viele Versuche. Bitte probieren Sie es später noch einmal.',
   unauthorized: 'Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich neu an.',
   unavailable: 'Der Dienst ist gerade gestört. Bitte versuchen Sie es gleich noch einmal.',
@@ -23,6 +31,7 @@ export const errors = {
   // Fields
   after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
   before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
+  code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',

@@ -2,7 +2,9 @@ import type * as de from '../de';
 
 export const errors: typeof de.errors = {
   // Requests
+  daily_limit_reached: 'You have reached today’s limit. Please try again tomorrow.',
   damaged_file: 'This file is damaged. Please choose another one.',
+  email_in_use: 'This e-mail address already belongs to another account.',
   file_too_large: 'The file is larger than 20 MB. Please choose a smaller one.',
   forbidden: 'Your account isn’t allowed to do that.',
   image_too_large: 'The picture is too large. Please choose a lower resolution.',
@@ -10,9 +12,12 @@ export const errors: typeof de.errors = {
   invalid_input: 'Please check what you entered.',
   invalid_invite: 'This law firm code is invalid, has expired or was already used.',
   invalid_state: 'Things have changed in the meantime. Please reload.',
+  mail_unavailable: 'We couldn’t send the e-mail. Please try again in a moment.',
   network: 'Can’t reach the server. Please check your connection.',
   not_found: 'This no longer exists, or you don’t have access to it.',
   pdf_password_protected: 'The PDF is protected by a password. Please save it without one.',
+  storage_unavailable: 'The file couldn’t be saved. Please try again in a moment.',
+  too_many_code_requests: 'You have asked for too many codes. Please try again in an hour.',
   too_many_requests: 'That was too many attempts. Please try again later.',
   unauthorized: 'Your session has expired. Please sign in again.',
   unavailable: 'The service is having trouble. Please try again in a moment.',
@@ -22,6 +27,7 @@ export const errors: typeof de.errors = {
   // Fields
   after_receipt: 'The date can’t be after the day you received the dismissal.',
   before_receipt: 'The date can’t be before the day you received the dismissal.',
+  code_incomplete: 'Please enter all six digits.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
   date_does_not_exist: 'That month doesn’t have this day.',

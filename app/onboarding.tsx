@@ -1,0 +1,86 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ConsentFields } from '@/components/onboarding/ConsentFields';
+import { OnboardingPicture } from '@/components/onboarding/OnboardingPicture';
+import {
+  Button,
+  ErrorNotice,
+  Heading,
+  ScreenBody,
+  ScreenFrame,
+  spacing,
+  StepProgress,
+  Text,
+  useAndroidBack,
+  useAsyncAction,
+  useIsShortScreen,
+} from '@/components/ui';
+import { useSessionStore } from '@/store';
+
+const TOPICS = ['deadline', 'privacy', 'disclaimer'] as const;
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const signOut = useSessionStore((state) => state.signOut);
+  const acceptance = useAsyncAction(useSessionStore((state) => state.acceptConsents));
+  const [index, setIndex] = useState(0);
+  const [consents, setConsents] = useState({ terms: false, disclaimer: false });
+  const [isValidated, setIsValidated] = useState(false);
+  const topic = TOPICS[index] ?? 'disclaimer';
+  const isLastCard = topic === 'disclaimer';
+
+  const showPreviousCard = () => setIndex(index - 1);
+  useAndroidBack(showPreviousCard, useIsFocused() && index > 0);
+
+  function submitConsents() {
+    setIsValidated(true);
+    if (consents.terms && consents.disclaimer) void acceptance.run();
+  }
+
+  const footer = (
+    <>
+      {isLastCard && <ErrorNotice error={acceptance.error} />}
+      <Button
+        label={t(isLastCard ? 'onboarding.start' : 'common.continue')}
+        isLoading={acceptance.isPending}
+        onPress={isLastCard ? submitConsents : () => setIndex(index + 1)}
+      />
+      <Button
+        label={t(index > 0 ? 'common.back' : 'onboarding.signOut')}
+        variant="text"
+        onPress={index > 0 ? showPreviousCard : signOut}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame>
+      <View style={styles.progress}>
+        <StepProgress step={index + 1} stepCount={TOPICS.length} />
+      </View>
+      {/* The key starts each card at the top of its scroll view. */}
+      <ScreenBody key={topic} footer={footer}>
+        {!(isLastCard && isShortScreen) && <OnboardingPicture topic={topic} />}
+        <Heading variant={isShortScreen ? 'title' : 'headline'}>
+          {t(`onboarding.${topic}.title`)}
+        </Heading>
+        <Text color="textMuted">{t(`onboarding.${topic}.message`)}</Text>
+        {isLastCard && (
+          <ConsentFields consents={consents} onChange={setConsents} isValidated={isValidated} />
+        )}
+      </ScreenBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+});

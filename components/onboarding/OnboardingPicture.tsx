@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  DayGrid,
+  IconTile,
+  LetterIllustration,
+  radius,
+  spacing,
+  Text,
+  useTheme,
+} from '@/components/ui';
+
+const CAPTION_ICONS = { deadline: 'bell', privacy: 'lock', disclaimer: 'briefcase' } as const;
+
+export type OnboardingTopic = keyof typeof CAPTION_ICONS;
+
+export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const backgroundColors = {
+    deadline: colors.banner,
+    privacy: colors.unclearMuted,
+    disclaimer: colors.primaryMuted,
+  };
+  return (
+    <View aria-hidden style={[styles.picture, { backgroundColor: backgroundColors[topic] }]}>
+      {topic === 'deadline' ? (
+        <View style={styles.grid}>
+          <DayGrid daysLeft={18} size="hero" tone="banner" />
+        </View>
+      ) : (
+        <View style={topic === 'privacy' ? styles.rightLetter : styles.leftLetter}>
+          <LetterIllustration width={200} isHighlighted={topic === 'disclaimer'} />
+        </View>
+      )}
+      <Card style={[styles.caption, topic === 'privacy' && styles.leftCaption]}>
+        <IconTile icon={CAPTION_ICONS[topic]} tone={topic === 'privacy' ? 'primary' : 'issue'} />
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          {t(`onboarding.${topic}.caption`)}
+        </Text>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    minHeight: 200,
+    maxHeight: 290,
+    padding: spacing.lg,
+    borderRadius: radius.banner,
+    overflow: 'hidden',
+  },
+  grid: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
+  leftLetter: { position: 'absolute', top: 28, left: '14%', transform: [{ rotate: '-4deg' }] },
+  rightLetter: { position: 'absolute', top: 28, right: '12%', transform: [{ rotate: '4deg' }] },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    padding: 10,
+    paddingRight: 14,
+  },
+  leftCaption: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,25 @@
+import type * as de from '../de';
+
+export const auth: typeof de.auth = {
+  welcomeTitle: 'Dismissed? You have three weeks.',
+  welcomeMessage: 'Photograph the letter, learn your deadline, check your chances. Free.',
+  email: 'E-mail address',
+  emailPlaceholder: 'name@example.com',
+  emailHint: 'Use your private address, not your employer’s.',
+  inviteCode: 'Law firm code',
+  inviteCodeHint: 'You’ll find it in the invitation to your firm.',
+  showInviteCode: 'I have a law firm code',
+  hideInviteCode: 'Sign in without a law firm code',
+  sendCode: 'Send code',
+  privacyPromise: 'Servers in Germany · delete at any time',
+  terms: 'Terms of use',
+  privacy: 'Privacy',
+  imprint: 'Imprint',
+  codeTitle: 'Check your inbox',
+  codeMessage: 'We sent a code to <strong>{{email}}</strong>. It is valid for 10 minutes.',
+  code: 'Six-digit code',
+  codeHint: 'No e-mail? Check your spam folder too.',
+  signIn: 'Sign in',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way. The old one no longer works.',
+};
