@@ -67,6 +67,7 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
       minReconnectionDelay: 500 + Math.random() * 1000,
       connectionTimeout: 10_000,
       maxEnqueuedMessages: 0,
+      shouldReconnectOnClose: ({ code }) => code !== UNAUTHORIZED_CLOSE_CODE,
     });
     // The token is sent as a frame, because servers log the query string.
     socket.onopen = () => socket?.send(JSON.stringify({ token: options.token }));

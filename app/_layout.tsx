@@ -1,14 +1,21 @@
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { GuardedStack } from '@/components/shell/GuardedStack';
+import { NavigationTheme } from '@/components/shell/NavigationTheme';
+import { fontAssets, UiProvider } from '@/components/ui';
 import { useSessionStore } from '@/store';
+
+export { RecoveryScreen as ErrorBoundary } from '@/components/shell/RecoveryScreen';
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  const isReady = useSessionStore((state) => state.status !== 'restoring');
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isRestored = useSessionStore((state) => state.status !== 'restoring');
+  // After a font error, the system's font is better than no app.
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -16,9 +23,10 @@ export default function RootLayout() {
 
   if (!isReady) return null;
   return (
-    <>
-      <StatusBar style="auto" />
-      <GuardedStack />
-    </>
+    <NavigationTheme>
+      <UiProvider>
+        <GuardedStack />
+      </UiProvider>
+    </NavigationTheme>
   );
 }

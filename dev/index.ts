@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
+import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { AppRoot } from '@/AppRoot';
 
 import { browserAdapters } from './adapters';
 

@@ -3,6 +3,7 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Account } from '@/api/generated';
+import { UiProvider } from '@/components/ui/UiProvider';
 import { AdaptersContext } from '@/lib/adapters/context';
 import { StoresContext } from '@/store/context';
 import { createStores, type Stores } from '@/store/createStores';
@@ -63,7 +64,9 @@ export async function startTestApp() {
     /** The `wrapper` of `renderRouter` and `renderHook`. */
     Providers: ({ children }: { children: ReactNode }) => (
       <AdaptersContext value={adapters}>
-        <StoresContext value={app.stores}>{children}</StoresContext>
+        <StoresContext value={app.stores}>
+          <UiProvider>{children}</UiProvider>
+        </StoresContext>
       </AdaptersContext>
     ),
 

@@ -1,6 +1,6 @@
+import type { Adapters } from '@/lib/adapters/types';
 import { TextInput } from 'react-native';
 
-import type { Adapters } from '@/lib/adapters/types';
 
 import { DatePicker } from './DatePicker';
 import { readDeviceState, updateDeviceState } from './deviceState';
