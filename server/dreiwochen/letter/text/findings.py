@@ -1,6 +1,7 @@
 """The result of reading a letter's text."""
 
 from dataclasses import dataclass
+from typing import Generic, TypeVar
 
 from dreiwochen.letter.layout import Line
 from dreiwochen.rules.facts import LetterFacts
@@ -12,6 +13,19 @@ class Passage:
 
     page_index: int
     line: Line
+
+
+Value_co = TypeVar("Value_co", covariant=True)
+
+
+@dataclass(frozen=True)
+class Finding(Generic[Value_co]):
+    value: Value_co
+    passages: list[Passage]
+
+
+# The boolean LetterFacts fields that are true, each with its passages.
+Flags = dict[str, list[Passage]]
 
 
 @dataclass(frozen=True)

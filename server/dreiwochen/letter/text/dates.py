@@ -1,0 +1,111 @@
+"""Finds calendar dates in a sentence."""
+
+import re
+from calendar import monthrange
+from dataclasses import dataclass
+from datetime import date
+
+from dreiwochen.letter.text.sentences import Mention, Sentence
+
+MONTH_NAMES = (
+    "januar|january|janner|jan",
+    "februar|february|febr|feb",
+    "marz|march|mrz|mar",
+    "april|apr",
+    "mai|may",
+    "juni|june|jun",
+    "juli|july|jul",
+    "august|aug",
+    "september|sept|sep",
+    "oktober|october|okt|oct",
+    "november|nov",
+    "dezember|december|dez|dec",
+)
+MONTH_BY_NAME = {name: index + 1 for index, names in enumerate(MONTH_NAMES) for name in names.split("|")}
+
+_DAY = r"(?P<day>\d{1,2})"
+_MONTH = r"(?P<month>\d{1,2})"
+_MONTH_NAME = rf"(?P<month>{'|'.join(MONTH_BY_NAME)})(?![a-z])\.?"
+_OPTIONAL_YEAR = r"(?:,? ?(?P<year>(?:19|20)\d\d))?"
+_ORDINAL = r"(?:st|nd|rd|th)?"
+_SEPARATOR = r" ?[.,:]{1,2} ?"
+# A date that is attached to other digits or to a slash is part of a file number.
+_START = r"(?<![\d/])(?<!\d[.,-])"
+_END = r"(?![\d/]|[.,-]\d)"
+
+DATE_FORMATS = tuple(
+    re.compile(_START + source + _END)
+    for source in (
+        rf"{_DAY}{_SEPARATOR}{_MONTH}(?:{_SEPARATOR}| )?(?P<year>(?:19|20)\d\d)",  # 31.03.2027
+        rf"{_DAY}[.,]{_MONTH}[.,](?P<year>\d\d)",  # 28.2.27
+        rf"(?P<year>20\d\d)-{_MONTH}-{_DAY}",  # 2027-03-31
+        rf"{_DAY}(?P<slash>[/-]){_MONTH}[/-](?P<year>20\d\d)",  # 31/03/2027
+        rf"{_DAY}{_ORDINAL}[.,]? ?(?:of )?{_MONTH_NAME}{_OPTIONAL_YEAR}",  # 31. März 2027
+        rf"\b{_MONTH_NAME} {_DAY}{_ORDINAL}{_OPTIONAL_YEAR}",  # March 31, 2027
+        rf"{_DAY}\. ?{_MONTH}\.(?! ?\d)(?![a-z])",  # 31.3.
+        # Ende März, mit Ablauf des Monats März 2027
+        rf"\b(?:(?:monats)?ende|ablauf|end of)(?: des)?(?: monats?)? {_MONTH_NAME}{_OPTIONAL_YEAR}",
+        r"\b(?:jahresende|ende (?:des|dieses) jahres|end of (?:the|this) year)(?: (?P<year>20\d\d))?",
+        r"(?P<this_month>\bende (?:dieses|des laufenden|des) monats)(?! \w)",
+    )
+)
+
+
+@dataclass(frozen=True)
+class DateMention:
+    mention: Mention
+    # None stands for the month's last day.
+    day: int | None
+    # None stands for the month of the reference date.
+    month: int | None
+    year: int | None
+
+    def resolve(self, reference_date: date | None = None) -> date | None:
+        """Return the date, or None if it does not exist.
+
+        A date without a year is the first such date from `reference_date` on.
+        """
+        if self.year is not None and self.month is not None:
+            return self._create_date(self.year, self.month)
+        if reference_date is None:
+            return None
+        month = reference_date.month if self.month is None else self.month
+        candidates = (self._create_date(reference_date.year + offset, month) for offset in (0, 1))
+        return next((each for each in candidates if each and each >= reference_date), None)
+
+    def _create_date(self, year: int, month: int) -> date | None:
+        if not 1 <= month <= 12:
+            return None
+        last_day = monthrange(year, month)[1]
+        day = last_day if self.day is None else self.day
+        return date(year, month, day) if 1 <= day <= last_day else None
+
+
+def find_dates(sentence: Sentence) -> list[DateMention]:
+    """Return the dates of `sentence` from left to right. Where formats overlap, the first one listed wins."""
+    matches: list[re.Match[str]] = []
+    for date_format in DATE_FORMATS:
+        for match in date_format.finditer(sentence.text):
+            if all(match.end() <= other.start() or other.end() <= match.start() for other in matches):
+                matches.append(match)
+    dates = (_parse_match(sentence, match) for match in sorted(matches, key=lambda match: match.start()))
+    return [date_mention for date_mention in dates if date_mention]
+
+
+def _parse_match(sentence: Sentence, match: re.Match[str]) -> DateMention | None:
+    parts = match.groupdict()
+    mention = Mention(sentence, *match.span())
+    if "this_month" in parts:
+        # "Mit einer Frist von vier Wochen zum Ende des Monats" names no month.
+        return None if "frist" in sentence.text else DateMention(mention, day=None, month=None, year=None)
+    day = int(parts["day"]) if parts.get("day") else None
+    month_text = parts.get("month", "dezember")
+    month = MONTH_BY_NAME.get(month_text) or int(month_text)
+    year = int(parts["year"]) if parts.get("year") else None
+    if year is not None and year < 100:
+        year += 2000 if year < 60 else 1900
+    if parts.get("slash") == "/" and day is not None and day <= 12 and day != month:
+        if month <= 12:
+            return None  # 04/05/2027 is April in American and May in British letters.
+        day, month = month, day
+    return DateMention(mention, day, month, year)

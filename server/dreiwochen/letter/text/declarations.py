@@ -1,0 +1,56 @@
+"""The sentences in which the sender terminates a contract here and now."""
+
+from collections.abc import Sequence
+
+from dreiwochen.letter.text.patterns import CONDITION, CONTRACT, compile_phrases
+from dreiwochen.letter.text.sentences import Mention, Sentence, find_mentions
+
+# "Wir kündigen an" announces something.
+_NO_ANNOUNCEMENT = r"\b(?! (?:\w+ ){0,8}an[.,:])"
+_COMPELLED = r"(?:müssen|muss|gezwungen|veranlasst|entschieden|entschlossen|beschlossen|bleibt|bedauern)\b"
+DECLARATION = compile_phrases(
+    rf"(?:kündigen?|entlassen?) (?:wir|ich|ihnen|dir|hiermit|daher|deshalb){_NO_ANNOUNCEMENT}",
+    rf"(?:wir|ich|und) (?:kündigen?|entlassen?){_NO_ANNOUNCEMENT}",
+    r"kündigt (?:\w+ ){0,8}(?:hiermit|ihnen|das|den)\b",
+    rf"(?:hiermit|namens) … kündig(?:en|e|t){_NO_ANNOUNCEMENT}",
+    rf"{_COMPELLED} … (?:kündigen|entlassen)\b",
+    r"(?:dass|weshalb) (?:wir|ich)\b … (?:kündigen?|beenden?)\b",
+    r"(?:wird|werden|bist|sind|ist)\b … (?:gekündigt|entlassen|gefeuert)\b",
+    r"(?:sprechen?|erklären?|erteilen?) (?:wir|ich|ihnen|dir|hiermit)\b … \w*kündigung\b",
+    r"\w*kündigung (?:\w+ ){0,3}(?:aussprechen|auszusprechen)",
+    r"(?:erhalten sie|erhältst du|bekommst du) (?:\w+ ){0,3}(?:die|ihre|deine) (?:\w+ )?kündigung",
+    rf"(?:beenden?|lösen?) (?:wir|ich)\b … {CONTRACT}",
+    rf"(?:wir|ich) (?:beenden?|lösen?)\b … {CONTRACT}",
+    rf"{_COMPELLED} … {CONTRACT} … (?:beenden|aufzulösen|auflösen)",
+    rf"{CONTRACT} … (?:sofort|fristlos|hiermit) … beendet",
+    r"(?:we|i|hereby) (?:\w+ ){0,5}terminat(?:e|ing)\b",
+    r"(?:is|are|will be) (?:\w+ ){0,2}(?:terminated|dismissed)",
+    r"(?:give|giving|serve|serves as|constitutes) (?:\w+ ){0,3}notice",
+    r"decided to end your",
+)
+# These words make a conditional sentence a declaration all the same.
+PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich|unwirksam|nicht bereits|precaution")
+IMMEDIACY = compile_phrases(r"hiermit|hereby")
+# Mutual, planned, possible, past or denied: no declaration by this letter.
+NO_DECLARATION = compile_phrases(
+    r"einvernehm|mutual|beabsichtig|erwägen",
+    r"(?:kann|können|könnten?|berechtigt) … (?:gekündigt|kündigen|beenden)",
+    r"gekündigt (?:haben|hast|hat|worden)|(?:haben sie|sie haben|du hast|hast du) … gekündigt",
+    r"(?:nicht|keine|not) (?:\w+ ){0,2}(?:\w*kündig|terminat)|kündigen? (?:\w+ ){0,4}nicht\W*$",
+)
+# "Hiermit erteile ich Ihnen eine Abmahnung und ..."
+OTHER_ACT = compile_phrases(r"(?:hiermit|hereby) (?:\w+ ){0,4}(?:abmahnung|ab\b|warn)")
+
+
+def find_declarations(sentences: Sequence[Sentence]) -> list[Mention]:
+    """Return one mention for each sentence that declares a termination."""
+    declarations: dict[Sentence, Mention] = {}
+    for mention in find_mentions(DECLARATION, sentences):
+        if not (_is_threat(mention.sentence) or NO_DECLARATION.search(mention.clause)):
+            declarations.setdefault(mention.sentence, mention)
+    return list(declarations.values())
+
+
+def _is_threat(sentence: Sentence) -> bool:
+    is_immediate = sentence.contains(IMMEDIACY) and not sentence.contains(OTHER_ACT)
+    return sentence.contains(CONDITION) and not is_immediate and not sentence.contains(PRECAUTION)

@@ -1,0 +1,91 @@
+"""How the letter was sent, and whether it claims to need no signature (§ 623 BGB)."""
+
+import re
+
+from dreiwochen.letter.text.document import Document
+from dreiwochen.letter.text.findings import Flags, Passage
+from dreiwochen.letter.text.patterns import compile_phrases
+from dreiwochen.letter.text.sentences import find_mention, find_mentions, join_segments
+
+_CHANNEL = r"(?:e ?mail|mail|(?:tele)?fax|whats ?app|sms)\b"
+_BY_CHANNEL = rf"(?:per|via|by|als|mit) {_CHANNEL}"
+ADVANCE_COPY = compile_phrases(
+    rf"(?:vorab|zusätzlich|in advance|advance copy) (?:\w+ ){{0,3}}{_BY_CHANNEL}",
+    rf"{_BY_CHANNEL} (?:\w+ )?(?:vorab|voraus|in advance)",
+    rf"{_BY_CHANNEL} (?:und|sowie|and) (?:\w+ ){{0,2}}(?:post|bote|einschreiben|einwurf|brief|courier|registered)",
+    rf"(?:post|boten?|einschreiben) (?:und|sowie) {_BY_CHANNEL}",
+)
+# In the head: "Per E-Mail an: ...".
+DELIVERY_NOTE = compile_phrases(rf"(?:(?:nur|ausschließlich|versand|zustellung|sent|only) )*{_BY_CHANNEL}")
+_ELECTRONICALLY = (
+    rf"(?:{_BY_CHANNEL}|elektronisch\b|in elektronischer form|digital\b|electronically|über das \w*portal)"
+)
+_THIS_LETTER = (
+    r"(?:(?:diese[s]?|die|das) (?:\w*schreiben|kündigung|dokument|mitteilung)|this (?:letter|notice))"
+)
+DELIVERY_STATEMENT = compile_phrases(
+    rf"{_THIS_LETTER} … (?:nur|ausschließlich|lediglich|only|solely) {_ELECTRONICALLY}",
+    rf"{_THIS_LETTER} … {_ELECTRONICALLY} (?:zugestellt|übermittelt|versandt|versendet|zu\b|only)",
+    rf"(?:zustellung|versand|übermittlung) (?:\w+ ){{0,3}}{_ELECTRONICALLY}",
+    rf"(?:erhalten sie|sie erhalten) {_THIS_LETTER} (?:\w+ )?{_ELECTRONICALLY}",
+    r"(?:mit )?dieser? (?:e ?mail|sms|whats ?app)|this e ?mail",
+    r"von meinem \w+ (?:\w+ )?gesendet|gesendet (?:von|mit) |sent from my",
+    r"kein\w? (?:\w+ )?(?:postversand|papierform|original per post)|no (?:hard|paper) copy",
+)
+OTHER_DOCUMENT = compile_phrases(r"abrechnung|bescheinigung|zeugnis|agentur")
+MAIL_HEADER = re.compile(r"(von|an|gesendet|cc|from|to|sent)(?::|$| (?:mich|me)\b)")
+MESSENGER_LABEL = re.compile(
+    r"(?:online|zuletzt online.*|zul\. online.*|nachricht(?: schreiben)?|imessage|sms|whatsapp|zugestellt|gelesen"
+    r"|heute|gestern|posteingang|antworten|allen antworten|weiterleiten|inbox|reply|forward)"
+)
+# A message's time stands alone or at the end of its last line.
+TIME_STAMP = re.compile(r"(?<!\bum )(?<!bis )(?<![\d:-])[0-2]?\d:[0-5]\d(?: \S{1,2})?$")
+FAX_HEADER = compile_phrases(r"\d\d:\d\d … (?:fax\b|s \d+/\d+)", r"telefax\W*$|faxnachricht")
+MIN_INTERFACE_SIGNS = 2
+
+SIGNATURE_SUBSTITUTE = compile_phrases(
+    r"ohne (?:\w+ )?unterschrift (?:\w+ )?(?:gültig|wirksam|rechts)|gültig ohne unterschrift",
+    r"(?:bedarf|benötigt|trägt|enthält) (?:\w+ ){0,2}keiner? (?:\w+ )?unterschrift",
+    r"unterschrift (?:\w+ ){0,2}nicht (?:erforderlich|notwendig|nötig)",
+    r"(?:elektronisch|digital) (?:signiert|unterschrieben|unterzeichnet)|(?:elektronische|digitale)\w? signatur",
+    r"maschinell erstellt|docusign|adobe sign",
+    r"(?:electronically|digitally) signed|signed (?:electronically|digitally)|without (?:a )?signature",
+)
+
+
+def find_delivery_flags(document: Document) -> Flags:
+    flags: Flags = {}
+    advance_copy = find_mention(ADVANCE_COPY, document.sentences)
+    if advance_copy:
+        flags["is_advance_electronic_copy"] = advance_copy.passages
+    electronic = _find_interface(document) or ([] if advance_copy else _find_delivery_wording(document))
+    if electronic:
+        flags["is_electronic_delivery"] = electronic
+    substitute = find_mention(SIGNATURE_SUBSTITUTE, document.sentences)
+    if substitute:
+        flags["has_signature_substitute"] = substitute.passages
+    return flags
+
+
+def _find_interface(document: Document) -> list[Passage]:
+    """Return the labels that a mail program, messenger or fax machine puts around a message."""
+    signs = [
+        segment
+        for segment in document.segments
+        if MAIL_HEADER.match(segment.text)
+        or MESSENGER_LABEL.fullmatch(segment.text)
+        or TIME_STAMP.search(segment.text)
+    ]
+    if len(signs) < MIN_INTERFACE_SIGNS:
+        signs = [segment for segment in document.head if FAX_HEADER.match(segment.text)]
+    return [Passage(segment.page_index, segment.line) for segment in signs]
+
+
+def _find_delivery_wording(document: Document) -> list[Passage]:
+    for mention in find_mentions(DELIVERY_NOTE, (join_segments([segment]) for segment in document.head)):
+        if mention.start == 0:
+            return mention.passages
+    for mention in find_mentions(DELIVERY_STATEMENT, document.sentences):
+        if not OTHER_DOCUMENT.search(mention.clause):
+            return mention.passages
+    return []

@@ -1,0 +1,76 @@
+"""The wording around an end date, and around the dates that are not one."""
+
+import re
+
+from dreiwochen.letter.text.dismissal_kind import FALLBACK, ORDINARY, PHASE_OUT
+from dreiwochen.letter.text.patterns import CONTRACT, compile_phrases
+
+# Directly before or after the date
+
+_WEEKDAY = r"(?:(?:\w+tag|mittwoch|\w+day) (?:de[mn] )?)?"
+END_PREPOSITION = compile_phrases(
+    rf"(?:mit (?:wirkung|ablauf) (?:zum|vom|des|am)|(?:zum )?(?:ablauf|ende) des|bis zum) {_WEEKDAY}$",
+    rf"(?:zum|zu|per|auf den|am|de[rmn]|mit|bis|ab|also|somit|mithin|d ?h) {_WEEKDAY}$",
+    rf"(?:with effect from|effective(?: as of| on| from)?|as (?:of|at)|on|is|be|at the|to|i ?e) {_WEEKDAY}$",
+    r"\w*(?:datum|termin|zeitpunkt|ende|arbeitstag|date) $",
+)
+START_PREPOSITION = compile_phrases(r"seit (?:dem )?$", r"(?:\w*vertrag\w*|schreiben) ab (?:dem )?$")
+# "Das zum 1. April 2019 begonnene Arbeitsverhältnis"
+START_PARTICIPLE = re.compile(
+    r" (?:(?:mit|zwischen|bei|ihnen|dir|uns|und) ){0,4}"
+    r"(?:begonnen|begrundet|bestehend|befristet|\w*geschlossen|eingegangen|unterzeichnet|angeboten)e"
+)
+
+# The sentence
+
+NOTICE_VERB = compile_phrases(r"(?:ge)?kündig(?:en|e|t)\b|beenden?\b|entlassen?\b|terminate")
+NOTICE_TOPIC = compile_phrases(
+    r"\w*kündig|ordentlich|fristgerecht|fristgemäß|auslauffrist|terminat|notice", NOTICE_VERB.pattern
+)
+END_STATEMENT = compile_phrases(
+    rf"{CONTRACT} … (?:endet|enden|beendet|ende\b|läuft|aufgelöst|ends?\b|expires?\b|cease)",
+    rf"(?:endet|beenden?|läuft|ende des|beendigung des) … {CONTRACT}",
+    r"(?:e[rs]|sie|dieses?) (?:endet|läuft)",
+    r"(?:kündigungs|auslauf)?frist\b … (?:endet|läuft)",
+    r"kündigung\b … (?:wirksam|wirkt|erfolgt|gilt)",
+    r"(?:beendigungs|austritts|kündigungs|end)(?:datum|termin|zeitpunkt)|vertragsende",
+    r"scheide\w+ … aus\b",
+    r"(?:termination|end) date|notice period … (?:end|expire)",
+)
+# The end that the contract itself sets, which a dismissal may bring forward.
+AGREED_END = compile_phrases(
+    r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)|ohnehin"
+)
+# Spells out the date of the sentence before it: "Das ist nach unserer Berechnung der ...".
+CALCULATION = compile_phrases(
+    r"(?:dies|das|dieser|es) (?:ist|wäre|dürfte|entspricht|fällt)|(?:ist|wäre) (?:dies|das)\b",
+    r"(?:unsere[rn]|meiner) (?:be)?rechnung|ergibt sich|errechnet",
+    r"our calculation|this is|this will be|that is",
+)
+LAST_DAY = compile_phrases(r"letzte[rn]? (?:arbeits|beschäftigungs)?tag|last (?:working )?day")
+FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist", END_STATEMENT.pattern)
+
+# The clause
+
+END_TOPIC = compile_phrases(NOTICE_TOPIC.pattern, r"beend|letzte", CONTRACT)
+FIXED_TERM_TOPIC = compile_phrases(r"\w*befrist|endet|läuft|fixed|expire", CONTRACT)
+# A clause on one of these subjects dates that subject, unless the dismissal is named nearer to the date.
+OTHER_TOPIC = compile_phrases(
+    r"\w*urlaub|freistell|freigestellt|stellen? (?:wir|ich)\b|zurück|rückgabe|herauszugeben|abzugeben|geben sie",
+    r"betriebsrat|personalrat|mitarbeitervertretung|angehört|anhörung|zugestimmt|\w+amt\b|bescheid",
+    r"angebot|annahme|annehmen|bieten|biete\b|fortzusetzen|neuen? (?:bedingungen|stelle)",
+    r"\w*(?:still(?:ge)?leg|schließung)|schließen|eingestellt|einstell|einzustellen|entfällt|wegfall|aufgegeben",
+    r"melden|agentur|zeugnis|abfindung|gehalt|lohn|vergütung|abmahnung|abgemahnt|eröffnet|elternzeit",
+    r"(?:die|ihre|deine) probezeit|probezeit (?:endet|läuft)|befrist|\w*wohnung|auftrag|kunde|wettbewerb",
+    r"return|leave|vacation|holiday|released|council|offer|severance|salary|clos(?:e|ing|ure)",
+)
+# The clause's own verb comes after the date: "da der Standort zum 31. März geschlossen wird".
+OTHER_VERB = compile_phrases(
+    r"geschlossen|schließ|still(?:ge)?leg|eingestellt|einstellen|entfällt|wegfällt|frei(?:gestellt)?\b",
+    r"zurück|abzugeben|räumen|verlager|aufge(?:ben|geben)|angehört|erschienen",
+)
+# The employee's own notice, or an earlier one.
+OTHER_DISMISSAL = compile_phrases(r"(?:ihre|deine)r? (?:eigen)?kündigung … (?:erhalten|eingegangen)")
+OPEN_DATE = compile_phrases(r"nächst|frühest|next possible")
+IMMEDIATE_END = compile_phrases(r"fristlos|mit (?:dem )?zugang|without notice")
+LATER_END = compile_phrases(FALLBACK.pattern, ORDINARY.pattern, PHASE_OUT.pattern, r"spätestens")

@@ -1,0 +1,95 @@
+"""Splits recognised lines into columns, and finds a segment's neighbours on the page."""
+
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from itertools import pairwise
+from statistics import median
+
+from dreiwochen.letter.layout import Box, Line, TextPage, Word
+from dreiwochen.letter.text.spelling import normalize_word
+
+# A gap wider than this many word heights separates two columns.
+COLUMN_GAP = 2.5
+# Bounds that keep neighbour searches linear in the page count. A dense page has 150 segments.
+MAX_SEGMENTS_PER_PAGE = 400
+MAX_WORDS_PER_SEGMENT = 60
+
+
+@dataclass(frozen=True, eq=False)
+class Segment:
+    """The words of one line that belong to one column."""
+
+    page_index: int
+    line: Line
+    box: Box
+    word_height: float
+    # Normalised; `line.text` is the printed spelling.
+    text: str
+
+    @property
+    def word_count(self) -> int:
+        return len(self.text.split())
+
+    @property
+    def center_y(self) -> float:
+        return (self.box.top + self.box.bottom) / 2
+
+
+def split_segments(page: TextPage, page_index: int) -> list[Segment]:
+    segments = []
+    for line in page.lines:
+        for words in _split_columns(line):
+            text = " ".join(filter(None, (normalize_word(word.text) for word in words)))
+            if text:
+                column = Line(tuple(words))
+                segments.append(Segment(page_index, column, column.box, _get_word_height(column), text))
+    return segments[:MAX_SEGMENTS_PER_PAGE]
+
+
+def find_segment_below(segment: Segment, others: Iterable[Segment], max_lines: float = 2) -> Segment | None:
+    below = [other for other in others if is_below(other, segment, max_lines)]
+    return min(below, key=lambda other: other.box.top, default=None)
+
+
+def find_segment_above(segment: Segment, others: Iterable[Segment], max_lines: float = 2) -> Segment | None:
+    above = [other for other in others if is_below(segment, other, max_lines)]
+    return max(above, key=lambda other: other.box.top, default=None)
+
+
+def find_segment_left(segment: Segment, others: Iterable[Segment]) -> Segment | None:
+    left = [other for other in others if is_same_row(other, segment) and other.box.right <= segment.box.left]
+    return max(left, key=lambda other: other.box.right, default=None)
+
+
+def is_same_row(first: Segment, second: Segment) -> bool:
+    tolerance = 0.6 * max(first.word_height, second.word_height)
+    return first.page_index == second.page_index and abs(first.center_y - second.center_y) <= tolerance
+
+
+def is_below(lower: Segment, upper: Segment, max_lines: float) -> bool:
+    """Return whether `lower` is in the column of `upper`, at most `max_lines` word heights below it."""
+    return (
+        lower.page_index == upper.page_index
+        and lower.center_y > upper.center_y
+        and not is_same_row(lower, upper)
+        and lower.box.top - upper.box.bottom <= max_lines * max(lower.word_height, upper.word_height)
+        and lower.box.left < upper.box.right
+        and upper.box.left < lower.box.right
+    )
+
+
+def _get_word_height(line: Line) -> float:
+    return max(1, median(word.box.height for word in line.words))
+
+
+def _split_columns(line: Line) -> Iterator[list[Word]]:
+    if not line.words:
+        return
+    max_gap = COLUMN_GAP * _get_word_height(line)
+    column = [line.words[0]]
+    for previous, word in pairwise(line.words):
+        if word.box.left - previous.box.right > max_gap or len(column) == MAX_WORDS_PER_SEGMENT:
+            yield column
+            column = []
+        column.append(word)
+    yield column

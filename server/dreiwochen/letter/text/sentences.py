@@ -1,0 +1,183 @@
+"""Joins segments into sentences, and maps a match in a sentence back to the words on the page."""
+
+import re
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from dreiwochen.letter.layout import Line, Word
+from dreiwochen.letter.text.findings import Passage
+from dreiwochen.letter.text.patterns import NEGATION, Pattern
+from dreiwochen.letter.text.segments import Segment, is_below, is_same_row
+from dreiwochen.letter.text.spelling import normalize_word
+
+# Bounds the backtracking of every pattern.
+MAX_WORDS_PER_SENTENCE = 120
+# A line with this many words is running text, not a heading or an address.
+MIN_WORDS_IN_RUNNING_TEXT = 5
+
+# A full stop after one of these ends no sentence: an ordinal, an initial or an abbreviation.
+ABBREVIATION = re.compile(
+    r"\(?(?:\d{1,2}|\d{1,2}\.\d{1,2}|(?:[a-z]\.)*[a-z]|abs|nr|ziff|gem|bzw|ggf|inkl|zzgl|vgl|ca|co|dr|prof|hr|fr"
+    r"|mr|mrs|ms|str|az|ppa|gez|geb|sec|no|jan|feb|febr|mrz|apr|aug|sep|sept|okt|nov|dez)\."
+)
+CLAUSE_BOUNDARY = re.compile(r"[,;] | (?:und|aber|sondern|and|but) ")
+HYPHENATED = re.compile(r"[^\W\d]{2}[-¬‐=]$")  # noqa: RUF001
+
+
+@dataclass(frozen=True)
+class Token:
+    text: str
+    # Two entries for a word that is hyphenated across lines.
+    sources: tuple[tuple[Segment, Word], ...]
+
+    @property
+    def printed_text(self) -> str:
+        *heads, (_, tail) = self.sources
+        return "".join(word.text[:-1] for _, word in heads) + tail.text
+
+
+@dataclass(frozen=True, eq=False)
+class Sentence:
+    tokens: tuple[Token, ...]
+    # The tokens' texts, joined by spaces.
+    text: str
+
+    @property
+    def first_segment(self) -> Segment:
+        return self.tokens[0].sources[0][0]
+
+    def contains(self, pattern: Pattern) -> bool:
+        return pattern.search(self.text) is not None
+
+
+@dataclass(frozen=True)
+class Mention:
+    """The characters from `start` to `end` of a sentence."""
+
+    sentence: Sentence
+    start: int
+    end: int
+
+    @property
+    def text_before(self) -> str:
+        return self.sentence.text[: self.start]
+
+    @property
+    def text_after(self) -> str:
+        return self.sentence.text[self.end :]
+
+    @property
+    def clause(self) -> str:
+        head = CLAUSE_BOUNDARY.split(self.text_before)[-1]
+        tail = CLAUSE_BOUNDARY.split(self.text_after, maxsplit=1)[0]
+        return head + self.sentence.text[self.start : self.end] + tail
+
+    @property
+    def is_negated(self) -> bool:
+        return NEGATION.search(self.clause) is not None
+
+    @property
+    def tokens(self) -> tuple[Token, ...]:
+        first_index = self.text_before.count(" ")
+        last_index = self.sentence.text[: self.end].rstrip().count(" ")
+        return self.sentence.tokens[first_index : last_index + 1]
+
+    @property
+    def confidence(self) -> float:
+        return min(word.confidence for token in self.tokens for _, word in token.sources)
+
+    @property
+    def passages(self) -> list[Passage]:
+        sources = (source for token in self.tokens for source in token.sources)
+        return [
+            Passage(segment.page_index, Line(tuple(word for _, word in group)))
+            for segment, group in groupby(sources, key=lambda source: source[0])
+        ]
+
+
+def find_mentions(pattern: Pattern, sentences: Iterable[Sentence]) -> Iterator[Mention]:
+    for sentence in sentences:
+        for match in pattern.finditer(sentence.text):
+            yield Mention(sentence, *match.span())
+
+
+def find_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | None:
+    return next(find_mentions(pattern, sentences), None)
+
+
+def find_affirmed_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | None:
+    return next((mention for mention in find_mentions(pattern, sentences) if not mention.is_negated), None)
+
+
+def reject_sentences(pattern: Pattern, sentences: Iterable[Sentence]) -> list[Sentence]:
+    return [sentence for sentence in sentences if not sentence.contains(pattern)]
+
+
+def mention_sentence(sentence: Sentence) -> Mention:
+    return Mention(sentence, 0, len(sentence.text))
+
+
+def split_sentences(segments: Sequence[Segment]) -> list[Sentence]:
+    paragraphs: list[list[Segment]] = []
+    for segment in segments:
+        if paragraphs and _is_continued(paragraphs[-1][-1], segment):
+            paragraphs[-1].append(segment)
+        else:
+            paragraphs.append([segment])
+    return [sentence for paragraph in paragraphs for sentence in _split_paragraph(paragraph)]
+
+
+def join_segments(segments: Sequence[Segment]) -> Sentence:
+    """Return `segments` as one sentence, whatever their punctuation."""
+    return _create_sentence(_create_tokens(segments))
+
+
+def _is_continued(previous: Segment, segment: Segment) -> bool:
+    last_word = previous.line.words[-1].text
+    is_open_ended = last_word[0].islower() or last_word.endswith((",", "-"))
+    if is_open_ended or segment.line.text[0].islower():
+        return True
+    is_adjacent = is_below(segment, previous, max_lines=1.3) or is_same_row(segment, previous)
+    is_wrapped_date = ABBREVIATION.fullmatch(last_word) is not None
+    return is_adjacent and (previous.word_count >= MIN_WORDS_IN_RUNNING_TEXT or is_wrapped_date)
+
+
+def _create_tokens(segments: Sequence[Segment]) -> list[Token]:
+    tokens: list[Token] = []
+    for segment in segments:
+        for index, word in enumerate(segment.line.words):
+            token = Token(normalize_word(word.text), ((segment, word),))
+            if index == 0 and tokens and _is_hyphenated(tokens[-1], word):
+                sources = tokens.pop().sources + token.sources
+                token = Token(normalize_word(Token("", sources).printed_text), sources)
+            if token.text:
+                tokens.append(token)
+    return tokens
+
+
+def _is_hyphenated(token: Token, next_word: Word) -> bool:
+    is_conjunction = next_word.text in ("und", "oder")
+    has_hyphen = len(token.sources) == 1 and HYPHENATED.search(token.printed_text) is not None
+    return has_hyphen and next_word.text[:1].islower() and not is_conjunction
+
+
+def _create_sentence(tokens: Sequence[Token]) -> Sentence:
+    return Sentence(tuple(tokens), " ".join(token.text for token in tokens))
+
+
+def _split_paragraph(paragraph: Sequence[Segment]) -> Iterator[Sentence]:
+    tokens: list[Token] = []
+    for token in _create_tokens(paragraph):
+        if tokens and (_is_sentence_end(tokens[-1], token) or len(tokens) == MAX_WORDS_PER_SENTENCE):
+            yield _create_sentence(tokens)
+            tokens = []
+        tokens.append(token)
+    if tokens:
+        yield _create_sentence(tokens)
+
+
+def _is_sentence_end(token: Token, next_token: Token) -> bool:
+    if not token.text.endswith((".", "!", "?")) or next_token.printed_text[0].islower():
+        return False
+    return ABBREVIATION.fullmatch(token.text) is None and not re.match(r"20\d\d\b", next_token.text)
