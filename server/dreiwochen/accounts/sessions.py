@@ -1,0 +1,60 @@
+"""Session tokens. A token only names a session row, so deleting the row ends it at once."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, insert, select, update
+from sqlalchemy.orm import Session
+
+from dreiwochen.accounts.models import LoginSession, User
+from dreiwochen.core.context import Context
+from dreiwochen.core.errors import UnauthorizedError
+from dreiwochen.core.identity import Identity
+from dreiwochen.core.settings import Settings
+
+IDLE_TIMEOUT = timedelta(days=90)
+# last_used_at is written at most this often, which keeps reads free of writes.
+LAST_USE_RESOLUTION = timedelta(hours=1)
+TOKEN_ALGORITHM = "HS256"
+
+
+def create_session(session: Session, user: User) -> Identity:
+    session_id = session.execute(
+        insert(LoginSession).values(user_id=user.id).returning(LoginSession.id)
+    ).scalar_one()
+    return Identity(user_id=user.id, role=user.role, session_id=session_id)
+
+
+def encode_token(settings: Settings, identity: Identity) -> str:
+    claims = {"sid": str(identity.session_id)}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(context: Context, token: str) -> Identity:
+    session_id = _decode_session_id(context.settings, token)
+    now = context.clock()
+    with context.database.open_service_session("app_auth") as session:
+        row = session.execute(
+            select(User.id, User.role, LoginSession.last_used_at)
+            .join(LoginSession)
+            .where(LoginSession.id == session_id)
+        ).one_or_none()
+        if row is None or now - row.last_used_at > IDLE_TIMEOUT:
+            raise UnauthorizedError("the session has ended")
+        if now - row.last_used_at > LAST_USE_RESOLUTION:
+            session.execute(update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now))
+    return Identity(user_id=row.id, role=row.role, session_id=session_id)
+
+
+def end_session(context: Context, identity: Identity) -> None:
+    with context.database.open_service_session("app_auth") as session:
+        session.execute(delete(LoginSession).where(LoginSession.id == identity.session_id))
+
+
+def _decode_session_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise UnauthorizedError("the token is invalid") from error
+    return UUID(claims["sid"])

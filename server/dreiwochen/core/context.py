@@ -1,0 +1,23 @@
+from datetime import date
+
+from dreiwochen.core.clock import Clock, to_berlin_date
+from dreiwochen.core.database import Database
+from dreiwochen.core.mail import MailSender
+from dreiwochen.core.settings import Settings
+from dreiwochen.core.storage import FileStorage
+
+
+class Context:
+    """The dependencies that an entry point hands to the API or the worker."""
+
+    def __init__(self, settings: Settings, clock: Clock, mail_sender: MailSender) -> None:
+        self.settings = settings
+        self.clock = clock
+        self.mail_sender = mail_sender
+        self.database = Database(settings.database_url, settings.database_pool_size, clock)
+        self.storage = FileStorage(
+            settings.storage_directory, bytes.fromhex(settings.storage_key.get_secret_value())
+        )
+
+    def get_today(self) -> date:
+        return to_berlin_date(self.clock())

@@ -1,0 +1,72 @@
+"""Transactions that always run under a database role, so that row-level security applies."""
+
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import DateTime, Text, create_engine, func, select, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from dreiwochen.core.clock import Clock
+from dreiwochen.core.identity import Identity, UserRole
+
+ServiceRole = Literal["app_auth", "app_worker", "app_maintenance"]
+
+DATABASE_ROLES: dict[UserRole, str] = {
+    "employee": "app_employee",
+    "lawyer": "app_lawyer",
+    "admin": "app_operator",
+}
+
+SET_TRANSACTION_CONTEXT = text(
+    "SELECT set_config('role', :role, true), set_config('app.user_id', :user_id, true),"
+    " set_config('app.now', :now, true)"
+)
+
+
+class Base(DeclarativeBase):
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        Literal: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB(none_as_null=True),
+        list[str]: ARRAY(Text),
+        list[UUID]: ARRAY(POSTGRESQL_UUID),
+    }
+
+
+class Database:
+    def __init__(self, url: str, pool_size: int, clock: Clock) -> None:
+        self._clock = clock
+        self.engine = create_engine(
+            url,
+            pool_size=pool_size,
+            max_overflow=0,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            # app_none has no grants, so a connection without a transaction context can read nothing.
+            connect_args={"options": "-c role=app_none -c jit=off -c timezone=UTC", "connect_timeout": 5},
+        )
+
+    def open_session(self, identity: Identity) -> AbstractContextManager[Session]:
+        """Open one transaction as the user; it commits when the block ends without an error."""
+        return self._open_session(DATABASE_ROLES[identity.role], str(identity.user_id))
+
+    def open_service_session(self, role: ServiceRole) -> AbstractContextManager[Session]:
+        return self._open_session(role, user_id="")
+
+    @contextmanager
+    def _open_session(self, role: str, user_id: str) -> Iterator[Session]:
+        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+            context = {"role": role, "user_id": user_id, "now": self._clock().isoformat()}
+            session.execute(SET_TRANSACTION_CONTEXT, context)
+            yield session
+
+
+def acquire_transaction_lock(session: Session, key: str) -> None:
+    """Serialise all transactions that use the same key."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

@@ -1,0 +1,46 @@
+"""Settings from the environment; .env.example describes each."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def normalise_scheme(cls, database_url: str) -> str:
+        """Accept the `postgres://` that hosting providers print; SQLAlchemy knows only `postgresql://`."""
+        return database_url.replace("postgres://", "postgresql://", 1)
+
+
+class Settings(DatabaseSettings):
+    database_pool_size: int = Field(default=10, ge=1)
+    secret_key: SecretStr = Field(min_length=32)
+    storage_key: SecretStr = Field(min_length=64, max_length=64)
+    storage_directory: Path
+    cors_origins: list[str] = []
+    analysis_concurrency: int = Field(default=2, ge=1)
+
+    codes_per_address_per_hour: int = 5
+    codes_per_client_per_hour: int = 100
+    cases_per_day: int = 10
+    analyses_per_day: int = 30
+    storage_bytes_per_employee: int = 2**30
+    messages_per_minute: int = 60
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+
+    host: str = Field(min_length=1)
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr = SecretStr("")
+    sender: str = Field(min_length=1)
