@@ -1,0 +1,31 @@
+"""Loads cases. Row-level security decides which exist for the caller."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from dreiwochen.cases.models import Case, CaseStatus
+from dreiwochen.core.errors import ConflictError, NotFoundError
+
+
+def get_case(session: Session, case_id: UUID, *, lock: bool = False) -> Case:
+    case = session.get(Case, case_id, with_for_update=lock or None, populate_existing=True)
+    if case is None:
+        raise NotFoundError(f"case {case_id} does not exist")
+    return case
+
+
+def require_status(case: Case, allowed_statuses: Collection[CaseStatus]) -> None:
+    if case.status not in allowed_statuses:
+        raise ConflictError(f"status must be one of {', '.join(allowed_statuses)}, got {case.status}")
+
+
+def create_transition_error(session: Session, case_id: UUID) -> ConflictError:
+    """Describe a transition that the database refused. Raises NotFoundError for a case that is not visible."""
+    return ConflictError(f"this action is not possible in status {get_case(session, case_id).status}")
+
+
+def format_case_reference(case_id: UUID) -> str:
+    """Return the short reference that both parties see; the SQL function of this name matches it."""
+    return case_id.hex[:8].upper()

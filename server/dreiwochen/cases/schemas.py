@@ -1,0 +1,45 @@
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from dreiwochen.core.schemas import ApiModel, SingleLineText
+from dreiwochen.rules.answers import EmployerSize, SpecialProtection, YesNoUnknown
+from dreiwochen.rules.dates import CalendarDate
+
+EmployerName = Annotated[SingleLineText, Field(min_length=1, max_length=200)]
+MonthlyGross = Annotated[Decimal, Field(ge=0, le=100_000, decimal_places=2)]
+Age = Annotated[int, Field(ge=14, le=100)]
+SpecialProtections = Annotated[list[SpecialProtection], AfterValidator(lambda items: sorted(set(items)))]
+
+
+class OptionalAnswers(ApiModel):
+    employer_name: EmployerName | None = None
+    employment_start: CalendarDate | None = None
+    works_council: YesNoUnknown = "unknown"
+    signer_is_principal: YesNoUnknown = "unknown"
+    monthly_gross: MonthlyGross | None = None
+    age: Age | None = None
+    special_protections: SpecialProtections = []  # noqa: RUF012
+    has_legal_insurance: YesNoUnknown = "unknown"
+
+
+class CaseAnswers(OptionalAnswers):
+    received_date: CalendarDate
+    employer_size: EmployerSize
+
+
+class NewCase(CaseAnswers):
+    id: UUID
+    # Explicit consent (Art. 9 GDPR); required with any special protection.
+    has_special_protection_consent: bool = False
+
+
+class AnswerChanges(OptionalAnswers):
+    """An omitted field keeps its value."""
+
+    received_date: CalendarDate | None = None
+    employer_size: EmployerSize | None = None
+    # Required when a special protection is added.
+    has_special_protection_consent: bool = False

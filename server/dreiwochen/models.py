@@ -1,0 +1,21 @@
+"""Imports every model, so that Base.metadata describes the whole schema."""
+
+from dreiwochen.accounts import models as account_models
+from dreiwochen.analysis import models as analysis_models
+from dreiwochen.cases import models as case_models
+from dreiwochen.chat import models as chat_models
+from dreiwochen.core.database import Base
+from dreiwochen.documents import models as document_models
+from dreiwochen.firms import models as firm_models
+from dreiwochen.handover import models as handover_models
+
+__all__ = [
+    "Base",
+    "account_models",
+    "analysis_models",
+    "case_models",
+    "chat_models",
+    "document_models",
+    "firm_models",
+    "handover_models",
+]
