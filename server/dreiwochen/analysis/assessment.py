@@ -5,6 +5,7 @@ from decimal import Decimal
 from dreiwochen.analysis.models import Analysis
 from dreiwochen.cases.answers import get_rule_answers
 from dreiwochen.cases.models import Case
+from dreiwochen.cases.schemas import MAX_EMPLOYER_NAME_LENGTH
 from dreiwochen.core.schemas import ApiModel
 from dreiwochen.rules.assessment import ENGINE_VERSION, CheckCode, SuccessEstimate, Verdict, assess_letter
 from dreiwochen.rules.facts import LetterFacts
@@ -46,7 +47,7 @@ def update_assessment(case: Case, analysis: Analysis | None) -> None:
     analysis.assessment = assessment.model_dump(mode="json")
     analysis.engine_version = ENGINE_VERSION
     case.deadline_date = assessment.deadline_date
-    case.letter_employer_name = facts.employer_name
+    case.letter_employer_name = facts.employer_name and facts.employer_name[:MAX_EMPLOYER_NAME_LENGTH]
 
     # An apprentice's notice period is "unclear", so even the verdicts could give a protection away.
     formal_assessment = assess_letter(answers.model_copy(update={"special_protections": ()}), facts)

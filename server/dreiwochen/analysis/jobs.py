@@ -1,7 +1,7 @@
 """The worker's side of the analysis queue.
 
 A job is claimed with a lease, read outside any transaction, and stored only if the claim still holds.
-A job whose worker died is claimed again when its lease ends.
+A job whose worker died is claimed again when its lease ends. After MAX_ATTEMPT_COUNT the analysis fails.
 """
 
 from collections.abc import Callable, Sequence
@@ -10,7 +10,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from dreiwochen.analysis.assessment import is_readable, update_assessment
@@ -24,7 +24,8 @@ from dreiwochen.documents.storage_names import get_page_source_name
 from dreiwochen.letter.reading import LetterReading, PageSource
 from dreiwochen.rules.assessment import ENGINE_VERSION
 
-LEASE_DURATION = timedelta(seconds=90)
+LEASE_DURATION = timedelta(seconds=100)
+RETRY_DELAY = timedelta(seconds=2)
 MAX_ATTEMPT_COUNT = 3
 
 LetterReader = Callable[[Sequence[PageSource]], LetterReading]
@@ -74,11 +75,23 @@ def run_job(context: Context, job: ClaimedJob, read_letter: LetterReader) -> Non
         try:
             reading = read_letter(_load_sources(context.storage, pages))
         except Exception:
-            # The owner gets the rescan prompt at once instead of waiting for further leases.
             logger.exception("letter_reading_failed", case_id=str(job.case_id))
+            _release_job(context, job)
+            return
 
     with context.database.open_service_session("app_worker") as session:
         _finish_job(session, job, pages, reading)
+
+
+def _release_job(context: Context, job: ClaimedJob) -> None:
+    with context.database.open_service_session("app_worker") as session:
+        session.execute(
+            update(AnalysisJob).where(_is_claim_current(job)).values(available_at=context.clock() + RETRY_DELAY)
+        )
+
+
+def _is_claim_current(job: ClaimedJob) -> ColumnElement[bool]:
+    return (AnalysisJob.id == job.id) & (AnalysisJob.attempt_count == job.attempt_count)
 
 
 def _load_sources(storage: FileStorage, pages: Sequence[Page]) -> list[PageSource]:
@@ -91,12 +104,8 @@ def _load_sources(storage: FileStorage, pages: Sequence[Page]) -> list[PageSourc
 def _finish_job(session: Session, job: ClaimedJob, pages: Sequence[Page], reading: LetterReading | None) -> None:
     # The case is locked before the job, in the same order as a deletion's cascade.
     case = session.get(Case, job.case_id, with_for_update=True)
-    is_claim_current = session.scalar(
-        delete(AnalysisJob)
-        .where(AnalysisJob.id == job.id, AnalysisJob.attempt_count == job.attempt_count)
-        .returning(AnalysisJob.id)
-    )
-    if case is None or not is_claim_current:
+    deleted_job_id = session.scalar(delete(AnalysisJob).where(_is_claim_current(job)).returning(AnalysisJob.id))
+    if case is None or deleted_job_id is None:
         return
 
     session.execute(delete(Analysis).where(Analysis.case_id == case.id))

@@ -8,7 +8,9 @@ from dreiwochen.core.schemas import ApiModel, SingleLineText
 from dreiwochen.rules.answers import EmployerSize, SpecialProtection, YesNoUnknown
 from dreiwochen.rules.dates import CalendarDate
 
-EmployerName = Annotated[SingleLineText, Field(min_length=1, max_length=200)]
+MAX_EMPLOYER_NAME_LENGTH = 200
+
+EmployerName = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_EMPLOYER_NAME_LENGTH)]
 MonthlyGross = Annotated[Decimal, Field(ge=0, le=100_000, decimal_places=2)]
 Age = Annotated[int, Field(ge=14, le=100)]
 SpecialProtections = Annotated[list[SpecialProtection], AfterValidator(lambda items: sorted(set(items)))]

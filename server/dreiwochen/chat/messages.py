@@ -40,7 +40,7 @@ def send_message(session: Session, context: Context, sender: Identity, new_messa
     _validate_message(session, sender, new_message)
     _enforce_rate_limit(session, context, sender)
     try:
-        session.execute(insert(Message).values(new_message.model_dump(include=set(NewMessage.model_fields))))
+        session.execute(insert(Message).values(new_message.model_dump()))
     except IntegrityError as error:
         raise ChatClosedError("messages can be sent only while a firm holds the case") from error
     return session.get_one(Message, (new_message.case_id, new_message.id))

@@ -1,9 +1,9 @@
 from datetime import date
 
-from dreiwochen.core.clock import Clock, to_berlin_date
+from dreiwochen.core.clock import Clock, get_system_time, to_berlin_date
 from dreiwochen.core.database import Database
-from dreiwochen.core.mail import MailSender
-from dreiwochen.core.settings import Settings
+from dreiwochen.core.mail import MailSender, SmtpMailSender
+from dreiwochen.core.settings import Settings, SmtpSettings
 from dreiwochen.core.storage import FileStorage
 
 
@@ -21,3 +21,8 @@ class Context:
 
     def get_today(self) -> date:
         return to_berlin_date(self.clock())
+
+
+def create_production_context() -> Context:
+    """Read the settings from the environment; raises and names each one that is missing."""
+    return Context(Settings(), get_system_time, SmtpMailSender(SmtpSettings()))

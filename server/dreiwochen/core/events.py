@@ -24,7 +24,6 @@ class EventBus:
     def __init__(self, database_url: str) -> None:
         self._database_url = database_url
         self._queues_by_user_id: defaultdict[UUID, set[asyncio.Queue[Event]]] = defaultdict(set)
-        self.is_listening = asyncio.Event()
 
     @contextmanager
     def subscribe(self, user_id: UUID) -> Iterator[asyncio.Queue[Event]]:
@@ -44,7 +43,6 @@ class EventBus:
                 await self._forward_notifications()
             except psycopg.OperationalError:
                 logger.warning("event_listener_disconnected")
-            self.is_listening.clear()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _forward_notifications(self) -> None:
@@ -55,7 +53,6 @@ class EventBus:
             # Events that were published while nobody listened are lost.
             for user_id in self._queues_by_user_id:
                 self._deliver_event(user_id, RESYNC_EVENT)
-            self.is_listening.set()
             async for notification in connection.notifies():
                 event = json.loads(notification.payload)
                 self._deliver_event(UUID(event.pop("recipientId")), event)

@@ -24,7 +24,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     storage_key: SecretStr = Field(min_length=64, max_length=64)
     storage_directory: Path
-    cors_origins: list[str] = []
+    cors_origin_regex: str | None = None
     analysis_concurrency: int = Field(default=2, ge=1)
 
     codes_per_address_per_hour: int = 5
@@ -33,6 +33,12 @@ class Settings(DatabaseSettings):
     analyses_per_day: int = 30
     storage_bytes_per_employee: int = 2**30
     messages_per_minute: int = 60
+
+    @field_validator("storage_key")
+    @classmethod
+    def require_hexadecimal(cls, storage_key: SecretStr) -> SecretStr:
+        bytes.fromhex(storage_key.get_secret_value())
+        return storage_key
 
 
 class SmtpSettings(BaseSettings):

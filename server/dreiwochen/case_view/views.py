@@ -1,0 +1,129 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, func, select
+from sqlalchemy import case as sql_case
+from sqlalchemy.orm import Session
+
+from dreiwochen.analysis.assessment import get_corrected_facts
+from dreiwochen.analysis.models import Analysis
+from dreiwochen.case_view.analysis_view import build_case_analysis, build_case_pages
+from dreiwochen.case_view.schemas import CaseStep, CaseView, Handover
+from dreiwochen.cases.access import format_case_reference
+from dreiwochen.cases.answers import ANSWER_FIELDS, get_rule_answers
+from dreiwochen.cases.models import Case
+from dreiwochen.cases.progress import is_waiting_risky
+from dreiwochen.chat.read_markers import select_unread_count
+from dreiwochen.core.errors import NotFoundError
+from dreiwochen.core.identity import Identity
+from dreiwochen.core.locale import Locale
+from dreiwochen.core.pagination import CursorPage, fetch_page
+from dreiwochen.documents.models import Page
+from dreiwochen.documents.pages import count_omitted_pages
+from dreiwochen.firms.models import Firm
+from dreiwochen.rules.filing_deadline import compute_days_left, get_deadline_status
+from dreiwochen.rules.next_steps import list_next_steps
+
+CaseRow = Row[*tuple[Any, ...]]
+
+
+def get_case_view(session: Session, reader: Identity, case_id: UUID, today: date, locale: Locale) -> CaseView:
+    row = session.execute(_select_cases(reader).where(Case.id == case_id)).one_or_none()
+    if row is None:
+        raise NotFoundError(f"case {case_id} does not exist")
+    return _build_views(session, [row], today, locale)[0]
+
+
+def list_case_views(
+    session: Session, reader: Identity, today: date, locale: Locale, cursor: str | None, limit: int
+) -> CursorPage[CaseView]:
+    """List the reader's cases, newest first."""
+    sort_keys = (Case.created_at, Case.id)
+    rows, next_cursor = fetch_page(session, _select_cases(reader), sort_keys, cursor, limit, is_descending=True)
+    return CursorPage(items=_build_views(session, rows, today, locale), next_cursor=next_cursor)
+
+
+def _select_cases(reader: Identity) -> Select[*tuple[Any, ...]]:
+    firm_count = sql_case(
+        (Case.status == "handed_over", func.count_region_firms(Case.region, Case.excluded_firm_ids))
+    )
+    return (
+        select(
+            Case,
+            Analysis,
+            select(Firm.name).where(Firm.id == Case.accepted_firm_id).scalar_subquery().label("firm_name"),
+            firm_count.label("firm_count"),
+            select_unread_count(reader, Case.id).label("unread_count"),
+        )
+        .outerjoin(Analysis)
+        # A transition changes the row behind the session's back.
+        .execution_options(populate_existing=True)
+    )
+
+
+def _build_views(session: Session, rows: Sequence[CaseRow], today: date, locale: Locale) -> list[CaseView]:
+    pages_by_case_id = defaultdict(list)
+    for page in session.scalars(
+        select(Page).where(Page.case_id.in_(row.Case.id for row in rows)).order_by(Page.position)
+    ):
+        pages_by_case_id[page.case_id].append(page)
+    return [_build_view(row, pages_by_case_id[row.Case.id], today, locale) for row in rows]
+
+
+def _build_view(row: CaseRow, pages: list[Page], today: date, locale: Locale) -> CaseView:
+    case: Case = row.Case
+    analysis = row.Analysis if row.Analysis and row.Analysis.assessment else None
+    facts = get_corrected_facts(case, analysis) if analysis else None
+    days_left = compute_days_left(case.deadline_date, today)
+    answers = {name: getattr(case, name) for name in ANSWER_FIELDS}
+    return CaseView(
+        **answers | {"employer_name": case.employer_name or case.letter_employer_name},
+        id=case.id,
+        reference=format_case_reference(case.id),
+        status=case.status,
+        created_at=case.created_at,
+        deadline_date=case.deadline_date,
+        days_left=days_left,
+        deadline_status=get_deadline_status(days_left),
+        claim_filed_date=case.claim_filed_date,
+        corrected_at=case.corrected_at,
+        analysis_stage=case.analysis_stage,
+        analysis_requested_at=case.analysis_requested_at,
+        pages=build_case_pages(pages, row.Analysis),
+        omitted_page_count=count_omitted_pages(pages),
+        analysis=build_case_analysis(case, analysis, today, locale) if analysis else None,
+        next_steps=[
+            CaseStep(**dict(step), is_done=step.code in case.completed_steps)
+            for step in list_next_steps(get_rule_answers(case), facts, today, locale)
+        ],
+        handover=_build_handover(case, row.firm_name, row.firm_count, today),
+        unread_count=row.unread_count,
+    )
+
+
+def _build_handover(case: Case, firm_name: str | None, firm_count: int | None, today: date) -> Handover | None:
+    if case.handed_over_at is None:
+        return None
+    is_self_filing_urged = (
+        firm_count is not None
+        and case.claim_filed_date is None
+        and is_waiting_risky(case.handed_over_at, case.deadline_date, firm_count, today)
+    )
+    return Handover(
+        handed_over_at=case.handed_over_at,
+        client_name=case.client_name,
+        client_postcode=case.client_postcode,
+        client_phone=case.client_phone,
+        handover_note=case.handover_note,
+        firm_count=firm_count,
+        is_self_filing_urged=is_self_filing_urged,
+        firm_name=firm_name,
+        accepted_at=case.accepted_at,
+        accepted_by_name=case.accepted_by_name,
+        closed_at=case.closed_at,
+        outcome=case.outcome,
+        successor_case_id=case.successor_case_id,
+    )
