@@ -26,12 +26,8 @@ def drop_database(database_url: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_INI, attributes={"database_url": database_url})
-
-
 def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(Config(ALEMBIC_INI, attributes={"database_url": database_url}), "head")
 
 
 def _connect_to_cluster(database_url: str) -> psycopg.Connection:

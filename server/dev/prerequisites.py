@@ -5,7 +5,9 @@ import psycopg
 
 from dev.database import create_database
 
-ROLE_HINT = 'start PostgreSQL and create your role: sudo -u postgres createuser --createdb --createrole "$USER"'
+ROLE_HINT = (
+    'start PostgreSQL and create your role: sudo -u postgres createuser --createdb --createrole "$USER"'
+)
 
 
 def require_tesseract() -> None:

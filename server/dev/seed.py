@@ -6,8 +6,8 @@ from uuid import UUID, uuid4
 
 from dateutil.relativedelta import relativedelta
 
-from dev.sample_letter import draw_sample_letter
 from dev.accounts import create_account, create_firm, create_lawyer
+from dev.sample_letter import draw_sample_letter
 from dreiwochen.accounts.sign_in import find_user
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.analysis.requests import request_analysis
@@ -59,7 +59,9 @@ def seed_database(context: Context) -> None:
     _start_chat(context, employee, lawyers[0], accepted_id)
 
 
-def _create_analysed_case(context: Context, owner: Identity, employer_name: str, days_since_receipt: int) -> UUID:
+def _create_analysed_case(
+    context: Context, owner: Identity, employer_name: str, days_since_receipt: int
+) -> UUID:
     received_date = context.get_today() - timedelta(days=days_since_receipt)
     new_case = NewCase(
         id=uuid4(),
@@ -86,7 +88,9 @@ def _start_chat(context: Context, employee: Identity, lawyer: Identity, case_id:
     with context.database.open_session(lawyer) as session:
         accept_case(session, case_id)
         clear_conflict(session, lawyer, case_id)
-    greeting = "Guten Tag Frau Beispiel, ich habe Ihr Schreiben gelesen. Haben Sie eine Rechtsschutzversicherung?"
+    greeting = (
+        "Guten Tag Frau Beispiel, ich habe Ihr Schreiben gelesen. Haben Sie eine Rechtsschutzversicherung?"
+    )
     for sender, message in [
         (lawyer, NewMessage(id=uuid4(), case_id=case_id, body=greeting)),
         (employee, NewMessage(id=uuid4(), case_id=case_id, body="Ja, seit 2021.")),

@@ -10,7 +10,9 @@ from dreiwochen.firms.membership import FirmMembership
 
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 # People copy the code with spaces in or around it.
-OneTimeCode = Annotated[SingleLineText, Field(max_length=20), AfterValidator(lambda code: code.replace(" ", ""))]
+OneTimeCode = Annotated[
+    SingleLineText, Field(max_length=20), AfterValidator(lambda code: code.replace(" ", ""))
+]
 PersonName = Annotated[SingleLineText, Field(min_length=1, max_length=100)]
 Postcode = Annotated[str, Field(pattern=r"^[0-9]{5}$")]
 

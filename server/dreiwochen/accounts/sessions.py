@@ -43,7 +43,9 @@ def authenticate_token(context: Context, token: str) -> Identity:
         if row is None or now - row.last_used_at > IDLE_TIMEOUT:
             raise UnauthorizedError("the session has ended")
         if now - row.last_used_at > LAST_USE_RESOLUTION:
-            session.execute(update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now))
+            session.execute(
+                update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now)
+            )
     return Identity(user_id=row.id, role=row.role, session_id=session_id)
 
 

@@ -26,7 +26,7 @@ def request_sign_in_code(
 
 
 def sign_in(context: Context, email: str, code: str, locale: Locale) -> Identity:
-    """Start a session. The first sign-in creates the account: a lawyer's with an invite, else an employee's."""
+    """Start a session. The first sign-in creates an employee or, with an invite, a lawyer."""
     invite_id = consume_code(context, email, "sign_in", code).invite_id
     with context.database.open_service_session("app_auth") as session:
         user = find_user(session, email)

@@ -59,7 +59,9 @@ def claim_job(context: Context) -> ClaimedJob | None:
         row = session.execute(
             update(AnalysisJob)
             .where(AnalysisJob.id == next_job_id)
-            .values(attempt_count=AnalysisJob.attempt_count + 1, available_at=context.clock() + LEASE_DURATION)
+            .values(
+                attempt_count=AnalysisJob.attempt_count + 1, available_at=context.clock() + LEASE_DURATION
+            )
             .returning(AnalysisJob.id, AnalysisJob.case_id, AnalysisJob.attempt_count)
         ).one_or_none()
     return ClaimedJob(*row) if row else None
@@ -86,7 +88,9 @@ def run_job(context: Context, job: ClaimedJob, read_letter: LetterReader) -> Non
 def _release_job(context: Context, job: ClaimedJob) -> None:
     with context.database.open_service_session("app_worker") as session:
         session.execute(
-            update(AnalysisJob).where(_is_claim_current(job)).values(available_at=context.clock() + RETRY_DELAY)
+            update(AnalysisJob)
+            .where(_is_claim_current(job))
+            .values(available_at=context.clock() + RETRY_DELAY)
         )
 
 
@@ -101,10 +105,14 @@ def _load_sources(storage: FileStorage, pages: Sequence[Page]) -> list[PageSourc
     ]
 
 
-def _finish_job(session: Session, job: ClaimedJob, pages: Sequence[Page], reading: LetterReading | None) -> None:
+def _finish_job(
+    session: Session, job: ClaimedJob, pages: Sequence[Page], reading: LetterReading | None
+) -> None:
     # The case is locked before the job, in the same order as a deletion's cascade.
     case = session.get(Case, job.case_id, with_for_update=True)
-    deleted_job_id = session.scalar(delete(AnalysisJob).where(_is_claim_current(job)).returning(AnalysisJob.id))
+    deleted_job_id = session.scalar(
+        delete(AnalysisJob).where(_is_claim_current(job)).returning(AnalysisJob.id)
+    )
     if case is None or deleted_job_id is None:
         return
 

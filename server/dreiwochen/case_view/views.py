@@ -42,7 +42,9 @@ def list_case_views(
 ) -> CursorPage[CaseView]:
     """List the reader's cases, newest first."""
     sort_keys = (Case.created_at, Case.id)
-    rows, next_cursor = fetch_page(session, _select_cases(reader), sort_keys, cursor, limit, is_descending=True)
+    rows, next_cursor = fetch_page(
+        session, _select_cases(reader), sort_keys, cursor, limit, is_descending=True
+    )
     return CursorPage(items=_build_views(session, rows, today, locale), next_cursor=next_cursor)
 
 
@@ -104,7 +106,9 @@ def _build_view(row: CaseRow, pages: list[Page], today: date, locale: Locale) ->
     )
 
 
-def _build_handover(case: Case, firm_name: str | None, firm_count: int | None, today: date) -> Handover | None:
+def _build_handover(
+    case: Case, firm_name: str | None, firm_count: int | None, today: date
+) -> Handover | None:
     if case.handed_over_at is None:
         return None
     is_self_filing_urged = (

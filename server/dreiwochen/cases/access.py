@@ -22,7 +22,7 @@ def require_status(case: Case, allowed_statuses: Collection[CaseStatus]) -> None
 
 
 def create_transition_error(session: Session, case_id: UUID) -> ConflictError:
-    """Describe a transition that the database refused. Raises NotFoundError for a case that is not visible."""
+    """Describe a transition that the database refused. Raises NotFoundError for an invisible case."""
     return ConflictError(f"this action is not possible in status {get_case(session, case_id).status}")
 
 

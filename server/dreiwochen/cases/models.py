@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, Numeric, text
+from sqlalchemy import Computed, FetchedValue, ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dreiwochen.core.database import Base
@@ -82,5 +82,7 @@ class Case(Base):
 class DeletedCaseId(Base):
     __tablename__ = "deleted_case_ids"
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, server_default=FetchedValue()
+    )
     case_id: Mapped[UUID] = mapped_column(primary_key=True)

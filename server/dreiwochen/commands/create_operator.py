@@ -21,5 +21,7 @@ def create_operator_command(email: str) -> None:
     with database.open_service_session("app_auth") as session:
         user = find_user(session, address) or create_user(session, address, "admin", "de")
     if user.role != "admin":
-        raise typer.BadParameter(f"the address belongs to an account with role {user.role}", param_hint="EMAIL")
+        raise typer.BadParameter(
+            f"the address belongs to an account with role {user.role}", param_hint="EMAIL"
+        )
     typer.echo(f"{address} can sign in at /admin")

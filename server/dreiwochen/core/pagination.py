@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.orm import Session
 
 from dreiwochen.core.errors import InvalidFieldError
@@ -30,7 +30,7 @@ def fetch_page(
     is_descending: bool = False,
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return up to `limit` rows after `cursor`, and the next cursor. sort_keys must identify a row."""
-    key_columns = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+    key_columns: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
     if cursor is not None:
         position = tuple_(*_decode_cursor(cursor, [column.type.python_type for column in key_columns]))
         query = query.where(tuple_(*sort_keys) < position if is_descending else tuple_(*sort_keys) > position)
@@ -45,6 +45,8 @@ def fetch_page(
 def _decode_cursor(cursor: str, key_types: list[type]) -> list[Any]:
     try:
         values = TypeAdapter(list[str]).validate_json(urlsafe_b64decode(cursor))
-        return [TypeAdapter(kind).validate_python(value) for kind, value in zip(key_types, values, strict=True)]
+        return [
+            TypeAdapter(kind).validate_python(value) for kind, value in zip(key_types, values, strict=True)
+        ]
     except ValueError as error:
         raise InvalidFieldError("cursor", "invalid", "cursor must come from a previous page") from error

@@ -65,7 +65,9 @@ def add_attachment(
             if uploader.role == "employee":
                 enforce_storage_limit(session, context.settings)
             context.storage.write_file(case_id, get_attachment_name(attachment_id, "full"), file.content)
-            context.storage.write_file(case_id, get_attachment_name(attachment_id, "thumbnail"), file.thumbnail)
+            context.storage.write_file(
+                case_id, get_attachment_name(attachment_id, "thumbnail"), file.thumbnail
+            )
         return get_attachment(session, case_id, attachment_id)
 
 

@@ -34,7 +34,9 @@ def list_pages(session: Session, case_id: UUID) -> Sequence[Page]:
     return session.scalars(select(Page).where(Page.case_id == case_id).order_by(Page.position)).all()
 
 
-def add_pages(context: Context, owner: Identity, case_id: UUID, upload_id: UUID, content: bytes) -> list[Page]:
+def add_pages(
+    context: Context, owner: Identity, case_id: UUID, upload_id: UUID, content: bytes
+) -> list[Page]:
     """Append a photo, or as many pages of a PDF as fit. A repeated upload returns the existing pages."""
     letter_file = convert_letter_file(content)
     with context.database.open_session(owner) as session:
@@ -86,7 +88,9 @@ def read_page_image(
 
 
 def copy_page_files(storage: FileStorage, pages: Sequence[Page], target_case_id: UUID) -> None:
-    for source_case_id, name in {(page.case_id, name) for page in pages for name in list_page_file_names(page)}:
+    for source_case_id, name in {
+        (page.case_id, name) for page in pages for name in list_page_file_names(page)
+    }:
         storage.write_file(target_case_id, name, storage.read_file(source_case_id, name))
 
 

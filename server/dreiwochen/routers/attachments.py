@@ -36,9 +36,15 @@ def upload_attachment(
     )
 
 
-@router.get("/{attachment_id}", response_class=Response, responses=describe_file_response(*get_args(MediaType)))
+@router.get(
+    "/{attachment_id}", response_class=Response, responses=describe_file_response(*get_args(MediaType))
+)
 def get_attachment_file(
-    case_id: UUID, attachment_id: UUID, reader: CurrentParty, context: AppContext, variant: FileVariant = "full"
+    case_id: UUID,
+    attachment_id: UUID,
+    reader: CurrentParty,
+    context: AppContext,
+    variant: FileVariant = "full",
 ) -> Response:
     attachment, content = attachments.read_attachment(context, reader, case_id, attachment_id, variant)
     if variant == "thumbnail":
@@ -47,6 +53,8 @@ def get_attachment_file(
 
 
 @router.delete("/{attachment_id}", status_code=204)
-def delete_attachment(case_id: UUID, attachment_id: UUID, owner: CurrentEmployee, context: AppContext) -> None:
+def delete_attachment(
+    case_id: UUID, attachment_id: UUID, owner: CurrentEmployee, context: AppContext
+) -> None:
     """Possible until a firm accepts the case."""
     attachments.delete_attachment(context, owner, case_id, attachment_id)

@@ -39,14 +39,20 @@ class ClaimFiling(ApiModel):
 
 @router.get("")
 def list_cases(
-    reader: CurrentParty, context: AppContext, locale: RequestLocale, cursor: Cursor = None, limit: PageLimit = 10
+    reader: CurrentParty,
+    context: AppContext,
+    locale: RequestLocale,
+    cursor: Cursor = None,
+    limit: PageLimit = 10,
 ) -> CursorPage[CaseView]:
     with context.database.open_session(reader) as session:
         return list_case_views(session, reader, context.get_today(), locale, cursor, limit)
 
 
 @router.post("", status_code=201)
-def create_case(new_case: NewCase, owner: CurrentEmployee, context: AppContext, locale: RequestLocale) -> CaseView:
+def create_case(
+    new_case: NewCase, owner: CurrentEmployee, context: AppContext, locale: RequestLocale
+) -> CaseView:
     with context.database.open_session(owner) as session:
         answers.create_case(session, context, new_case)
         return get_case_view(session, owner, new_case.id, context.get_today(), locale)

@@ -41,7 +41,9 @@ def mark_messages_read(case_id: UUID, body: ReadPosition, reader: CurrentParty, 
 
 
 @router.get("/document-requests")
-def list_open_document_requests(case_id: UUID, reader: CurrentParty, context: AppContext) -> list[ChatMessage]:
+def list_open_document_requests(
+    case_id: UUID, reader: CurrentParty, context: AppContext
+) -> list[ChatMessage]:
     with context.database.open_session(reader) as session:
         requests = messages.list_open_document_requests(session, case_id)
         return [ChatMessage.model_validate(request) for request in requests]

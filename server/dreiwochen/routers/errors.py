@@ -58,7 +58,9 @@ def describe_validation_errors(details: Sequence[Mapping[str, Any]]) -> ErrorRes
         )
         for detail in details
     ]
-    return ErrorResponse(code=InvalidFieldError.code, message="the input is invalid", field_errors=field_errors)
+    return ErrorResponse(
+        code=InvalidFieldError.code, message="the input is invalid", field_errors=field_errors
+    )
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -106,7 +106,9 @@ class EventConnection:
 
     def _store_message(self, text: str | bytes) -> MessageFrame | MessageRejectedFrame:
         try:
-            new_message = NewMessage(**MessageSendFrame.model_validate_json(text).model_dump(exclude={"event"}))
+            new_message = NewMessage(
+                **MessageSendFrame.model_validate_json(text).model_dump(exclude={"event"})
+            )
             with self._context.database.open_session(self._user) as session:
                 message = send_message(session, self._context, self._user, new_message)
                 return MessageFrame(event="message:ack", message=ChatMessage.model_validate(message))

@@ -19,7 +19,11 @@ class CaseClosing(ApiModel):
 
 @router.get("/pool")
 def list_pool(
-    lawyer: CurrentLawyer, context: AppContext, expired: bool = False, cursor: Cursor = None, limit: PageLimit = 30
+    lawyer: CurrentLawyer,
+    context: AppContext,
+    expired: bool = False,
+    cursor: Cursor = None,
+    limit: PageLimit = 30,
 ) -> CursorPage[PoolCase]:
     with context.database.open_session(lawyer) as session:
         return pool.list_pool_cases(session, context.get_today(), expired, cursor, limit)

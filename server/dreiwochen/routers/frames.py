@@ -33,7 +33,7 @@ class CaseFrame(ApiModel):
 
 
 class MessageFrame(ApiModel):
-    """`message:ack` answers the sender's `message:send`; `message:new` goes to all sockets of both parties."""
+    """`message:ack` answers the sender's `message:send`; `message:new` goes to both parties."""
 
     event: Literal["message:ack", "message:new"]
     message: ChatMessage

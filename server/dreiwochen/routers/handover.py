@@ -37,7 +37,9 @@ def hand_over_case(
 
 
 @router.delete("/handover")
-def withdraw_handover(case_id: UUID, owner: CurrentEmployee, context: AppContext, locale: RequestLocale) -> CaseView:
+def withdraw_handover(
+    case_id: UUID, owner: CurrentEmployee, context: AppContext, locale: RequestLocale
+) -> CaseView:
     with context.database.open_session(owner) as session:
         owner_actions.withdraw_handover(session, case_id)
         return get_case_view(session, owner, case_id, context.get_today(), locale)

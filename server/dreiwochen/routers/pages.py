@@ -19,7 +19,9 @@ class PageOrder(ApiModel):
 
 
 @router.post("/pages", status_code=201, openapi_extra=UPLOAD_OPENAPI)
-def upload_page(case_id: UUID, owner: CurrentEmployee, upload: UploadedFile, context: AppContext) -> list[PageInfo]:
+def upload_page(
+    case_id: UUID, owner: CurrentEmployee, upload: UploadedFile, context: AppContext
+) -> list[PageInfo]:
     """Append a photo as one page, or as many pages of a PDF as fit."""
     new_pages = pages.add_pages(context, owner, case_id, upload.id, upload.content)
     return [PageInfo.model_validate(page) for page in new_pages]
@@ -35,7 +37,9 @@ def reorder_pages(case_id: UUID, body: PageOrder, owner: CurrentEmployee, contex
 def get_page_image(
     case_id: UUID, page_id: UUID, reader: CurrentParty, context: AppContext, variant: FileVariant = "full"
 ) -> Response:
-    return Response(pages.read_page_image(context, reader, case_id, page_id, variant), media_type="image/jpeg")
+    return Response(
+        pages.read_page_image(context, reader, case_id, page_id, variant), media_type="image/jpeg"
+    )
 
 
 @router.delete("/pages/{page_id}", status_code=204)
