@@ -1,0 +1,155 @@
+import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+
+import { FakeFailure } from '@/test/fakeServer';
+import { buildAccount } from '@/test/fixtures';
+import { startTestApp } from '@/test/testApp';
+
+const EMAIL = 'anna@example.com';
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const typeText = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function openWelcome() {
+  const app = await startTestApp();
+  const router = renderRouter('./app', { wrapper: app.Providers });
+  await screen.findByLabelText('E-mail address');
+  return { server: app.server, router };
+}
+
+async function openCodeEntry() {
+  const { server, router } = await openWelcome();
+  server.on('POST /auth/code', () => '');
+  typeText('E-mail address', EMAIL);
+  pressButton('Send code');
+  await screen.findByLabelText('Six-digit code');
+  return { server, router };
+}
+
+const createSession = () => ({ token: 'token', account: buildAccount({ hasConsents: false }) });
+
+afterEach(() => jest.useRealTimers());
+
+describe('Welcome', () => {
+  test('switches to the other language', async () => {
+    await openWelcome();
+
+    pressButton('Deutsch');
+
+    expect(await screen.findByText('Gekündigt? Sie haben drei Wochen.')).toBeVisible();
+  });
+
+  test('requests no code for an incomplete address', async () => {
+    const { server } = await openWelcome();
+
+    typeText('E-mail address', 'anna@example');
+    pressButton('Send code');
+
+    expect(await screen.findByText('Please enter a complete e-mail address.')).toBeVisible();
+    expect(server.requests).toEqual([]);
+  });
+
+  test('adds the invite code to the request', async () => {
+    const { server } = await openWelcome();
+    server.on('POST /auth/code', () => '');
+
+    typeText('E-mail address', ` ${EMAIL} `);
+    pressButton('I have a law firm code');
+    typeText('Law firm code', 'ABCD-2345');
+    pressButton('Send code');
+
+    await screen.findByLabelText('Six-digit code');
+    expect(server.requests[0]?.body).toMatchObject({ email: EMAIL, inviteCode: 'ABCD-2345' });
+  });
+
+  test('drops the invite code when its field is hidden again', async () => {
+    const { server } = await openWelcome();
+    server.on('POST /auth/code', () => '');
+
+    typeText('E-mail address', EMAIL);
+    pressButton('I have a law firm code');
+    typeText('Law firm code', 'ABCD-2345');
+    pressButton('Sign in without a law firm code');
+    pressButton('Send code');
+
+    await screen.findByLabelText('Six-digit code');
+    expect(server.requests[0]?.body).not.toHaveProperty('inviteCode');
+  });
+
+  test('says that an invite code was refused', async () => {
+    const { server } = await openWelcome();
+    const body = { code: 'invalid_input', fieldErrors: { inviteCode: 'invalid_invite' } };
+    server.on('POST /auth/code', () => new FakeFailure(422, body));
+
+    typeText('E-mail address', EMAIL);
+    pressButton('I have a law firm code');
+    typeText('Law firm code', 'ABCD-2345');
+    pressButton('Send code');
+
+    expect(await screen.findByText(/law firm code is invalid/)).toBeVisible();
+  });
+
+  test('offers a retry when the server is unreachable', async () => {
+    const { server } = await openWelcome();
+    typeText('E-mail address', EMAIL);
+    pressButton('Send code');
+    await screen.findByText(/Can’t reach the server/);
+
+    server.on('POST /auth/code', () => '');
+    pressButton('Try again');
+
+    expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+  });
+});
+
+describe('code entry', () => {
+  test('signs in as soon as a whole code is pasted', async () => {
+    const { server, router } = await openCodeEntry();
+    server.on('POST /auth/verify', createSession);
+
+    typeText('Six-digit code', 'Code: 123 456');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/onboarding'));
+    expect(server.getRequests('POST /auth/verify')[0]?.body).toMatchObject({ code: '123456' });
+  });
+
+  test('spends no attempt on an incomplete code', async () => {
+    const { server } = await openCodeEntry();
+
+    typeText('Six-digit code', '123');
+    pressButton('Sign in');
+
+    expect(await screen.findByText('Please enter all six digits.')).toBeVisible();
+    expect(server.getRequests('POST /auth/verify')).toEqual([]);
+  });
+
+  test('clears a wrong code and says so', async () => {
+    const { server } = await openCodeEntry();
+    server.on('POST /auth/verify', () => new FakeFailure(401, { code: 'invalid_code' }));
+
+    typeText('Six-digit code', '123456');
+
+    expect(await screen.findByText(/The code is wrong or has expired/)).toBeVisible();
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+  });
+
+  test('keeps the code for a retry when the server is unreachable', async () => {
+    const { server, router } = await openCodeEntry();
+    typeText('Six-digit code', '123456');
+    await screen.findByText(/Can’t reach the server/);
+
+    server.on('POST /auth/verify', createSession);
+    pressButton('Try again');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/onboarding'));
+  });
+
+  test('sends a new code to the same address', async () => {
+    const { server } = await openCodeEntry();
+
+    pressButton('Send a new code');
+
+    await screen.findByText(/A new code is on its way/);
+    expect(server.getRequests('POST /auth/code')[1]?.body).toMatchObject({ email: EMAIL });
+  });
+});

@@ -1,0 +1,65 @@
+import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+
+import OnboardingScreen from '@/app/onboarding';
+import { buildAccount } from '@/test/fixtures';
+import { startTestApp } from '@/test/testApp';
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const toggleCheckbox = (name: RegExp) => fireEvent.press(screen.getByRole('checkbox', { name }));
+
+async function openLastCard() {
+  const app = await startTestApp();
+  await app.signIn({ hasConsents: false });
+  renderRouter({ index: OnboardingScreen }, { wrapper: app.Providers });
+  pressButton('Continue');
+  pressButton('Continue');
+  return app;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('both consents start unticked', async () => {
+  await openLastCard();
+
+  expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
+});
+
+test('goes back to the previous card', async () => {
+  await openLastCard();
+
+  pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Your case stays your business' })).toBeVisible();
+});
+
+test('one consent alone is not recorded', async () => {
+  const { server } = await openLastCard();
+
+  toggleCheckbox(/terms of use/);
+  pressButton('Get started');
+
+  expect(screen.getByText('Please confirm this to get started.')).toBeVisible();
+  expect(server.getRequests('POST /account/consents')).toEqual([]);
+});
+
+test('both consents are recorded', async () => {
+  const { server, stores } = await openLastCard();
+  server.on('POST /account/consents', () => buildAccount({ hasConsents: true }));
+
+  toggleCheckbox(/terms of use/);
+  toggleCheckbox(/not legal advice/);
+  pressButton('Get started');
+
+  await waitFor(() => expect(stores.session.getState().account?.hasConsents).toBe(true));
+});
+
+test('a failed request is shown and keeps the ticks', async () => {
+  await openLastCard();
+
+  toggleCheckbox(/terms of use/);
+  toggleCheckbox(/not legal advice/);
+  pressButton('Get started');
+
+  expect(await screen.findByText(/Can’t reach the server/)).toBeVisible();
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
