@@ -16,6 +16,8 @@ class Glyphs:
     # The ink image, with everything but the glyphs erased.
     ink: ByteImage
     centers: FloatArray
+    # The centres of all compact marks, with small and faint print.
+    mark_centers: FloatArray
     # The typical shorter side in pixels, which is close to the x-height.
     size: float
     # The sum of the glyphs' squared contrasts, to compare two readings of one image.
@@ -43,9 +45,11 @@ def find_glyphs(ink: ByteImage, mask: ByteImage) -> Glyphs | None:
         return None
     glyph_mask = np.zeros_like(mask)
     cv2.drawContours(glyph_mask, [contours[index] for index in np.flatnonzero(is_glyph)], -1, 255, cv2.FILLED)
+    centers = np.array([center for center, _, _ in rectangles])
     return Glyphs(
         ink=cv2.bitwise_and(ink, glyph_mask),
-        centers=np.array([center for center, _, _ in rectangles])[is_glyph],
+        centers=centers[is_glyph],
+        mark_centers=centers[is_compact],
         size=size,
         strength=float(weights[is_glyph].sum()),
     )

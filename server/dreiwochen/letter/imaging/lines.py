@@ -79,6 +79,11 @@ def _fit_track(labels: IndexArray, statistics: IndexArray, members: IndexArray) 
     # The rows between the baseline and the x-height hold far more ink than ascenders and descenders.
     dense_rows = np.flatnonzero(counts > 0.45 * np.percentile(counts, 85))
     first_row = np.flatnonzero(counts > 0.04 * counts.max())[0]
+    # Full stops and hyphens are too small to join a line, so the line's end is extended over them.
+    end_row = int(middle_ys[-1]) + top
+    end_labels = labels[end_row : end_row + int(0.6 * glyph_height), right : right + int(0.7 * glyph_height)]
+    if end_labels.any():
+        xs[-1] += np.flatnonzero(end_labels.any(axis=0))[-1] + 1
     return LineTrack(
         xs=xs + left,
         ys=middle_ys + top + offsets.min() + dense_rows[-1] + 0.5,

@@ -120,7 +120,7 @@ def _fit_stem_slants(glyphs: Glyphs, homography: FloatArray) -> tuple[float, flo
 
 def _frame_page(glyphs: Glyphs, homography: FloatArray) -> PageGeometry:
     """Scale the rectified plane to PAGE_GLYPH_SIZE and crop it to the glyphs and a margin."""
-    centers = transform_points(glyphs.centers, np.linalg.inv(homography))
+    centers = transform_points(glyphs.mark_centers, np.linalg.inv(homography))
     centers = centers[np.abs(centers @ homography[2, :2]) < MAX_SCALE_CHANGE]
     margin = 16 * glyphs.size
     origin = centers.min(axis=0, initial=0) - margin

@@ -16,7 +16,7 @@ from dreiwochen.letter.imaging.ink import (
 from dreiwochen.letter.imaging.lines import find_line_tracks
 from dreiwochen.letter.imaging.perspective import PageGeometry, estimate_geometry
 from dreiwochen.letter.imaging.reading_order import sort_lines
-from dreiwochen.letter.imaging.strips import Strip, cut_strip
+from dreiwochen.letter.imaging.strips import Strip, cut_strip, select_printed_strips
 from dreiwochen.letter.imaging.tesseract import recognize_lines
 from dreiwochen.letter.layout import Line, TextPage
 from dreiwochen.letter.reading import PageProblem
@@ -51,7 +51,7 @@ def recognize_page(gray: ByteImage) -> RecognizedPage:
     light_tracks = find_line_tracks(binarize_ink(geometry.warp_image(light_ink), MIN_LIGHT_INK_CONTRAST))
     strips = [cut_strip(dark_ink, geometry, track) for track in tracks]
     strips += [cut_strip(light_ink, geometry, track) for track in light_tracks]
-    text = TextPage(sort_lines(_read_strips(strips)), geometry.width, geometry.height)
+    text = TextPage(sort_lines(_read_strips(select_printed_strips(strips))), geometry.width, geometry.height)
     return RecognizedPage(
         text, geometry, geometry.warp_image(dark_ink), None if len(text.text) > 40 else "blurred"
     )

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage, sample_image
+from dreiwochen.letter.imaging.arrays import ByteImage, compute_weighted_median, sample_image
 from dreiwochen.letter.imaging.lines import LineTrack
 from dreiwochen.letter.imaging.perspective import PageGeometry
 from dreiwochen.letter.layout import Box, Line, Word
@@ -14,6 +14,9 @@ STRIP_HEIGHT = 48
 ABOVE_BASELINE = 1.5
 BELOW_BASELINE = 0.6
 SIDE_MARGIN = 0.25
+MIN_CAP_HEIGHT = 7
+MAX_PAPER_SHARE = 0.2
+MIN_STEM_RATIO = 0.5
 
 
 @dataclass(frozen=True)
@@ -21,6 +24,18 @@ class Strip:
     track: LineTrack
     # Dark text on white.
     image: ByteImage
+    # Ink values of the ground and of the strokes.
+    paper_level: float
+    ink_level: float
+
+    def resembles_print(self) -> bool:
+        """Tell print from wood grain, fabric and edges, which have a rough ground or no upright strokes."""
+        if self.track.cap_height < MIN_CAP_HEIGHT or self.paper_level > MAX_PAPER_SHARE * self.ink_level:
+            return False
+        rows = self.image[STRIP_HEIGHT // 5 : -STRIP_HEIGHT // 6].astype(np.int16)
+        return bool(
+            np.abs(np.diff(rows, axis=1)).sum() > MIN_STEM_RATIO * np.abs(np.diff(rows, axis=0)).sum()
+        )
 
     def locate_words(self, words: list[Word]) -> Line:
         """Return the words with their boxes moved from the strip to the rectified page."""
@@ -45,9 +60,19 @@ def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch:
     samples = sample_image(ink, np.stack(np.broadcast_arrays(xs, ys), axis=-1), geometry.page_to_source)
     paper, full_ink = np.percentile(samples[:, ::3], [50, 98])
     darkness = np.clip((samples - paper) / max(full_ink - paper, 1), 0, 1)
-    return Strip(track, (255 - 255 * darkness).astype(np.uint8))
+    return Strip(track, (255 - 255 * darkness).astype(np.uint8), paper, full_ink)
 
 
 def _get_column_range(track: LineTrack) -> tuple[float, float]:
     margin = SIDE_MARGIN * track.cap_height
     return track.xs[0] - margin, track.xs[-1] + margin
+
+
+def select_printed_strips(strips: list[Strip]) -> list[Strip]:
+    """Drop clutter, and print much fainter than the page's, such as the back showing through."""
+    strips = [strip for strip in strips if strip.resembles_print()]
+    if not strips:
+        return []
+    levels = np.array([strip.ink_level for strip in strips])
+    typical_level = compute_weighted_median(levels, levels**2 * [strip.track.width for strip in strips])
+    return [strip for strip in strips if strip.ink_level > 0.25 * typical_level]
