@@ -43,7 +43,7 @@ test('an unreachable server is a transient network error', async () => {
 
 test("the server's code and field errors are kept", async () => {
   const { client, server } = createTestApi();
-  const body = { code: 'invalid_input', message: 'age', fieldErrors: { age: 'out_of_range' } };
+  const body = { code: 'invalid_input', fieldErrors: [{ field: 'age', code: 'out_of_range' }] };
   server.on('GET /account', () => new FakeFailure(422, body));
 
   await expect(getAccount({ client })).rejects.toMatchObject({

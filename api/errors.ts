@@ -2,6 +2,8 @@ import { isAxiosError } from 'axios';
 
 import type { ErrorCode } from '@/locales/translateError';
 
+import type { ErrorResponse } from './generated';
+
 // The server may send a code that this release does not know.
 type AnyErrorCode = ErrorCode | (string & {});
 
@@ -55,7 +57,9 @@ export function toApiError(error: unknown): ApiError {
 
   const { status, data } = error.response;
   if (typeof data?.code !== 'string') return createStatusError(status);
-  return new ApiError(data.code, data.message, { status, fieldErrors: data.fieldErrors });
+  const { code, message, fieldErrors = [] }: ErrorResponse = data;
+  const codesByField = Object.fromEntries(fieldErrors.map((item) => [item.field, item.code]));
+  return new ApiError(code, message, { status, fieldErrors: codesByField });
 }
 
 /** The rejection handler of a background request that the next synchronisation repeats anyway. */

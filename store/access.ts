@@ -6,5 +6,5 @@ export type Access = 'signedOut' | 'onboarding' | 'employee' | 'lawyer';
 export function selectAccess({ account }: SessionState): Access {
   if (!account) return 'signedOut';
   if (account.role === 'lawyer') return 'lawyer';
-  return account.hasConsents ? 'employee' : 'onboarding';
+  return account.hasRequiredConsents ? 'employee' : 'onboarding';
 }

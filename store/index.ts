@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Api } from '@/api/client';
 
 import type { AccountStores } from './accountStores';
+import type { CaseState } from './cases';
 import type { ConnectionState } from './connection';
 import { useStores } from './context';
 import type { SessionState } from './session';
@@ -32,4 +33,8 @@ export function useAccountStores(): AccountStores {
 /** The current session's API, for files and for requests whose result no store keeps. */
 export function useApi(): Api {
   return useAccountStores().scope.api;
+}
+
+export function useCaseStore<Value>(selector: (state: CaseState) => Value): Value {
+  return useStore(useAccountStores().cases, selector);
 }

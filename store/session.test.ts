@@ -98,3 +98,9 @@ test("the account's locale follows the app's language", async () => {
 
   await waitFor(() => expect(getSession().account?.locale).toBe('de'));
 });
+
+test('an operator cannot sign in to the app', async () => {
+  await expect(app.signIn({ role: 'admin' })).rejects.toMatchObject({ code: 'forbidden' });
+
+  expect(app.device.token).toBeNull();
+});

@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createApi } from '@/api/client';
 import { ApiError, ignoreApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
-import type { Account, AccountUpdate } from '@/api/generated';
+import type { Account, AccountChanges } from '@/api/generated';
 
 import { createAccountScope, type Credentials } from './accountScope';
 import { createAccountStores, type AccountStores } from './accountStores';
@@ -31,7 +31,7 @@ export interface SessionState {
   verifyCode(code: string): Promise<void>;
   acceptConsents(): Promise<void>;
   refreshAccount(): Promise<void>;
-  updateAccount(changes: AccountUpdate): Promise<void>;
+  updateAccount(changes: AccountChanges): Promise<void>;
   /** Works offline, and deletes the account's data from the phone. */
   signOut(): Promise<void>;
 }
@@ -50,8 +50,10 @@ export function createSessionStore(environment: Environment) {
     const accountStores = createStoresFor(credentials);
     const { scope } = accountStores;
     const synchronize = () => void synchronizeAccount().catch(ignoreApiError);
+    const refresh = () => void store.getState().refreshAccount().catch(ignoreApiError);
     scope.onStart(() => [
       scope.socket.subscribeToResync(synchronize),
+      scope.socket.subscribe('account:updated', refresh),
       settings.subscribe(synchronize),
     ]);
     await scope.load();
@@ -136,11 +138,18 @@ export function createSessionStore(environment: Environment) {
           if (!pendingSignIn) throw new ApiError('invalid_code', 'No code has been requested');
           const body = { email: pendingSignIn.email, code };
           const { data: credentials } = await sdk.verifyCode({ client: getClient(), body });
+          if (credentials.role === 'admin') {
+            void revokeToken(credentials.token).catch(ignoreApiError);
+            throw new ApiError('forbidden', 'role must be employee or lawyer, got admin');
+          }
           await tokenStore.writeToken(credentials.token);
           await startSession(credentials);
         },
 
-        acceptConsents: () => storeAccount(sdk.acceptConsents({ client: getClient() })),
+        acceptConsents: () =>
+          storeAccount(
+            sdk.recordConsents({ client: getClient(), body: { kinds: ['terms', 'disclaimer'] } }),
+          ),
 
         refreshAccount: () => storeAccount(sdk.getAccount({ client: getClient() })),
 

@@ -45,7 +45,11 @@ export async function startTestApp() {
     async signIn(overrides: Partial<Account> = {}) {
       const account = buildAccount(overrides);
       server.on('POST /auth/code', () => '');
-      server.on('POST /auth/verify', () => ({ token: `token-${account.id}`, account }));
+      server.on('POST /auth/verify', () => ({
+        token: `token-${account.id}`,
+        role: account.role,
+        account,
+      }));
       await act(async () => {
         await app.stores.session.getState().requestCode(account.email);
         await app.stores.session.getState().verifyCode('123456');

@@ -15,6 +15,7 @@ async function prepareContext(context: BrowserContext, pageErrors: Error[]): Pro
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   pageErrors: async ({}, provide) => {
     const pageErrors: Error[] = [];
     await provide(pageErrors);

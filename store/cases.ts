@@ -1,0 +1,131 @@
+import { toApiError, type ApiError } from '@/api/errors';
+import * as sdk from '@/api/generated';
+import type { CaseChanges, CaseView } from '@/api/generated';
+
+import type { AccountScope } from './accountScope';
+import { subscribeToCaseEvents } from './caseEvents';
+import { createPersistedStore } from './persistence';
+
+// A lawyer's phone keeps only the cases that were opened last; an employee's keeps all.
+const LAWYER_CASE_LIMIT = 20;
+
+export interface CaseState {
+  casesById: Record<string, CaseView>;
+  /** Why the last load of a case failed. A cached case may exist all the same. */
+  errorsByCaseId: Record<string, ApiError | undefined>;
+  /** Whether the employee's list has ever loaded, so that an empty list means "no cases". */
+  isListLoaded: boolean;
+  listError: ApiError | null;
+  /** Loads every page of the list. Never rejects; a failure sets `listError`. */
+  loadCases(): Promise<void>;
+  /** Never rejects; a failure sets `errorsByCaseId`. A case that the server no longer shows is removed. */
+  loadCase(caseId: string): Promise<void>;
+  updateCase(caseId: string, changes: CaseChanges): Promise<void>;
+  deleteCase(caseId: string): Promise<void>;
+  /** Stores the case that any other request returned. */
+  storeCase(dismissalCase: CaseView): void;
+  /** Removes a case from the phone only. */
+  removeCase(caseId: string): void;
+}
+
+export function createCaseStore(scope: AccountScope) {
+  const { client } = scope.api;
+  // The id of each case that was written, in order.
+  const writeLog: string[] = [];
+
+  /** Repeats `fetchData` until no relevant write overlaps it, since its result could predate that write. */
+  async function fetchCurrent<Data>(fetchData: () => Promise<Data>, caseId?: string) {
+    for (;;) {
+      const startIndex = writeLog.length;
+      const data = await fetchData();
+      const isStale = caseId ? writeLog.includes(caseId, startIndex) : writeLog.length > startIndex;
+      if (!isStale) return data;
+    }
+  }
+
+  async function fetchAllCases(): Promise<CaseView[]> {
+    const cases: CaseView[] = [];
+    let cursor: string | undefined;
+    do {
+      const { data } = await sdk.listCases({ client, query: { cursor } });
+      cases.push(...data.items);
+      cursor = data.nextCursor ?? undefined;
+    } while (cursor);
+    return cases;
+  }
+
+  const store = createPersistedStore<CaseState>(
+    scope,
+    { name: 'cases', version: 1, persistedKeys: ['casesById', 'isListLoaded'] },
+    (set, get) => ({
+      casesById: {},
+      errorsByCaseId: {},
+      isListLoaded: false,
+      listError: null,
+
+      async loadCases() {
+        try {
+          const cases = await fetchCurrent(fetchAllCases);
+          const casesById = Object.fromEntries(cases.map((item) => [item.id, item]));
+          writeLog.push(...Object.keys({ ...get().casesById, ...casesById }));
+          set({ casesById, isListLoaded: true, listError: null });
+        } catch (error) {
+          set({ listError: toApiError(error) });
+        }
+      },
+
+      async loadCase(caseId) {
+        try {
+          const path = { case_id: caseId };
+          const { data } = await fetchCurrent(() => sdk.getCase({ client, path }), caseId);
+          get().storeCase(data);
+        } catch (thrown) {
+          const error = toApiError(thrown);
+          if (error.status === 403 || error.status === 404) get().removeCase(caseId);
+          set({ errorsByCaseId: { ...get().errorsByCaseId, [caseId]: error } });
+        }
+      },
+
+      async updateCase(caseId, body) {
+        const { data } = await sdk.updateCase({ client, path: { case_id: caseId }, body });
+        get().storeCase(data);
+      },
+
+      async deleteCase(caseId) {
+        try {
+          await sdk.deleteCase({ client, path: { case_id: caseId } });
+        } catch (error) {
+          // The retry of a deletion whose response was lost finds no case.
+          if (toApiError(error).code !== 'not_found') throw error;
+        }
+        get().removeCase(caseId);
+        await scope.adapters.files.clearDownloads();
+      },
+
+      storeCase(dismissalCase) {
+        writeLog.push(dismissalCase.id);
+        set(({ casesById, errorsByCaseId }) => ({
+          casesById: { ...casesById, [dismissalCase.id]: dismissalCase },
+          errorsByCaseId: { ...errorsByCaseId, [dismissalCase.id]: undefined },
+        }));
+      },
+
+      removeCase(caseId) {
+        writeLog.push(caseId);
+        const { [caseId]: _removedCase, ...casesById } = get().casesById;
+        set({ casesById });
+      },
+    }),
+  );
+
+  scope.onStart(() => {
+    const { casesById, loadCases } = store.getState();
+    if (scope.role === 'employee') void loadCases();
+    else
+      store.setState({
+        casesById: Object.fromEntries(Object.entries(casesById).slice(-LAWYER_CASE_LIMIT)),
+      });
+    return subscribeToCaseEvents(scope, store);
+  });
+  return store;
+}
