@@ -22,6 +22,7 @@ from dreiwochen.routers import (
     handover,
     health,
     pages,
+    reports,
 )
 from dreiwochen.routers.errors import ErrorResponse, add_error_handlers
 from dreiwochen.routers.files import MAX_CONCURRENT_UPLOADS, MAX_UPLOAD_BODY_BYTES
@@ -37,6 +38,7 @@ ROUTERS = (
     handover.router,
     firm.router,
     chat.router,
+    reports.router,
     events.router,
 )
 

@@ -8,6 +8,8 @@ from dreiwochen.core.database import Base
 from dreiwochen.documents import models as document_models
 from dreiwochen.firms import models as firm_models
 from dreiwochen.handover import models as handover_models
+from dreiwochen.notifications import models as notification_models
+from dreiwochen.reports import models as report_models
 
 __all__ = [
     "Base",
@@ -18,4 +20,6 @@ __all__ = [
     "document_models",
     "firm_models",
     "handover_models",
+    "notification_models",
+    "report_models",
 ]

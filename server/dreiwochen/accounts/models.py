@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import FetchedValue, ForeignKey
+from sqlalchemy import FetchedValue, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dreiwochen.core.database import Base
@@ -16,6 +16,7 @@ UsageKind = Literal["case", "analysis", "report"]
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index("ix_users_operators", "id", postgresql_where=text("role = 'admin'")),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=FetchedValue())
     # None once the account is deleted, which frees the address.

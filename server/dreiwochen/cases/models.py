@@ -22,6 +22,12 @@ class Case(Base):
         Index(
             "ix_cases_pool", "region", "deadline_date", "id", postgresql_where=text("status = 'handed_over'")
         ),
+        Index(
+            "ix_cases_unfiled",
+            "status",
+            "deadline_date",
+            postgresql_where=text("status IN ('handed_over', 'accepted') AND claim_filed_date IS NULL"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

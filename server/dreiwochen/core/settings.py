@@ -33,6 +33,7 @@ class Settings(DatabaseSettings):
     analyses_per_day: int = 30
     storage_bytes_per_employee: int = 2**30
     messages_per_minute: int = 60
+    reports_per_day: int = 5
 
     @field_validator("storage_key")
     @classmethod
