@@ -22,7 +22,7 @@ export function WelcomeIntro({ isCompact }: { isCompact: boolean }) {
           <DayGrid daysLeft={16} size="hero" tone="banner" />
         </View>
       )}
-      <Heading variant={isShortScreen ? 'headline' : 'display'}>{t('auth.welcomeTitle')}</Heading>
+      <Heading variant={isShortScreen ? 'title' : 'display'}>{t('auth.welcomeTitle')}</Heading>
       <Text color="textMuted">{t('auth.welcomeMessage')}</Text>
     </>
   );

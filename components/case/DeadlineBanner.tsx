@@ -78,7 +78,7 @@ function Countdown({ daysLeft, status }: { daysLeft: number; status: DeadlineSta
     );
   }
   return (
-    <Text variant="numeral" color="onBanner">
+    <Text variant="numeral" color="onBanner" style={styles.numeral}>
       {daysLeft}
       <Text variant="strong" color="onBanner" maxFontSizeMultiplier={1.2} style={styles.unit}>
         {` ${t('deadline.dayUnit', { count: daysLeft })}`}
@@ -101,7 +101,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginRight: -spacing.xs,
   },
-  statusText: { maxWidth: 156 },
+  // The grid gives way on a narrow screen, so that the texts do not wrap.
+  numeral: { flexShrink: 0 },
+  statusText: { flexShrink: 0, maxWidth: 156 },
   // A smaller nested line height would apply to the whole line on a phone.
   unit: { lineHeight: typography.numeral.lineHeight },
   footer: { gap: 14, marginTop: 6 },

@@ -9,6 +9,7 @@ import {
   radius,
   spacing,
   Text,
+  useIsShortScreen,
   useTheme,
 } from '@/components/ui';
 
@@ -19,28 +20,40 @@ export type OnboardingTopic = keyof typeof CAPTION_ICONS;
 export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isShortScreen = useIsShortScreen();
   const backgroundColors = {
     deadline: colors.banner,
     privacy: colors.unclearMuted,
     disclaimer: colors.primaryMuted,
   };
   return (
-    <View aria-hidden style={[styles.picture, { backgroundColor: backgroundColors[topic] }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.picture,
+        { minHeight: isShortScreen ? 110 : 200, backgroundColor: backgroundColors[topic] },
+      ]}
+    >
       {topic === 'deadline' ? (
         <View style={styles.grid}>
-          <DayGrid daysLeft={18} size="hero" tone="banner" />
+          <DayGrid daysLeft={18} size={isShortScreen ? 'banner' : 'hero'} tone="banner" />
         </View>
       ) : (
         <View style={topic === 'privacy' ? styles.rightLetter : styles.leftLetter}>
-          <LetterIllustration width={200} isHighlighted={topic === 'disclaimer'} />
+          <LetterIllustration
+            width={isShortScreen ? 130 : 190}
+            isHighlighted={topic === 'disclaimer'}
+          />
         </View>
       )}
-      <Card style={[styles.caption, topic === 'privacy' && styles.leftCaption]}>
-        <IconTile icon={CAPTION_ICONS[topic]} tone={topic === 'privacy' ? 'primary' : 'issue'} />
-        <Text variant="label" maxFontSizeMultiplier={1.2}>
-          {t(`onboarding.${topic}.caption`)}
-        </Text>
-      </Card>
+      {!isShortScreen && (
+        <Card style={[styles.caption, topic === 'privacy' && styles.leftCaption]}>
+          <IconTile icon={CAPTION_ICONS[topic]} tone={topic === 'privacy' ? 'primary' : 'issue'} />
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {t(`onboarding.${topic}.caption`)}
+          </Text>
+        </Card>
+      )}
     </View>
   );
 }
@@ -49,15 +62,14 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    minHeight: 200,
     maxHeight: 290,
     padding: spacing.lg,
     borderRadius: radius.banner,
     overflow: 'hidden',
   },
   grid: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
-  leftLetter: { position: 'absolute', top: 28, left: '14%', transform: [{ rotate: '-4deg' }] },
-  rightLetter: { position: 'absolute', top: 28, right: '12%', transform: [{ rotate: '4deg' }] },
+  leftLetter: { position: 'absolute', top: 22, left: '9%', transform: [{ rotate: '-4deg' }] },
+  rightLetter: { position: 'absolute', top: 22, right: '9%', transform: [{ rotate: '4deg' }] },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -85,6 +85,7 @@ export function ScreenBody({
     <>
       <KeyboardAwareScrollView
         bottomOffset={(isFooterPinned ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}

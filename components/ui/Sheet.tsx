@@ -22,8 +22,9 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   /**
-   * Rendered at the app's root, and only while open. Keep typed text in the component that renders
-   * the sheet, so that it survives a swipe down, and read route parameters there too.
+   * Rendered at the app's root, and only while open. Call `useForm` and read route parameters in
+   * the component that renders the sheet, so that typed text survives a swipe down. Bind inputs
+   * with `FormTextField`: a `value` prop arrives here one render late, which moves the caret.
    */
   children: ReactNode;
 }
@@ -50,6 +51,8 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
       // After an unmount the ref is null: the parent closed the sheet and may have opened another.
       onDismiss={() => modalRef.current && onClose()}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + spacing.md}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
@@ -60,7 +63,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal

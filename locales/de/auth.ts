@@ -16,7 +16,7 @@ export const auth = {
   codeTitle: 'Schauen Sie in Ihr Postfach',
   codeMessage: 'Wir haben einen Code an <strong>{{email}}</strong> gesendet. Er gilt 10 Minuten.',
   code: 'Sechsstelliger Code',
-  codeHint: 'Keine E-Mail? Sehen Sie auch im Spam-Ordner nach.',
+  codeHint: 'Keine E-Mail? Prüfen Sie den Spam-Ordner.',
   signIn: 'Anmelden',
   resendCode: 'Neuen Code senden',
   codeResent: 'Ein neuer Code ist unterwegs. Der alte gilt nicht mehr.',

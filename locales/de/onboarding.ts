@@ -1,8 +1,8 @@
 export const onboarding = {
   deadline: {
-    title: 'Drei Wochen, dann ist es zu spät',
+    title: 'Für eine Klage bleiben drei Wochen',
     message:
-      'Ihre Klage muss drei Wochen nach Erhalt der Kündigung beim Arbeitsgericht sein. Sonst gilt die Kündigung in der Regel, auch wenn sie Fehler hat.',
+      'Ihre Klage muss spätestens drei Wochen nach Erhalt der Kündigung beim Arbeitsgericht sein. Sonst gilt die Kündigung in der Regel, auch wenn sie Fehler hat.',
     caption: 'Wir zählen\ndie Tage mit',
   },
   privacy: {

@@ -2,7 +2,7 @@ import type * as de from '../de';
 
 export const onboarding: typeof de.onboarding = {
   deadline: {
-    title: 'Three weeks, then it is too late',
+    title: 'You have three weeks to file a claim',
     message:
       'Your claim must reach the labour court within three weeks of receiving the dismissal. After that, the dismissal usually stands, even if it is flawed.',
     caption: 'We count the\ndays with you',
