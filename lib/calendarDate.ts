@@ -1,4 +1,4 @@
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, addYears, format, parseISO } from 'date-fns';
 
 // A calendar date is a `yyyy-MM-dd` string, so two of them compare with `<`. date-fns parses and
 // formats it in the same zone, so the device's zone never shifts the day.
@@ -9,4 +9,8 @@ export function toCalendarDate(date: Date): string {
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+export function addCalendarYears(date: string, yearCount: number): string {
+  return toCalendarDate(addYears(parseISO(date), yearCount));
 }

@@ -22,6 +22,8 @@ interface SegmentedControlProps<Value extends string> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   kind?: 'radio' | 'tabs';
+  /** Only speaks the label, where the screen's heading already asks the question. */
+  isLabelHidden?: boolean;
   isOptional?: boolean;
   hint?: string;
   error?: string;
@@ -33,6 +35,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   kind = 'radio',
+  isLabelHidden,
   isOptional,
   hint,
   error,
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string>({
   const isStacked = useIsLargeText() && !isTabs;
   return (
     <View style={styles.field}>
-      {!isTabs && <FieldLabel label={label} isOptional={isOptional} />}
+      {!isTabs && !isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
       <View
         role={isTabs ? 'tablist' : 'radiogroup'}
         aria-label={label}

@@ -15,9 +15,17 @@ export const errors = {
   mail_unavailable:
     'Wir konnten die E-Mail nicht senden. Bitte versuchen Sie es gleich noch einmal.',
   network: 'Der Server ist nicht erreichbar. Bitte prüfen Sie Ihre Verbindung.',
+  no_pages: 'Bitte fügen Sie mindestens eine Seite hinzu.',
   not_found: 'Das gibt es nicht mehr, oder Sie haben keinen Zugriff darauf.',
+  page_file_missing: 'Diese Seite ist nicht mehr auf dem Telefon. Bitte nehmen Sie sie neu auf.',
+  page_limit_reached:
+    'Mehr als sechs Seiten passen nicht in einen Fall. Jede Seite eines PDFs zählt mit.',
   pdf_password_protected:
     'Das PDF ist mit einem Passwort geschützt. Bitte speichern Sie es ohne Passwort.',
+  retry_limit_reached:
+    'Sie haben die Prüfung heute schon dreimal wiederholt. Morgen geht es wieder. Ihre Frist läuft weiter.',
+  storage_limit_reached:
+    'Ihr Speicherplatz ist voll. Bitte löschen Sie einen Fall, den Sie nicht mehr brauchen.',
   storage_unavailable:
     'Die Datei ließ sich nicht speichern. Bitte versuchen Sie es gleich noch einmal.',
   too_many_code_requests:
@@ -30,7 +38,12 @@ export const errors = {
 
   // Fields
   after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
+  age_out_of_range: 'Bitte geben Sie ein Alter von 14 bis 100 Jahren ein.',
+  amount_ambiguous:
+    'Unklar, wo die Cent beginnen. Bitte ohne Tausenderzeichen schreiben, zum Beispiel 4200,50.',
+  amount_invalid: 'Bitte geben Sie nur den Betrag in Euro ein, zum Beispiel 4200,50.',
   before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
+  choice_required: 'Bitte wählen Sie eine Antwort.',
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
@@ -41,11 +54,14 @@ export const errors = {
   date_too_late: 'Das Datum liegt zu spät.',
   date_too_old: 'Das Datum liegt zu weit zurück.',
   date_year_invalid: 'Bitte prüfen Sie das Jahr und geben Sie es mit vier Ziffern an.',
+  employment_start_implausible: 'Das passt nicht zum Tag der Kündigung. Bitte prüfen Sie das Jahr.',
   invalid: 'Bitte prüfen Sie diese Angabe.',
   invalid_email: 'Bitte geben Sie eine vollständige E-Mail-Adresse ein.',
   invalid_postcode: 'Eine Postleitzahl hat fünf Ziffern.',
   out_of_range: 'Dieser Wert ist zu groß oder zu klein.',
+  protection_consent_required: 'Bitte willigen Sie ein, oder entfernen Sie Ihre Auswahl.',
   required: 'Diese Angabe fehlt noch.',
+  salary_too_high: 'Bitte einen Betrag bis 100.000 € eingeben.',
   too_long: 'Der Text ist zu lang.',
   unsupported_character:
     'Ein Zeichen lässt sich nicht drucken. Bitte verwenden Sie lateinische Buchstaben, wie in Ihrem Pass.',

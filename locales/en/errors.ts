@@ -14,8 +14,14 @@ export const errors: typeof de.errors = {
   invalid_state: 'Things have changed in the meantime. Please reload.',
   mail_unavailable: 'We couldn’t send the e-mail. Please try again in a moment.',
   network: 'Can’t reach the server. Please check your connection.',
+  no_pages: 'Please add at least one page.',
   not_found: 'This no longer exists, or you don’t have access to it.',
+  page_file_missing: 'This page is no longer on the phone. Please capture it again.',
+  page_limit_reached: 'A case holds six pages at most. Each page of a PDF counts.',
   pdf_password_protected: 'The PDF is protected by a password. Please save it without one.',
+  retry_limit_reached:
+    'You have already repeated the check three times today. You can try again tomorrow. Your deadline keeps running.',
+  storage_limit_reached: 'Your storage is full. Please delete a case that you no longer need.',
   storage_unavailable: 'The file couldn’t be saved. Please try again in a moment.',
   too_many_code_requests: 'You have asked for too many codes. Please try again in an hour.',
   too_many_requests: 'That was too many attempts. Please try again later.',
@@ -26,7 +32,12 @@ export const errors: typeof de.errors = {
 
   // Fields
   after_receipt: 'The date can’t be after the day you received the dismissal.',
+  age_out_of_range: 'Please enter an age from 14 to 100.',
+  amount_ambiguous:
+    'It’s unclear where the cents begin. Please leave out thousands separators, for example 4200.50.',
+  amount_invalid: 'Please enter only the amount in euros, for example 4200.50.',
   before_receipt: 'The date can’t be before the day you received the dismissal.',
+  choice_required: 'Please choose an answer.',
   code_incomplete: 'Please enter all six digits.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
@@ -37,11 +48,14 @@ export const errors: typeof de.errors = {
   date_too_late: 'The date is too late.',
   date_too_old: 'The date is too far in the past.',
   date_year_invalid: 'Please check the year and enter it with four digits.',
+  employment_start_implausible: 'This doesn’t fit the day of the dismissal. Please check the year.',
   invalid: 'Please check this entry.',
   invalid_email: 'Please enter a complete e-mail address.',
   invalid_postcode: 'A postcode has five digits.',
   out_of_range: 'This value is too large or too small.',
+  protection_consent_required: 'Please give your consent, or remove your selection.',
   required: 'This is still missing.',
+  salary_too_high: 'Please enter an amount up to €100,000.',
   too_long: 'The text is too long.',
   unsupported_character:
     'A character here can’t be printed. Please use Latin letters, as in your passport.',
