@@ -1,21 +1,13 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  DayGrid,
-  Divider,
-  radius,
-  RichText,
-  spacing,
-  Text,
-  typography,
-  useTheme,
-} from '@/components/ui';
+import { DayGrid, RichText, spacing, Text, typography } from '@/components/ui';
 import { countDaysLeft, type DeadlineStatus, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 import { useTodayStore } from '@/store';
+
+import { BannerFrame, type BannerSlots } from './BannerFrame';
 
 const DATE_LINE_KEYS = {
   open: 'deadline.endsOn',
@@ -24,19 +16,16 @@ const DATE_LINE_KEYS = {
   passed: 'deadline.endedOn',
 } as const;
 
-interface DeadlineBannerProps {
+interface DeadlineBannerProps extends BannerSlots {
   /** `yyyy-MM-dd` */
   deadlineDate: string;
-  /** Content above the countdown, in the `onBanner` colour. */
-  header?: ReactNode;
-  /** Content under a divider, in the `onBanner` colour. */
-  footer?: ReactNode;
+  /** The deadline applies only if the letter turns out to be a dismissal. */
+  isConditional?: boolean;
 }
 
-export function DeadlineBanner({ deadlineDate, header, footer }: DeadlineBannerProps) {
+export function DeadlineBanner({ deadlineDate, isConditional, ...slots }: DeadlineBannerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { colors } = useTheme();
   const today = useTodayStore((state) => state.today);
   const daysLeft = countDaysLeft(deadlineDate, today);
   const status = getDeadlineStatus(daysLeft);
@@ -44,8 +33,12 @@ export function DeadlineBanner({ deadlineDate, header, footer }: DeadlineBannerP
   const mutedColor = status === 'open' ? 'onBannerMuted' : 'onBannerUrgentMuted';
 
   return (
-    <View testID="deadline-banner" style={[styles.banner, { backgroundColor: colors[tone] }]}>
-      {header}
+    <BannerFrame tone={tone} {...slots}>
+      {isConditional && (
+        <Text variant="label" color={mutedColor}>
+          {t('deadline.ifDismissal')}
+        </Text>
+      )}
       <View style={styles.countdown}>
         <Countdown daysLeft={daysLeft} status={status} />
         <DayGrid daysLeft={daysLeft} size="banner" tone={tone} />
@@ -58,13 +51,7 @@ export function DeadlineBanner({ deadlineDate, header, footer }: DeadlineBannerP
           {t('deadline.lateAdmission')}
         </Text>
       )}
-      {footer ? (
-        <View style={styles.footer}>
-          <Divider color="bannerOverlay" />
-          {footer}
-        </View>
-      ) : null}
-    </View>
+    </BannerFrame>
   );
 }
 
@@ -88,12 +75,6 @@ function Countdown({ daysLeft, status }: { daysLeft: number; status: DeadlineSta
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: 18,
-    borderRadius: radius.banner,
-  },
   countdown: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -106,5 +87,4 @@ const styles = StyleSheet.create({
   statusText: { flexShrink: 0, maxWidth: 156 },
   // A smaller nested line height would apply to the whole line on a phone.
   unit: { lineHeight: typography.numeral.lineHeight },
-  footer: { gap: 14, marginTop: 6 },
 });

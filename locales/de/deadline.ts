@@ -11,4 +11,9 @@ export const deadline = {
   endsToday: 'Klagefrist endet heute um Mitternacht:\n<strong>{{date}}</strong>',
   endedOn: 'Klagefrist endete am <strong>{{date}}</strong>',
   lateAdmission: 'Eine Kanzlei kann noch prüfen, ob die Klage nachträglich zugelassen wird.',
+  ifDismissal: 'Falls dies eine Kündigung ist:',
+  claimFiled: 'Klage eingereicht',
+  claimFiledOn: 'Bei Gericht seit <strong>{{date}}</strong>',
+  claimFiledLate:
+    'Das war nach dem Ende der Klagefrist am {{date}}. Eine Kanzlei kann prüfen, ob die Klage nachträglich zugelassen wird.',
 };

@@ -13,4 +13,9 @@ export const deadline: typeof de.deadline = {
   endsToday: 'Filing deadline is midnight today:\n<strong>{{date}}</strong>',
   endedOn: 'Filing deadline was <strong>{{date}}</strong>',
   lateAdmission: 'A lawyer may still check late admission.',
+  ifDismissal: 'If this is a dismissal:',
+  claimFiled: 'Claim filed',
+  claimFiledOn: 'At the court since <strong>{{date}}</strong>',
+  claimFiledLate:
+    'That was after the filing deadline of {{date}}. A lawyer may still check late admission.',
 };

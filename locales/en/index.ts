@@ -1,6 +1,9 @@
 export { auth } from './auth';
+export { caseScreen } from './caseScreen';
 export { common } from './common';
 export { deadline } from './deadline';
 export { details } from './details';
 export { errors } from './errors';
+export { home } from './home';
 export { onboarding } from './onboarding';
+export { result } from './result';

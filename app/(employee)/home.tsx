@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { CaseSkeleton } from '@/components/case/CaseSkeleton';
+import { CaseCard } from '@/components/home/CaseCard';
+import { EmptyHome } from '@/components/home/EmptyHome';
+import { FinishedCaseList } from '@/components/home/FinishedCaseList';
+import { ScanButtons } from '@/components/home/ScanButtons';
+import {
+  ErrorNotice,
+  ErrorState,
+  IconButton,
+  LogoHeader,
+  Screen,
+  useAsyncAction,
+} from '@/components/ui';
+import { isCaseFinished, sortCasesByUrgency } from '@/lib/cases';
+import { useCaseStore, useConnectionStore, useTodayStore } from '@/store';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const today = useTodayStore((state) => state.today);
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const { casesById, isListLoaded, listError, loadCases } = useCaseStore((state) => state);
+  const retry = useAsyncAction(loadCases);
+
+  const cases = sortCasesByUrgency(Object.values(casesById), today);
+  const openCases = cases.filter((caseView) => !isCaseFinished(caseView));
+  const hasContent = cases.length > 0;
+  const isEmpty = isListLoaded && !hasContent;
+  const isUnloaded = !isListLoaded && !hasContent;
+
+  const settingsButton = (
+    <IconButton
+      icon="settings"
+      tone="neutral"
+      label={t('home.settings')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+
+  return (
+    <Screen
+      header={<LogoHeader action={settingsButton} />}
+      footer={<ScanButtons isMainAction={isEmpty} />}
+      onRefresh={loadCases}
+    >
+      {isUnloaded && !listError && <CaseSkeleton />}
+      {isUnloaded && listError && (
+        <ErrorState error={listError} onRetry={retry.run} isRetrying={retry.isPending} />
+      )}
+      {!isUnloaded && isOnline && <ErrorNotice error={listError} onRetry={retry.run} />}
+      {isEmpty && <EmptyHome />}
+      {openCases.map((caseView) => (
+        <CaseCard key={caseView.id} caseView={caseView} />
+      ))}
+      <FinishedCaseList cases={cases.filter(isCaseFinished)} />
+    </Screen>
+  );
+}

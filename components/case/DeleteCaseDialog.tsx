@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { CaseView } from '@/api/generated';
+import { ConfirmDialog, useAsyncAction, useToast } from '@/components/ui';
+import { isCaseFinished } from '@/lib/cases';
+import { translateError } from '@/locales/translateError';
+import { useCaseStore, useTodayStore } from '@/store';
+
+interface DeleteCaseDialogProps {
+  caseView: CaseView;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DeleteCaseDialog({ caseView, isOpen, onClose }: DeleteCaseDialogProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const today = useTodayStore((state) => state.today);
+  const deleteCase = useCaseStore((state) => state.deleteCase);
+  const deletion = useAsyncAction(async () => {
+    await deleteCase(caseView.id);
+    router.dismissTo('/home');
+    showToast(t('caseScreen.deleted'));
+  });
+
+  const firmName = caseView.handover?.firmName;
+  const isDeadlineRunning =
+    !caseView.claimFiledDate && !isCaseFinished(caseView) && caseView.deadlineDate >= today;
+  const paragraphs = [
+    t('caseScreen.deleteLoss'),
+    caseView.status === 'handed_over' && t('caseScreen.deleteFromPool'),
+    firmName && t('caseScreen.deleteWithFirm', { firmName }),
+    isDeadlineRunning && t('caseScreen.deleteDeadline'),
+  ];
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen}
+      isDestructive
+      title={t('caseScreen.deleteTitle')}
+      message={paragraphs.filter(Boolean).join('\n\n')}
+      confirmLabel={t('caseScreen.deleteConfirm')}
+      isLoading={deletion.isPending}
+      error={deletion.error ? translateError(t, deletion.error) : undefined}
+      onConfirm={deletion.run}
+      onCancel={() => {
+        deletion.clearError();
+        onClose();
+      }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+export type CaseTab = 'result' | 'chat' | 'documents';
+
+export function openCase(caseId: string, tab: CaseTab = 'result'): void {
+  router.push({ pathname: '/cases/[caseId]', params: { caseId, tab } });
+}
+
+/** `finding` is the code of a check or of an attack point. */
+export function openEvidence(caseId: string, finding: string): void {
+  router.push({ pathname: '/cases/[caseId]/evidence', params: { caseId, finding } });
+}
+
+export function openFacts(caseId: string): void {
+  router.push({ pathname: '/cases/[caseId]/facts', params: { caseId } });
+}
+
+/** `topic` is a fact topic or an answer topic. */
+export function openCorrection(caseId: string, topic: string): void {
+  router.push({ pathname: '/cases/[caseId]/correction', params: { caseId, topic } });
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CaseAnalysis } from '@/api/generated';
+import { openEvidence } from '@/components/case/routes';
+import { ExpandableRow, ListGroup, Paragraphs, Text, TextLink } from '@/components/ui';
+
+import { type Finding, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
+
+interface FindingListProps {
+  caseId: string;
+  analysis: CaseAnalysis;
+  /** The checks or the attack points of `analysis`. */
+  findings: Finding[];
+}
+
+export function FindingList({ caseId, analysis, findings }: FindingListProps) {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      {findings.map((finding) => {
+        const verdict = getVerdict(finding);
+        const { icon, tone } = VERDICT_STYLES[verdict];
+        return (
+          <ExpandableRow
+            key={finding.code}
+            icon={icon}
+            tone={tone}
+            title={finding.title}
+            subtitle={finding.summary}
+            badge={
+              'verdict' in finding ? { label: t(`result.verdict.${verdict}`), tone } : undefined
+            }
+          >
+            <Paragraphs>{finding.explanation}</Paragraphs>
+            <Text variant="label" color="textMuted">
+              {finding.legalReference}
+            </Text>
+            {listEvidence(analysis, finding.factNames).length > 0 ? (
+              <TextLink
+                icon="search"
+                label={t('result.showPassage')}
+                onPress={() => openEvidence(caseId, finding.code)}
+              />
+            ) : (
+              <Text variant="small" color="textMuted">
+                {t('result.noPassage')}
+              </Text>
+            )}
+          </ExpandableRow>
+        );
+      })}
+    </ListGroup>
+  );
+}

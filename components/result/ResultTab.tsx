@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CaseView } from '@/api/generated';
+import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
+import { useCaseStore, useConnectionStore } from '@/store';
+
+import { EstimateCard } from './EstimateCard';
+import { AttackPointSection, CheckSection } from './FindingSections';
+import { ResultDeadline } from './ResultDeadline';
+import { ResultDetails } from './ResultDetails';
+
+interface ResultTabProps {
+  caseView: CaseView;
+  onDelete: () => void;
+}
+
+export function ResultTab({ caseView, onDelete }: ResultTabProps) {
+  const { t } = useTranslation();
+  const loadCase = useCaseStore((state) => state.loadCase);
+  const { id, analysis, omittedPageCount } = caseView;
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
+
+  const footer = (
+    <>
+      <Footnote>{t('result.shortDisclaimer')}</Footnote>
+    </>
+  );
+
+  return (
+    <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
+      {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
+      <ResultDeadline caseView={caseView} />
+      {omittedPageCount > 0 && (
+        <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />
+      )}
+      {analysis ? (
+        <>
+          <EstimateCard analysis={analysis} />
+          <AttackPointSection caseId={id} analysis={analysis} />
+        </>
+      ) : (
+        <Notice title={t('result.noAnalysisTitle')} message={t('result.noAnalysisMessage')} />
+      )}
+      {analysis && <CheckSection caseId={id} analysis={analysis} />}
+      <ResultDetails caseView={caseView} />
+      {analysis && <Footnote>{analysis.disclaimer}</Footnote>}
+      <Button
+        label={t('caseScreen.delete')}
+        icon="trash-2"
+        variant="dangerText"
+        onPress={onDelete}
+      />
+    </ScreenBody>
+  );
+}

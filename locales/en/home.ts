@@ -1,0 +1,34 @@
+import type * as de from '../de';
+
+export const home: typeof de.home = {
+  settings: 'Settings',
+  scan: 'Scan letter',
+  pickFile: 'Choose a photo or PDF',
+  emptyTitle: 'No dismissal recorded yet',
+  emptyMessage:
+    'Photograph the letter. You will see at once by when you can file a claim and where the letter is open to attack.',
+  privacy: 'Only you can see your case',
+  status: {
+    draft: 'Draft',
+    analysing: 'Being checked',
+    analysed: 'Checked',
+    analysis_failed: 'Not checked',
+    handed_over: 'Handed over',
+    accepted: 'Accepted',
+    closed: 'Closed',
+  },
+  action: {
+    draft: 'Open case',
+    analysing: 'View progress',
+    analysed: 'View result',
+    analysis_failed: 'Scan again',
+    handed_over: 'Open case',
+    accepted: 'Open case',
+    closed: 'Not engaged: what to do next',
+  },
+  openChat: 'Open chat',
+  unreadCount_one: '{{count}} new message',
+  unreadCount_other: '{{count}} new messages',
+  finishedCases: 'Earlier cases',
+  continuedElsewhere: 'Continued as a new case',
+};
