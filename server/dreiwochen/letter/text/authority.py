@@ -1,11 +1,11 @@
 """The signer's authority: a power of attorney, or a role that is known to carry one (§ 174 BGB)."""
 
-from dreiwochen.letter.text.closing import find_signer
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding, Passage
 from dreiwochen.letter.text.patterns import compile_phrases
 from dreiwochen.letter.text.segments import Segment, is_below, is_same_row
 from dreiwochen.letter.text.sentences import Mention, find_mention, find_mentions, join_segments
+from dreiwochen.letter.text.signer import find_signer
 from dreiwochen.rules.facts import PowerOfAttorney
 
 POWER_OF_ATTORNEY = compile_phrases(
@@ -60,13 +60,15 @@ def find_power_of_attorney(document: Document) -> Finding[PowerOfAttorney] | Non
 
 def find_known_role(document: Document) -> Finding[bool] | None:
     """Return "ppa." or a head of HR in the signature block. The footer's list of officers does not count."""
-    signer = find_signer(document.greeting, document.trailer) if document.greeting else None
+    signer = find_signer(document)
     if signer is None:
         return None
     block = [
         segment
-        for segment in document.trailer
-        if segment.box.top - signer.box.bottom <= MAX_LINES_FROM_SIGNER_TO_ROLE * signer.word_height
+        for segment in document.segments
+        if segment.page_index == signer.page_index
+        and abs(segment.center_y - signer.center_y) <= MAX_LINES_FROM_SIGNER_TO_ROLE * signer.word_height
+        and not segment.is_prose
     ]
     role = find_mention(KNOWN_ROLE, (join_segments([segment]) for segment in block))
     return Finding(True, role.passages) if role else None

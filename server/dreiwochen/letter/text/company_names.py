@@ -2,85 +2,39 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from dreiwochen.letter.layout import Word
+from dreiwochen.letter.text.spelling import clean_printed_word
 
 MAX_WORDS_IN_NAME = 8
+MAX_WORDS_IN_BRAND = 3
 
-_LIMITED = (
-    r"(?:g?G(?:m|rn)b[HN]|GMBH|Gmbh|mbH|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &))"
+_LIMITED = r"g?G(?:m|rn)b[HhN]|GMBH|mbH|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &)"
+_AND_COMPANY = r" ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:KGaA|KG|[oO]HG)"
+_OTHER_FORM = (
+    r"KGaA|KG|[oO]HG|GbR|eG|e[.,] ?(?:V|K|Kfm|Kfr|G)\b\.?|AöR|KdöR|PartG(?: ?mbB)?|mbB|Inc\.|LLP|Limited"
 )
-LEGAL_FORM = re.compile(
-    rf"(?<![\w-])(?:{_LIMITED}(?: ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:KGaA|KG|[oO]HG))?"
-    r"|KGaA|KG|[oO]HG|GbR|eG|e\. ?(?:V|K|Kfm|Kfr|G)\b\.?|AöR|KdöR|PartG(?: ?mbB)?|mbB|Inc\.|LLP|Limited)(?![\w-])"
-)
+LEGAL_FORM = re.compile(rf"(?<![\w-])(?:(?:{_LIMITED})(?:{_AND_COMPANY})?|{_OTHER_FORM})(?![\w-])")
 MISREAD_FORMS = (
     (re.compile(r"G(?:m|rn)b[hHN]|GMBH"), "GmbH"),
     (re.compile(r" ?[&8] ?C[oO0][.,]? ?(?=KG|[oO]HG)"), " & Co. "),
+    (re.compile(r"^e[.,]( ?(?:V|K))\.?$"), r"e.\1."),
 )
 # Lower-case words that may stand inside a name.
-NAME_PARTICLES = frozenset(
-    {
-        "&",
-        "+",
-        "und",
-        "u.",
-        "für",
-        "am",
-        "an",
-        "im",
-        "in",
-        "der",
-        "das",
-        "des",
-        "zum",
-        "zur",
-        "von",
-        "van",
-        "de",
-        "and",
-    }
+PARTICLE = re.compile(r"[&+]|und|u\.|für|a[mn]|i[mn]|de[rs]?|d(?:as|ie)|zu[mr]|v[oa]n|and")
+# Words that stand before a name and are no part of it.
+INTRODUCTION = re.compile(
+    r"Firma|Fa\.|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin|Arbeitgeber(?:in)?|Geschäfts(?:führ|leit)\w+|Vorstand"
+    r"|Personalabteilung|[Nn]amens?|Vermögen|Vollmacht|Auftrag|Insolvenzverwalter(?:in)?|\w+verhältnis\w*"
+    r"|Betriebsrat|Grüßen?|mit|bei|the|for|of|with"
 )
-# Capitalised words that stand before a name and are no part of it.
-INTRODUCTIONS = frozenset(
-    {
-        "Firma",
-        "Fa.",
-        "Die",
-        "Der",
-        "Ihre",
-        "Ihr",
-        "Für",
-        "Zwischen",
-        "Mandantin",
-        "Arbeitgeberin",
-        "Arbeitgeber",
-    }
-    | {
-        "Geschäftsführung",
-        "Geschäftsführer",
-        "Geschäftsleitung",
-        "Personalabteilung",
-        "Namen",
-        "Vermögen",
-        "Vollmacht",
-    }
-    | {
-        "Auftrag",
-        "Vorstand",
-        "Insolvenzverwalter",
-        "Insolvenzverwalterin",
-        "Arbeitsverhältnis",
-        "Betriebsrat",
-    }
-)
-SEPARATOR = re.compile(r"\s[^\w\s&+(]{1,2}\s|[,;:·•|]\s?")
-ORGANISATION = re.compile(
-    r"praxis|kanzlei|apotheke|bäckerei|konditorei|metzgerei|fleischerei|tischlerei|schreinerei|gärtnerei|betrieb"
-    r"|meister|salon|studio|hotel|restaurant|gast(?:haus|hof|stätte)|café|pizzeria|werkstatt|autohaus|büro|dienst"
-    r"|stadt|gemeinde|kreis|universität|hochschule|klinik|krankenhaus|stiftung|verband|verein|bistum|sparkasse"
-    r"|service|technik|bau\b|handel|transport|inh\.|inhaber|partner",
+SEPARATOR = re.compile(r"[^\w&+(]{1,2}")
+TRADE = re.compile(
+    r"praxis|kanzlei|apotheke|[^\W\d]{4}erei\b|konditorei|betrieb|meister|salon|studio|hotel|restaurant|pension"
+    r"|gast(?:haus|hof|stätte)|caf[eé]|pizzeria|bistro|imbiss|werkstatt|autohaus|büro|dienst|friseur|taxi"
+    r"|stadt|gemeinde|kreis\b|universität|hochschule|klinik|krankenhaus|stiftung|verband|verein|bistum"
+    r"|sparkasse|service|technik|bau\b|handel|transport|spedition|therapie|reinigung|partner",
     re.IGNORECASE,
 )
 
@@ -89,12 +43,13 @@ ORGANISATION = re.compile(
 class PrintedName:
     text: str
     words: tuple[Word, ...]
-    # The index of the name's first word among the searched words.
-    start_index: int
+    # The words that precede the name on its line or in its sentence.
+    words_before: tuple[Word, ...]
 
 
-def find_company_names(words: Sequence[Word]) -> Iterator[PrintedName]:
+def find_company_names(printed_words: Sequence[Word]) -> Iterator[PrintedName]:
     """Yield each run of capitalised words that ends in a legal form."""
+    words = _clean_words(printed_words)
     text = " ".join(word.text for word in words)
     previous_end_index = 0
     for match in LEGAL_FORM.finditer(text):
@@ -104,57 +59,52 @@ def find_company_names(words: Sequence[Word]) -> Iterator[PrintedName]:
         previous_end_index = end_index
         if start_index < form_index:
             parts = [word.text for word in words[start_index:form_index]] + [_repair_form(match.group())]
-            yield PrintedName(
-                " ".join(parts).lstrip("„\"'(‚"), tuple(words[start_index:end_index]), start_index
-            )
+            yield PrintedName(" ".join(parts).lstrip("("), words[start_index:end_index], words[:start_index])
 
 
-def get_leading_name(words: Sequence[Word]) -> PrintedName:
-    """Return the words before the first separator: the sender in a return address."""
-    text = SEPARATOR.split(" ".join(word.text for word in words), maxsplit=1)[0].strip()
-    return PrintedName(text, tuple(words[: text.count(" ") + 1]), 0)
+def split_at_separators(printed_words: Sequence[Word]) -> Iterator[PrintedName]:
+    """Yield the parts of a line such as "Tischlerei Brandt · Mühlenweg 4, 27356 Rotenburg"."""
+    words = _clean_words(printed_words)
+    start_index = 0
+    for index, word in enumerate(words):
+        is_separator = SEPARATOR.fullmatch(word.text) is not None
+        if is_separator or word.text.endswith((",", ":", ";")) or index == len(words) - 1:
+            part = words[start_index : index if is_separator else index + 1]
+            if part:
+                yield PrintedName(
+                    " ".join(each.text for each in part).rstrip(",:;"), part, words[:start_index]
+                )
+            start_index = index + 1
+
+
+def _clean_words(words: Sequence[Word]) -> tuple[Word, ...]:
+    return tuple(replace(word, text=clean_printed_word(word.text)) for word in words)
 
 
 def _find_name_start(words: Sequence[Word], form_index: int, min_index: int) -> int:
     start_index = form_index
-    while start_index > max(min_index, form_index - MAX_WORDS_IN_NAME) and _is_name_word(
-        words[start_index - 1].text
-    ):
+    earliest_index = max(min_index, form_index - MAX_WORDS_IN_NAME)
+    while start_index > earliest_index and _is_name_word(words[start_index - 1].text):
         start_index -= 1
-    # A lower-case brand: "nordlicht digital GmbH".
-    if (
-        start_index > min_index == 0
-        and form_index <= 3
-        and all(_is_brand_word(word) for word in words[:start_index])
-    ):
+    if min_index == 0 and form_index <= MAX_WORDS_IN_BRAND and all(map(_is_brand_word, words[:start_index])):
         start_index = 0
-    while start_index < form_index and words[start_index].text in NAME_PARTICLES:
+    while start_index < form_index and PARTICLE.fullmatch(words[start_index].text):
         start_index += 1
     return start_index
 
 
 def _is_name_word(text: str) -> bool:
-    if text in NAME_PARTICLES:
+    if PARTICLE.fullmatch(text):
         return True
     is_capitalised = any(character.isupper() for character in text) or text.isdigit()
-    return is_capitalised and text not in INTRODUCTIONS and not text.endswith((",", ":", ";"))
+    return is_capitalised and not INTRODUCTION.fullmatch(text) and not text.endswith((",", ":", ";"))
 
 
 def _is_brand_word(word: Word) -> bool:
-    is_article = word.text.lower() in (
-        "die",
-        "der",
-        "das",
-        "mit",
-        "bei",
-        "zwischen",
-        "namens",
-        "the",
-        "for",
-        "of",
-        "with",
+    """Return true for the lower-case words that start a line such as "nordlicht digital GmbH"."""
+    return re.fullmatch(r"[a-zäöüß][\w.-]{2,}", word.text) is not None and not INTRODUCTION.fullmatch(
+        word.text
     )
-    return len(word.text) > 2 and word.text.isalpha() and word.text.islower() and not is_article
 
 
 def _repair_form(legal_form: str) -> str:

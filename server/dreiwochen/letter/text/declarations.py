@@ -12,7 +12,7 @@ DECLARATION = compile_phrases(
     rf"(?:kündigen?|entlassen?) (?:wir|ich|ihnen|dir|hiermit|daher|deshalb){_NO_ANNOUNCEMENT}",
     rf"(?:wir|ich|und) (?:kündigen?|entlassen?){_NO_ANNOUNCEMENT}",
     r"kündigt (?:\w+ ){0,8}(?:hiermit|ihnen|das|den)\b",
-    rf"(?:hiermit|namens) … kündig(?:en|e|t){_NO_ANNOUNCEMENT}",
+    rf"(?:hiermit|namens)\b … kündig(?:en|e|t){_NO_ANNOUNCEMENT}",
     rf"{_COMPELLED} … (?:kündigen|entlassen)\b",
     r"(?:dass|weshalb) (?:wir|ich)\b … (?:kündigen?|beenden?)\b",
     r"(?:wird|werden|bist|sind|ist)\b … (?:gekündigt|entlassen|gefeuert)\b",
@@ -31,6 +31,11 @@ DECLARATION = compile_phrases(
 # These words make a conditional sentence a declaration all the same.
 PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich|unwirksam|nicht bereits|precaution")
 IMMEDIACY = compile_phrases(r"hiermit|hereby")
+DATED_NOTICE = compile_phrases(
+    r"(?:ge)?kündig(?:en|e|t)\b … zum (?:\d|ende|nächst)|zum \d … (?:ge)?kündig(?:en|e|t)\b"
+)
+PRESENT_NOTICE = compile_phrases(r"kündigen? (?:wir|ich)\b|(?:wir|ich) kündigen?\b")
+SUBJUNCTIVE = compile_phrases(r"(?:würden?|müssten?|hätten?|wären?|werden wir|werde ich)\b")
 # Mutual, planned, possible, past or denied: no declaration by this letter.
 NO_DECLARATION = compile_phrases(
     r"einvernehm|mutual|beabsichtig|erwägen",
@@ -53,4 +58,13 @@ def find_declarations(sentences: Sequence[Sentence]) -> list[Mention]:
 
 def _is_threat(sentence: Sentence) -> bool:
     is_immediate = sentence.contains(IMMEDIACY) and not sentence.contains(OTHER_ACT)
-    return sentence.contains(CONDITION) and not is_immediate and not sentence.contains(PRECAUTION)
+    is_dated = sentence.contains(DATED_NOTICE) and not sentence.contains(SUBJUNCTIVE)
+    return sentence.contains(CONDITION) and not (is_immediate or is_dated or sentence.contains(PRECAUTION))
+
+
+def is_explicit(declaration: Mention) -> bool:
+    """Return whether `declaration` is a dismissal even under a heading that announces something else."""
+    sentence = declaration.sentence
+    return any(
+        sentence.contains(pattern) for pattern in (IMMEDIACY, PRECAUTION, DATED_NOTICE, PRESENT_NOTICE)
+    )

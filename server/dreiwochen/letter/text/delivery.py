@@ -33,15 +33,16 @@ DELIVERY_STATEMENT = compile_phrases(
     r"kein\w? (?:\w+ )?(?:postversand|papierform|original per post)|no (?:hard|paper) copy",
 )
 OTHER_DOCUMENT = compile_phrases(r"abrechnung|bescheinigung|zeugnis|agentur")
-MAIL_HEADER = re.compile(r"(von|an|gesendet|cc|from|to|sent)(?::|$| (?:mich|me)\b)")
+MAIL_HEADER = re.compile(r"(?:von|an|cc|from|to)(?::| (?:mich|me)\b| .*@)|(?:gesendet|sent)\b.*\d\d:\d\d")
 MESSENGER_LABEL = re.compile(
     r"(?:online|zuletzt online.*|zul\. online.*|nachricht(?: schreiben)?|imessage|sms|whatsapp|zugestellt|gelesen"
     r"|heute|gestern|posteingang|antworten|allen antworten|weiterleiten|inbox|reply|forward)"
 )
 # A message's time stands alone or at the end of its last line.
-TIME_STAMP = re.compile(r"(?<!\bum )(?<!bis )(?<![\d:-])[0-2]?\d:[0-5]\d(?: \S{1,2})?$")
+TIME_STAMP = re.compile(r"(?<!\bum )(?<!bis )(?<!- )(?<![\d:-])[0-2]?\d:[0-5]\d(?: \S{1,2})?$")
 FAX_HEADER = compile_phrases(r"\d\d:\d\d … (?:fax\b|s \d+/\d+)", r"telefax\W*$|faxnachricht")
-MIN_INTERFACE_SIGNS = 2
+POSTCODE = re.compile(r"\b\d{5} [a-z]")
+MIN_INTERFACE_SIGNS_IN_LETTER = 2
 
 SIGNATURE_SUBSTITUTE = compile_phrases(
     r"ohne (?:\w+ )?unterschrift (?:\w+ )?(?:gültig|wirksam|rechts)|gültig ohne unterschrift",
@@ -74,9 +75,11 @@ def _find_interface(document: Document) -> list[Passage]:
         for segment in document.segments
         if MAIL_HEADER.match(segment.text)
         or MESSENGER_LABEL.fullmatch(segment.text)
-        or TIME_STAMP.search(segment.text)
+        or TIME_STAMP.search(segment.line.text)
     ]
-    if len(signs) < MIN_INTERFACE_SIGNS:
+    # A page with neither greeting nor postal address is no letter, so one sign is enough.
+    is_letter = document.greeting or any(POSTCODE.search(segment.text) for segment in document.segments)
+    if len(signs) < (MIN_INTERFACE_SIGNS_IN_LETTER if is_letter else 1):
         signs = [segment for segment in document.head if FAX_HEADER.match(segment.text)]
     return [Passage(segment.page_index, segment.line) for segment in signs]
 

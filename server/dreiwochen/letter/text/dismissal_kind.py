@@ -36,7 +36,7 @@ ALTERED_TERMS = compile_phrases(
     r"biete … neuen (?:arbeits)?vertrag",
     r"offer … (?:continue|amended|altered|changed|new terms)",
 )
-DISMISSAL_TOPIC = compile_phrases(r"\w*kündig|termination|dismissal", ORDINARY.pattern)
+DISMISSAL_TOPIC = compile_phrases(r"\w*kündig|termination|dismissal", ORDINARY)
 
 # The letter names an option only to waive, reserve or deny it.
 WAIVER = compile_phrases(

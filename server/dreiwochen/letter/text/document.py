@@ -15,13 +15,12 @@ SALUTATION = compile_phrases(
     "guten (?:tag|morgen|abend)",
 )
 GREETING = compile_phrases(
+    # Any line with "Grüße" among its first words, since a signature often covers the rest.
+    r"(?:\S+ ){0,3}(?:grüßen?|gruß)\b",
     r"(?:\w{1,4} )?(?:freundliche|beste|herzliche|kollegiale|viele|liebe|schöne)\w? gr[uo]",
-    r"mit freundliche",
-    r"mit \w+ (?:gruß|grüßen|hochachtung)",
+    r"mit freundl|mit \w+ hochachtung|hochacht|(?:mfg|vg|lg)\b",
     r"mit (?:den )?(?:besten|guten) wünschen\W*$",
-    r"(?:gruß|grüße|mfg|vg|lg|hochachtungsvoll)\b",
-    r"(?:yours )?(?:sincerely|faithfully|truly)",
-    r"(?:with )?(?:\w+ )?regards\W*$",
+    r"(?:yours )?(?:sincerely|faithfully|truly)|(?:with )?(?:\w+ )?regards\W*$|best(?: wishes)?\W*$",
 )
 ENCLOSURE_TITLE = compile_phrases(
     r"(?:anlage (?:\d )?)?(?:original|kündigungs|einzel|general|handlungs)?vollmacht\w*\W*(?:$|zu[mr]\b|für\b)",
@@ -33,9 +32,6 @@ ENCLOSURE_TITLE = compile_phrases(
 )
 PAGE_NUMBER = compile_phrases(r"(?:seite|blatt|page) (\d)\b")
 MAX_WORDS_IN_TITLE = 8
-# Prose has at least this many words on a line, and this many of them in lower case.
-MIN_WORDS_IN_PROSE = 7
-MIN_LOWER_CASE_WORDS_IN_PROSE = 4
 
 
 @dataclass(frozen=True)
@@ -102,12 +98,7 @@ def _find_greeting(segments: Sequence[Segment]) -> Segment | None:
 
 
 def _find_running_text(segments: Sequence[Segment]) -> Segment | None:
-    """Return the first full line of prose. A letterhead line is long too, but has few lower-case words."""
-    for segment in segments:
-        lower_case_count = sum(word.text.isalpha() and word.text.islower() for word in segment.line.words)
-        if segment.word_count >= MIN_WORDS_IN_PROSE and lower_case_count >= MIN_LOWER_CASE_WORDS_IN_PROSE:
-            return segment
-    return None
+    return next((segment for segment in segments if segment.is_prose), None)
 
 
 def _find_enclosure_title(page: Sequence[Segment]) -> Segment | None:

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from statistics import fmean
 
+from dreiwochen.letter.text.declarations import is_explicit
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.patterns import EMPLOYMENT_CONTRACT, Pattern, compile_phrases
-from dreiwochen.letter.text.sentences import Mention, find_mention
+from dreiwochen.letter.text.sentences import Mention, Sentence, find_mention
 from dreiwochen.rules.facts import DocumentKind
 
 # Below this mean word confidence, missing dismissal wording proves nothing.
@@ -20,15 +21,28 @@ OTHER_CONTRACT = compile_phrases(
     r"\w*miet(?:vertrag|verhältnis)|pacht|wohnung|eigenbedarf|abo(?:nnement)?\b|mitgliedschaft|mobilfunk",
     r"versicherungs(?:vertrag|schein)|girokonto|darlehen|\w*liefervertrag|tarif\b|kundennummer|tenancy|lease\b",
 )
-TERMINATION_AGREEMENT = compile_phrases(
-    r"(?:aufhebungs|auflösungs|abwicklungs|beendigungs)(?:vertrag|vereinbarung)",
-    r"einvernehm\w+ … (?:end|beend|aufgehoben|aufgelöst|auflös|aufheb)",
-    r"(?:parteien|vertragspartner) (?:sind )?(?:sich )?(?:darüber )?einig",
-    r"(?:termination|separation|settlement) agreement|mutual (?:agreement|consent)",
+AGREEMENT_TITLE = compile_phrases(
+    r"(?:aufhebungs|auflösungs|abwicklungs|beendigungs)(?:vertrag|vereinbarung)|einvernehmliche",
+    r"(?:termination|separation|settlement) agreement",
 )
-WARNING = compile_phrases(
-    r"abmahnung\b|ermahnung|verwarnung|abzumahnen|mahnen? (?:wir|ich|sie|dich) … ab\b",
-    r"(?:written|formal|final) warning|warning letter",
+AGREEMENT_STATEMENT = compile_phrases(
+    r"(?:diese|folgende|beiliegende|beigefügte|anliegende)\w? (?:aufhebungs|auflösungs|abwicklungs)ver",
+    r"(?:anbei|entwurf|bieten?|schlagen?)\b … (?:aufhebungs|auflösungs|abwicklungs)ver",
+    r"(?:aufhebungs|auflösungs|abwicklungs)(?:vertrag|vereinbarung)\W*$",
+    r"einvernehm\w+ … (?:end|beend|aufgehoben|aufgelöst|auflös|aufheb|aufzu)",
+    r"(?:endet|beenden|lösen|heben)\b … einvernehm",
+    r"(?:parteien|vertragspartner) (?:sind )?(?:sich )?(?:darüber )?einig",
+    r"mutual (?:agreement|consent)|parties agree",
+)
+WARNING_TITLE = compile_phrases(
+    r"abmahnung\b|ermahnung|verwarnung|(?:written|formal|final) warning|warning letter"
+)
+# A dismissal may recall a warning too, so the word alone is not enough in the body.
+WARNING_STATEMENT = compile_phrases(
+    r"abzumahnen|abmahnen|ermahnen?\b|mahnen? (?:wir|ich|sie|dich)\b … ab\b|hiermit … abgemahnt",
+    r"(?:erteilen?|sprechen?|erhalten sie|bekommst|ist|als)\b … (?:abmahnung|ermahnung|verwarnung)\b",
+    r"diese[r]? abmahnung|wiederholungsfall|arbeitsrechtliche\w? (?:konsequenzen|schritte|maßnahmen)",
+    r"(?:written|formal|final) warning",
 )
 RESIGNATION = compile_phrases(
     r"eigenkündigung|kündigungsbestätigung",
@@ -41,7 +55,7 @@ FIXED_TERM_END = compile_phrases(
     r"\w*(?<!un)(?:befristet|befristung) … (?:endet|enden|läuft|ausl[aä]uf|ablauf|nicht verlänger)",
     r"(?:endet|läuft|ende|ablauf|auslaufen|beendigung) … (?:befristet|befristung|fristablauf|zeitablauf)",
     r"nichtverlängerung|zweckerreichung",
-    r"vertrag … nicht (?:\w+ )?verlänger",
+    r"\w*vertrag … nicht (?:\w+ )?verlänger",
     r"fixed term … (?:end|expire|not be)",
 )
 OTHER_TITLE = compile_phrases(
@@ -61,12 +75,18 @@ DISMISSAL_HINT = compile_phrases(
     rf"(?:{EMPLOYMENT_CONTRACT}) … (?:endet|beend)|beendigung",
 )
 
-OTHER_KINDS: tuple[tuple[DocumentKind, Pattern], ...] = (
-    ("termination_agreement", TERMINATION_AGREEMENT),
-    ("resignation_confirmation", RESIGNATION),
-    ("warning", WARNING),
-    ("fixed_term_end", FIXED_TERM_END),
-)
+KindPatterns = dict[DocumentKind, Pattern]
+# The first match wins.
+BODY_KINDS: KindPatterns = {
+    "termination_agreement": AGREEMENT_STATEMENT,
+    "resignation_confirmation": RESIGNATION,
+    "warning": WARNING_STATEMENT,
+    "fixed_term_end": FIXED_TERM_END,
+}
+SUBJECT_KINDS: KindPatterns = BODY_KINDS | {
+    "termination_agreement": AGREEMENT_TITLE,
+    "warning": WARNING_TITLE,
+}
 
 
 def find_document_kind(document: Document, declarations: Sequence[Mention]) -> Finding[DocumentKind]:
@@ -76,17 +96,16 @@ def find_document_kind(document: Document, declarations: Sequence[Mention]) -> F
     )
     if is_other_contract or find_mention(OWN_RESIGNATION, sentences):
         return Finding("other", [])
-    if declarations:
-        return Finding("dismissal", declarations[0].passages)
-
     # The subject outranks the body, where a dismissal may recall a warning or a declined agreement.
-    subject_kind = _find_other_kind(document, is_head_only=True)
+    subject_kind = _find_other_kind(document.head_sentences, SUBJECT_KINDS)
+    if declarations and (subject_kind is None or any(map(is_explicit, declarations))):
+        return Finding("dismissal", declarations[0].passages)
     if subject_kind:
         return subject_kind
     title = find_mention(DISMISSAL_TITLE, document.head_sentences)
     if title and not find_mention(RESIGNATION, sentences):
         return Finding("dismissal", title.passages)
-    body_kind = _find_other_kind(document, is_head_only=False)
+    body_kind = _find_other_kind(document.body_sentences, BODY_KINDS)
     if body_kind:
         return body_kind
 
@@ -98,9 +117,8 @@ def find_document_kind(document: Document, declarations: Sequence[Mention]) -> F
     return Finding("other" if _is_read_clearly(document) else "dismissal", [])
 
 
-def _find_other_kind(document: Document, is_head_only: bool) -> Finding[DocumentKind] | None:
-    sentences = document.head_sentences if is_head_only else document.body_sentences
-    for kind, pattern in OTHER_KINDS:
+def _find_other_kind(sentences: Sequence[Sentence], kinds: KindPatterns) -> Finding[DocumentKind] | None:
+    for kind, pattern in kinds.items():
         mention = find_mention(pattern, sentences)
         if mention:
             return Finding(kind, mention.passages)

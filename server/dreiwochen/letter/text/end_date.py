@@ -108,7 +108,8 @@ def _rank_date(mention: Mention, is_declaration: bool, is_declared: bool) -> int
     if _is_immediate_end(mention) or patterns.OTHER_DISMISSAL.search(mention.clause):
         return None
     if not _is_other_topic(mention, patterns.END_TOPIC):
-        return DECLARED if is_declared else IMPLIED
+        is_weak = patterns.WEAK_PREPOSITION.match(mention.text)
+        return DECLARED if is_declared and not is_weak else IMPLIED
     # "Wir kündigen wegen der Auftragslage zum ...": the date belongs to the verb, if the verb has no other.
     has_verb = is_declaration and patterns.NOTICE_VERB.search(mention.clause)
     return BESIDE_OTHER_TOPIC if has_verb and not patterns.OPEN_DATE.search(mention.clause) else None

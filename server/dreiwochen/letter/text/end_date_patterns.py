@@ -18,14 +18,18 @@ START_PREPOSITION = compile_phrases(r"seit (?:dem )?$", r"(?:\w*vertrag\w*|schre
 # "Das zum 1. April 2019 begonnene Arbeitsverhältnis"
 START_PARTICIPLE = re.compile(
     r" (?:(?:mit|zwischen|bei|ihnen|dir|uns|und) ){0,4}"
-    r"(?:begonnen|begrundet|bestehend|befristet|\w*geschlossen|eingegangen|unterzeichnet|angeboten)e"
+    r"(?:begonnen|begrundet|bestehend|befristet|\w*geschlossen|eingegangen|unterzeichnet|angeboten"
+    r"|vereinbart|laufend|dauernd|verlangert)e"
 )
+
+# "Bis zum" and "ab" more often limit something else.
+WEAK_PREPOSITION = compile_phrases(r"(?:bis|ab|to)\b")
 
 # The sentence
 
 NOTICE_VERB = compile_phrases(r"(?:ge)?kündig(?:en|e|t)\b|beenden?\b|entlassen?\b|terminate")
 NOTICE_TOPIC = compile_phrases(
-    r"\w*kündig|ordentlich|fristgerecht|fristgemäß|auslauffrist|terminat|notice", NOTICE_VERB.pattern
+    r"\w*kündig|ordentlich|fristgerecht|fristgemäß|auslauffrist|terminat|notice", NOTICE_VERB
 )
 END_STATEMENT = compile_phrases(
     rf"{CONTRACT} … (?:endet|enden|beendet|ende\b|läuft|aufgelöst|ends?\b|expires?\b|cease)",
@@ -44,15 +48,15 @@ AGREED_END = compile_phrases(
 # Spells out the date of the sentence before it: "Das ist nach unserer Berechnung der ...".
 CALCULATION = compile_phrases(
     r"(?:dies|das|dieser|es) (?:ist|wäre|dürfte|entspricht|fällt)|(?:ist|wäre) (?:dies|das)\b",
-    r"(?:unsere[rn]|meiner) (?:be)?rechnung|ergibt sich|errechnet",
+    r"(?:unsere[rn]|meiner) (?:be)?rechnung|ergibt sich|errechnet|wird … wirksam",
     r"our calculation|this is|this will be|that is",
 )
 LAST_DAY = compile_phrases(r"letzte[rn]? (?:arbeits|beschäftigungs)?tag|last (?:working )?day")
-FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist", END_STATEMENT.pattern)
+FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist", END_STATEMENT)
 
 # The clause
 
-END_TOPIC = compile_phrases(NOTICE_TOPIC.pattern, r"beend|letzte", CONTRACT)
+END_TOPIC = compile_phrases(NOTICE_TOPIC, r"beend|letzte", CONTRACT)
 FIXED_TERM_TOPIC = compile_phrases(r"\w*befrist|endet|läuft|fixed|expire", CONTRACT)
 # A clause on one of these subjects dates that subject, unless the dismissal is named nearer to the date.
 OTHER_TOPIC = compile_phrases(
@@ -73,4 +77,4 @@ OTHER_VERB = compile_phrases(
 OTHER_DISMISSAL = compile_phrases(r"(?:ihre|deine)r? (?:eigen)?kündigung … (?:erhalten|eingegangen)")
 OPEN_DATE = compile_phrases(r"nächst|frühest|next possible")
 IMMEDIATE_END = compile_phrases(r"fristlos|mit (?:dem )?zugang|without notice")
-LATER_END = compile_phrases(FALLBACK.pattern, ORDINARY.pattern, PHASE_OUT.pattern, r"spätestens")
+LATER_END = compile_phrases(FALLBACK, ORDINARY, PHASE_OUT, r"spätestens")

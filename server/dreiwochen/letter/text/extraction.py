@@ -12,7 +12,7 @@ from dreiwochen.letter.text.delivery import find_delivery_flags
 from dreiwochen.letter.text.dismissal_kind import find_dismissal_kind
 from dreiwochen.letter.text.document import Document, parse_document
 from dreiwochen.letter.text.document_kind import find_document_kind
-from dreiwochen.letter.text.employer import find_employer, find_employer_address
+from dreiwochen.letter.text.employer import find_employer
 from dreiwochen.letter.text.end_date import find_effective_date, find_fixed_term_end_date
 from dreiwochen.letter.text.findings import Finding, Flags, TextFindings
 from dreiwochen.letter.text.notice_date import find_notice_date
@@ -40,7 +40,7 @@ def extract_facts(pages: Sequence[TextPage]) -> TextFindings:
         findings["is_signature_area_missing"] = Finding(True, [])
     if document_kind.value != "other" and (employer := find_employer(document)):
         findings["employer_name"] = employer.name
-        findings["employer_address"] = find_employer_address(document, employer)
+        findings["employer_address"] = employer.address
     if document_kind.value == "dismissal":
         findings |= _find_dismissal_facts(document, declarations, notice_date)
     if document_kind.value == "fixed_term_end":
@@ -64,7 +64,7 @@ def _find_dismissal_facts(
     return {
         "dismissal_kind": dismissal_kind,
         "effective_date": find_effective_date(document, declarations, dismissal_kind.value, notice_date),
-        "reason": find_reason(sentences),
+        "reason": find_reason(sentences, dismissal_kind.value),
         "power_of_attorney": find_power_of_attorney(document),
         "signer_has_known_role": find_known_role(document),
         **_convert_flags(find_works_council_flags(document.sentences)),

@@ -71,11 +71,10 @@ def _rank_date(date_mention: DateMention, segment: Segment, head: Sequence[Segme
     else:
         neighbours = (find_segment_left(segment, head), find_segment_above(segment, head, max_lines=1.5))
         labels = [neighbour.text for neighbour in neighbours if neighbour and not _has_digit(neighbour.text)]
-    for label in labels:
-        if DATE_LABEL.search(label):
-            return LABELLED
-        if OTHER_DATE_LABEL.search(label):
-            return None
+    if any(DATE_LABEL.search(label) for label in labels):
+        return LABELLED
+    if any(OTHER_DATE_LABEL.search(label) for label in labels):
+        return None
     return AFTER_PLACE if PLACE.search(text_before) else UNLABELLED
 
 

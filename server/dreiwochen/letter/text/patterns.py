@@ -7,15 +7,42 @@ from dreiwochen.letter.text.spelling import remove_diacritics
 Pattern = re.Pattern[str]
 
 
-def compile_phrases(*phrases: str) -> Pattern:
-    r"""Return a pattern that finds any of `phrases` at the start of a word in normalised text.
+# What OCR, or a keyboard without umlauts, makes of a letter.
+LETTER_VARIANTS = {
+    "ä": "ae?",
+    "ö": "[o0]e?",
+    "ü": "(?:ue?|ii)",
+    "ß": "(?:ss|b)",
+    "e": "[ec]",
+    "i": "[il1]",
+    "l": "[il1]",
+    "m": "(?:m|rn)",
+    "o": "[o0]",
+}
+SPACING = {" … ": r".{1,160}?\b", " ?": r"\W{0,3}", " ": r"\W{1,3}"}
+REPLACEMENTS = LETTER_VARIANTS | SPACING
+# Escapes, character classes and lookbehinds are matched whole, so that they stay as they are.
+PHRASE_ELEMENT = re.compile(r"\\.|\[[^]]*]|\(\?<[=!][^)]*\)| … | \??|.")
 
-    A phrase is a lower-case regular expression and may hold umlauts. A space also matches punctuation
-    between two words, so character classes and lookbehinds must use `\s`. " … " skips up to 160 characters.
+
+def compile_phrases(*phrases: str | Pattern) -> Pattern:
+    """Return a pattern that finds any of `phrases` at the start of a word in normalised text.
+
+    A phrase is a compiled pattern, or a lower-case regular expression in German spelling. In the latter, a
+    letter also matches its misreadings, a space also matches punctuation, and " … " skips up to 160
+    characters.
     """
-    source = remove_diacritics("|".join(phrases).replace(" … ", r".{1,160}?\b"))
-    source = source.replace(" ?", r"\W{0,3}").replace(" ", r"\W{1,3}")
-    return re.compile(rf"(?<![a-z0-9])(?:{source})")
+    sources = (_translate_phrase(phrase) if isinstance(phrase, str) else phrase.pattern for phrase in phrases)
+    return re.compile(rf"(?<![a-z0-9])(?:{'|'.join(sources)})")
+
+
+def _translate_phrase(phrase: str) -> str:
+    source = PHRASE_ELEMENT.sub(lambda match: _translate_element(match.group()), phrase)
+    return remove_diacritics(source)
+
+
+def _translate_element(element: str) -> str:
+    return f"(?:{REPLACEMENTS[element]})" if element in REPLACEMENTS else element
 
 
 EMPLOYMENT_CONTRACT = (
@@ -29,8 +56,7 @@ CONDITION = compile_phrases(
     r"(?:sollte\w{0,2}|falls|wenn|sofern|andernfalls|anderenfalls|ansonsten|sonst|würden?|müssten?|wären?)\b",
     r"wiederholung",
     r"(?:im|für den) falle?\b",
-    r"bei (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste)",
-    r"(?:beim|das) nächsten? mal",
+    r"beim? (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste|fortsetzung|fortgesetzt)|nächste[sn]? mal",
     r"noch (?:ein)?mal\b",
     r"behalten? (?:wir |ich )?(?:uns|mir)",
     r"(?:if|should|unless|otherwise|may|could)\b(?! \d)",

@@ -5,8 +5,15 @@ from collections.abc import Sequence
 
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.patterns import Pattern, compile_phrases
-from dreiwochen.letter.text.sentences import Mention, Sentence, find_mentions, reject_sentences
-from dreiwochen.rules.facts import DismissalReason
+from dreiwochen.letter.text.sentences import (
+    Mention,
+    Sentence,
+    find_mention,
+    find_mentions,
+    mention_sentence,
+    reject_sentences,
+)
+from dreiwochen.rules.facts import DismissalKind, DismissalReason
 
 NAMED_OPERATIONAL = compile_phrases(
     r"betriebsbedingt|witterungsbedingt|saisonbedingt|auftragsbedingt|insolvenzbedingt",
@@ -18,7 +25,7 @@ NAMED_CONDUCT = compile_phrases(
     r"verhaltensbedingt|in (?:ihrem|deinem) verhalten|misconduct|conduct related|your conduct"
 )
 NAMED_PERSONAL = compile_phrases(
-    r"personenbedingt|krankheitsbedingt|in (?:ihrer|deiner) person|gesundheitlichen gründen",
+    r"personenbedingt|krankheitsbedingt|in (?:ihrer|deiner) person\b|gesundheitlichen gründen",
     r"personal (?:reasons|grounds)",
 )
 
@@ -31,9 +38,10 @@ _BUSINESS = r"\w*(?:auftrag|aufträge|umsatz|umsätze|kunde|nachfrage|förder|fi
 CLOSURE = (
     r"\w*(?:stilllegung|stillgelegt|stillzulegen|schließung|verlagerung|auslagerung|ausgliederung)",
     r"(?:geschäfts|betriebs|praxis)(?:aufgabe|einstellung|auflösung)|insolvenz|liquidation",
-    rf"{_UNIT}\b … (?:schließ(?:en|e|t)\b|geschlossen\b(?! \w*vertrag)|eingestellt|einstellen|einzustellen)",
+    rf"{_UNIT}\b(?! (?:bleibt|ist vom|war)) … (?:schließ(?:en|e|t)\b|geschlossen\b(?! \w*vertrag)|eingestellt|einstellen|einzustellen)",
     rf"{_UNIT}\b … (?:aufge(?:ben|geben)|aufzugeben|verlager|aufgelöst|aufzulösen|zusammengelegt|verkleiner)",
     rf"(?:schließen?|schließt|geben?|einstellung|aufgabe|auflösung) (?:wir |ich )?(?:unser|mein|d)\w+ {_UNIT}",
+    rf"geben? (?:wir |ich )?(?:unser|mein|d)\w* {_UNIT}|zusammenlegung|aus altersgründen",
     r"closure|clos(?:e|ing) (?:down )?(?:our|the)",
 )
 JOB_LOSS = (
@@ -58,7 +66,7 @@ DESCRIBED_OPERATIONAL = compile_phrases(*CLOSURE, *JOB_LOSS, *LACK_OF_WORK)
 DESCRIBED_CONDUCT = compile_phrases(
     r"abmahnung|abgemahnt|ermahnung|fehlverhalten|(?:ihres|deines) verhaltens|(?:ihr|dein) verhalten (?:am|ist)",
     r"\w*(?:pflicht|vertrags)(?:verletzung|verst|widrig)|\w*pflicht\w* … verletzt|verstoß|vorfall|vorfälle",
-    r"unentschuldigt|ohne entschuldigung|ferngeblieben|fernbleiben|nicht (?:\w+ ){0,3}erschienen",
+    r"unentschuldigt|ohne entschuldigung|ferngeblieben|fernbleiben|nicht (?:\w+ ){0,3}(?:erschienen|gekommen|angetreten)|eingeräumt",
     r"verspät|zu spät|unpünktlich|\w*verweiger|geweigert|eigenmächtig|selbstbeurlaub|missachte|unerlaubt|unbefugt",
     r"\w*diebstahl|gestohlen|entwendet|\w*betrug|unterschlag|untreue|manipul|fälsch|gefälscht|vorgetäuscht",
     r"straftat|aus der kasse|falsch (?:\w+ )?(?:erfasst|abgerechnet|gestempelt|eingetragen|angegeben)",
@@ -78,6 +86,9 @@ DESCRIBED_PERSONAL = compile_phrases(
     r"(?:fehlende|mangelnde)\w? (?:\w+ )?(?:eignung|arbeitserlaubnis)|freiheitsstrafe|inhaftier|haftstrafe",
     r"long term (?:illness|sickness)|work permit",
 )
+
+# An accusation, whatever its subject: "Am 7. Januar haben Sie ...".
+INCIDENT = compile_phrases(r"am \d\S* (?:\w+ ){0,2}(?:haben sie|hast du)|(?:sie haben|du hast) am \d")
 
 # "Nicht aus verhaltensbedingten Gründen", "Verhaltensbedingte Gründe liegen nicht vor"
 DENIAL = compile_phrases(r"(?:nicht|nichts|kein\w{0,2}|weder|not|no) (?:(?:aus|auf|mit|in|an|wegen) )?$")
@@ -101,13 +112,14 @@ REASONS: tuple[tuple[DismissalReason, Pattern], ...] = (
 )
 
 
-def find_reason(sentences: Sequence[Sentence]) -> Finding[DismissalReason] | None:
+def find_reason(sentences: Sequence[Sentence], kind: DismissalKind) -> Finding[DismissalReason] | None:
     statements = reject_sentences(ADVICE, sentences)
     for reason, pattern in REASONS:
         for mention in find_mentions(pattern, statements):
             if not _is_denied(mention):
                 return Finding(reason, mention.passages)
-    return None
+    incident = find_mention(INCIDENT, statements) if kind.startswith("extraordinary") else None
+    return Finding("conduct", mention_sentence(incident.sentence).passages) if incident else None
 
 
 def _is_denied(mention: Mention) -> bool:

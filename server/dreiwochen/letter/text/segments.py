@@ -1,6 +1,6 @@
 """Splits recognised lines into columns, and finds a segment's neighbours on the page."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 from statistics import median
@@ -13,6 +13,11 @@ COLUMN_GAP = 2.5
 # Bounds that keep neighbour searches linear in the page count. A dense page has 150 segments.
 MAX_SEGMENTS_PER_PAGE = 400
 MAX_WORDS_PER_SEGMENT = 60
+MIN_WORDS_IN_PROSE = 7
+MIN_LOWER_CASE_WORDS_IN_PROSE = 4
+# OCR reads the grain of a table as a few letters with a confidence below this.
+NOISE_CONFIDENCE = 65
+MAX_NOISE_LENGTH = 4
 
 
 @dataclass(frozen=True, eq=False)
@@ -34,10 +39,17 @@ class Segment:
     def center_y(self) -> float:
         return (self.box.top + self.box.bottom) / 2
 
+    @property
+    def is_prose(self) -> bool:
+        """A letterhead line is long too, but has few lower-case words."""
+        lower_case_count = sum(word.text.isalpha() and word.text.islower() for word in self.line.words)
+        return self.word_count >= MIN_WORDS_IN_PROSE and lower_case_count >= MIN_LOWER_CASE_WORDS_IN_PROSE
+
 
 def split_segments(page: TextPage, page_index: int) -> list[Segment]:
+    lines = [line for line in page.lines if line.words and not _is_noise(line)][:MAX_SEGMENTS_PER_PAGE]
     segments = []
-    for line in page.lines:
+    for line in _join_fragments(lines):
         for words in _split_columns(line):
             text = " ".join(filter(None, (normalize_word(word.text) for word in words)))
             if text:
@@ -82,9 +94,37 @@ def _get_word_height(line: Line) -> float:
     return max(1, median(word.box.height for word in line.words))
 
 
+def _is_noise(line: Line) -> bool:
+    return len(line.text) <= MAX_NOISE_LENGTH and all(
+        word.confidence < NOISE_CONFIDENCE for word in line.words
+    )
+
+
+def _join_fragments(lines: Sequence[Line]) -> list[Line]:
+    """Append a piece of a line that OCR returned as a block of its own to the line that it continues."""
+    joined: list[Line] = []
+    for line in lines:
+        index = next((index for index, other in enumerate(joined) if _is_continued_by(other, line)), None)
+        if index is None:
+            joined.append(line)
+        else:
+            joined[index] = Line(joined[index].words + line.words)
+    return joined
+
+
+def _is_continued_by(line: Line, fragment: Line) -> bool:
+    last_box, first_box = line.words[-1].box, fragment.words[0].box
+    height = max(last_box.height, first_box.height)
+    overlap = min(last_box.bottom, first_box.bottom) - max(last_box.top, first_box.top)
+    gap = first_box.left - last_box.right
+    if overlap < height / 2 or gap < 0:
+        return False
+    # Two long lines side by side are the columns of a bilingual letter.
+    is_line_end = len(fragment.words) < MIN_WORDS_IN_PROSE <= len(line.words)
+    return is_line_end or gap <= height
+
+
 def _split_columns(line: Line) -> Iterator[list[Word]]:
-    if not line.words:
-        return
     max_gap = COLUMN_GAP * _get_word_height(line)
     column = [line.words[0]]
     for previous, word in pairwise(line.words):

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import groupby
 
 from dreiwochen.letter.layout import Line, Word
@@ -21,7 +21,15 @@ ABBREVIATION = re.compile(
     r"\(?(?:\d{1,2}|\d{1,2}\.\d{1,2}|(?:[a-z]\.)*[a-z]|abs|nr|ziff|gem|bzw|ggf|inkl|zzgl|vgl|ca|co|dr|prof|hr|fr"
     r"|mr|mrs|ms|str|az|ppa|gez|geb|sec|no|jan|feb|febr|mrz|apr|aug|sep|sept|okt|nov|dez)\."
 )
+# Capitalised only at the start of a sentence, so they mark one where OCR lost the full stop.
+SENTENCE_OPENER = re.compile(
+    r"Wir|Ich|Bitte|D(?:er|ie|as|ies|iese[rs]?)|Eine?|Sollten?|Falls|Wenn|Hiermit|Daher|Deshalb|Nach|Damit|Bis"
+)
 CLAUSE_BOUNDARY = re.compile(r"[,;] | (?:und|aber|sondern|and|but) ")
+# The sentence goes on after such a line, even if a gap and a centred date follow.
+OPEN_END = re.compile(
+    r"(?:[,-]|\b(?:zum|per|am|de[mnrs]|und|auf|mit|fristgerecht|ordentlich):?|(?<![\d.])\d{1,2}\.)$"
+)
 HYPHENATED = re.compile(r"[^\W\d]{2}[-¬‐=]$")  # noqa: RUF001
 
 
@@ -35,6 +43,11 @@ class Token:
     def printed_text(self) -> str:
         *heads, (_, tail) = self.sources
         return "".join(word.text[:-1] for _, word in heads) + tail.text
+
+    @property
+    def printed_word(self) -> Word:
+        """The whole word, at the position of its last part."""
+        return replace(self.sources[-1][1], text=self.printed_text)
 
 
 @dataclass(frozen=True, eq=False)
@@ -60,6 +73,10 @@ class Mention:
     end: int
 
     @property
+    def text(self) -> str:
+        return self.sentence.text[self.start : self.end]
+
+    @property
     def text_before(self) -> str:
         return self.sentence.text[: self.start]
 
@@ -71,7 +88,7 @@ class Mention:
     def clause(self) -> str:
         head = CLAUSE_BOUNDARY.split(self.text_before)[-1]
         tail = CLAUSE_BOUNDARY.split(self.text_after, maxsplit=1)[0]
-        return head + self.sentence.text[self.start : self.end] + tail
+        return head + self.text + tail
 
     @property
     def is_negated(self) -> bool:
@@ -134,13 +151,11 @@ def join_segments(segments: Sequence[Segment]) -> Sentence:
 
 
 def _is_continued(previous: Segment, segment: Segment) -> bool:
-    last_word = previous.line.words[-1].text
-    is_open_ended = last_word[0].islower() or last_word.endswith((",", "-"))
-    if is_open_ended or segment.line.text[0].islower():
+    if OPEN_END.search(previous.line.text) or segment.line.text[0].islower():
         return True
     is_adjacent = is_below(segment, previous, max_lines=1.3) or is_same_row(segment, previous)
-    is_wrapped_date = ABBREVIATION.fullmatch(last_word) is not None
-    return is_adjacent and (previous.word_count >= MIN_WORDS_IN_RUNNING_TEXT or is_wrapped_date)
+    is_full_line = previous.word_count >= MIN_WORDS_IN_RUNNING_TEXT
+    return is_adjacent and (is_full_line or previous.line.words[-1].text[0].islower())
 
 
 def _create_tokens(segments: Sequence[Segment]) -> list[Token]:
@@ -178,6 +193,8 @@ def _split_paragraph(paragraph: Sequence[Segment]) -> Iterator[Sentence]:
 
 
 def _is_sentence_end(token: Token, next_token: Token) -> bool:
+    if SENTENCE_OPENER.fullmatch(next_token.printed_text):
+        return True
     if not token.text.endswith((".", "!", "?")) or next_token.printed_text[0].islower():
         return False
     return ABBREVIATION.fullmatch(token.text) is None and not re.match(r"20\d\d\b", next_token.text)

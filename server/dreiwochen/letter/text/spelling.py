@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from functools import lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
@@ -14,13 +13,22 @@ MAX_WORD_LENGTH = 60
 EDIT_DISTANCE_BY_LENGTH = {13: 2, 7: 1}
 
 # Character sequences that OCR or a keyboard without umlauts exchanges, each with its representative.
-CONFUSIONS = {"ii": "u", "ue": "u", "ae": "a", "oe": "o", "rn": "m", "l": "i", "1": "i", "0": "o", "5": "s"}
+CONFUSIONS = {"ii": "u", "ue": "u", "ae": "a", "oe": "o", "rn": "m", "l": "i", "1": "i", "0": "o", "c": "e"}
 CONFUSION = re.compile("|".join(CONFUSIONS))
+
 DIGIT_BY_LETTER = str.maketrans("OoDQIl|!iSsBZz", "00001111155822")
-# A number or numeric date in which letters may stand for digits: "3l.O3.2O27".
-DAMAGED_NUMBER = re.compile(r"(?=.*\d)(?:[\dOoDQIl|!iSsBZz]{1,2}[.,]){1,2}[\dOoDQIl|!iSsBZz]{0,4}|2[Oo0]\w\w")
-SHARP_S_AS_B = re.compile(r"(?<=[a-zäöü])B")
-STRAY_CHARACTERS = "\"'`´‘’‚„“”«»‹›*_~|\\^°<>[]{}=•·—–-"  # noqa: RUF001
+_DIGIT = r"[\dOoDQIl|!iSsBZz]"
+# A date, day, year or postcode in which letters may stand for digits: "3l.O3.2O27".
+DAMAGED_NUMBER = re.compile(
+    rf"(?=.*\d)(?:(?:{_DIGIT}{{1,2}}[.,]){{1,2}}{_DIGIT}{{0,4}}|[lI]\d|[123][lO]|2[Oo0]{_DIGIT}{{2}}|[\dOlI]{{5}})"
+)
+# "StraBe", "Pf1ege"
+MISREAD_LETTERS = (
+    (re.compile(r"(?<=[aeiouäöü])B(?=(?:en?)?\b)"), "ß"),
+    (re.compile(r"(?<=[^\W\d_])1(?=[a-zäöü]{2})"), "l"),
+)
+# Quotes, rules and specks at either end of a word. Punctuation, brackets and a final hyphen carry meaning.
+STRAY_MARKS = re.compile(r"^(?:[^\w(&+]|_)+|(?:[^\w\s().,:;!?&+=¬-]|_)+(?=[.,:;-]?$)")
 LETTER_RUN = re.compile(r"[a-z0-9]*[a-z][a-z0-9]*")
 
 
@@ -29,16 +37,28 @@ def remove_diacritics(text: str) -> str:
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 
-@lru_cache(maxsize=8192)
+def clean_printed_word(text: str) -> str:
+    """Return `text` without stray marks and misread letters. A mark that stands alone is kept."""
+    word = STRAY_MARKS.sub("", text[:MAX_WORD_LENGTH]) or text[:1]
+    for pattern, letter in MISREAD_LETTERS:
+        word = pattern.sub(letter, word)
+    return word
+
+
+def repair_digits(word: str) -> str:
+    number = word.strip("(),;:")
+    if DAMAGED_NUMBER.fullmatch(number) or DAMAGED_NUMBER.fullmatch(number.removesuffix(".")):
+        return word.replace(number, number.translate(DIGIT_BY_LETTER))
+    return word
+
+
 def normalize_word(text: str) -> str:
-    """Return the spelling that patterns match, or "" if `text` holds only stray punctuation."""
-    word = text[:MAX_WORD_LENGTH].strip(STRAY_CHARACTERS)
+    """Return the spelling that patterns match, or "" if `text` holds only punctuation."""
+    word = repair_digits(clean_printed_word(text))
     if not any(character.isalnum() for character in word):
         return ""
-    number = word.strip("(),;:").removesuffix(".") if len(word) > 3 else word
-    if DAMAGED_NUMBER.fullmatch(number):
-        return word.replace(number, number.translate(DIGIT_BY_LETTER)).lower()
-    word = remove_diacritics(SHARP_S_AS_B.sub("ss", word)).lower()
+    # Decomposition can produce a space, which would split the word.
+    word = remove_diacritics(word).lower().replace(" ", "")
     return LETTER_RUN.sub(lambda match: _repair_keyword(match.group()), word)
 
 

@@ -45,7 +45,7 @@ _MONTH_WORDS = """
 """
 _ENGLISH_WORDS = """
     terminate terminated terminates terminating termination employment employer employee effective notice
-    immediate council attorney sincerely regards
+    effect enclosed immediate council attorney sincerely regards
 """
 
 KEYWORDS = " ".join(

@@ -16,7 +16,7 @@ COUNCIL = compile_phrases(
 NO_COUNCIL = compile_phrases(
     r"kein\w{0,2} (?:\w+ )?(?:betriebsrat|personalrat|\w+vertretung)|mangels|betriebsratslos",
     r"(?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht|nicht (?:besteht|existiert|vorhanden|gebildet|gewählt)",
-    r"no works council|not have a works council",
+    r"keiner (?:\w+ )?(?:gewählt|besteht|existiert|vorhanden|gebildet)|no works council|not have a works council",
 )
 HEARING = compile_phrases(
     r"angehört|gehört\b|\w*anhörung|anzuhören|anhören|beteiligt|\w*beteiligung|einbezogen|mitgewirkt",
@@ -26,11 +26,12 @@ HEARING = compile_phrases(
 # Any answer, silence included, shows that the council was asked.
 RESPONSE = compile_phrases(
     r"zugestimmt|stimmte|zustimmung|widersproch|widerspr[ua]ch|bedenken|einwände|einwendungen|stellung",
-    r"geäußert|verstreichen|einverstanden|gebilligt|kenntnis genommen|consent|agreed|approved|object",
+    r"geäußert|äußerung|äußern|verstreichen|verstrichen|abgelaufen",
+    r"einverstanden|gebilligt|kenntnis genommen|consent|agreed|approved|object",
 )
 OBJECTION = compile_phrases(r"widersproch|widerspr[ua]ch|object(?:ed|ion)")
 STILL_TO_COME = compile_phrases(
-    r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus|unterblieb|verzichtet|entbehrlich",
+    r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus|unterblieb|verzichtet|entbehrlich|entfällt",
     r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+|informier\w+|unterricht\w+|erfolgen|eingeholt)"
     r"\b(?! worden)",
     r"erfolgt (?:noch|in kürze|zeitnah|umgehend|anschließend|parallel|im anschluss)|läuft noch",
