@@ -32,7 +32,7 @@ def record_claim_filing(session: Session, case_id: UUID, filed_date: date | None
         raise InvalidFieldError("filedDate", "date_in_future", f"filed_date must be at most {today}")
     if filed_date and filed_date < case.received_date:
         raise InvalidFieldError(
-            "filedDate", "date_before_receipt", f"filed_date must be at least {case.received_date}"
+            "filedDate", "before_receipt", f"filed_date must be at least {case.received_date}"
         )
     if not session.scalar(select(func.record_claim_filing(case_id, cast(filed_date, Date)))):
         raise create_transition_error(session, case_id)

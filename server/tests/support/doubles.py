@@ -20,6 +20,9 @@ SAMPLE_FACTS = LetterFacts(
 )
 
 
+UNREADABLE_FACTS = LetterFacts(document_kind="unreadable")
+
+
 class AdjustableClock:
     """Advances by a microsecond a call, so that rows have distinct timestamps."""
 

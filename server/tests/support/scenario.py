@@ -9,8 +9,8 @@ from dreiwochen.accounts.sessions import encode_token
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.chat.messages import send_message
 from dreiwochen.chat.schemas import NewMessage
-from dreiwochen.rules.facts import LetterFacts
-from tests.support.doubles import SAMPLE_FACTS, create_letter_reader
+from dreiwochen.firms.models import LawyerProfile
+from tests.support.doubles import SAMPLE_FACTS, UNREADABLE_FACTS, create_letter_reader
 from tests.support.files import create_image
 
 DEFAULT_ANSWERS = {
@@ -78,6 +78,10 @@ class Scenario:
         identity = accounts.create_lawyer(context, operator, firm_id, email, name, is_verified=is_verified)
         return ApiUser(self._client, context, identity, email, firm_id)
 
+    def revoke_lawyer(self, lawyer):
+        with self._context.database.open_session(self.operator.identity) as session:
+            session.get(LawyerProfile, lawyer.identity.user_id).revoked_at = self._context.clock()
+
     def create_draft_case(self, owner, **answers):
         """The case has one page. `answers` are camelCase."""
         case_id = str(uuid4())
@@ -96,7 +100,7 @@ class Scenario:
         return case_id
 
     def create_failed_case(self, owner, **answers):
-        return self.create_analysed_case(owner, LetterFacts(document_kind="unreadable"), **answers)
+        return self.create_analysed_case(owner, UNREADABLE_FACTS, **answers)
 
     def create_pooled_case(self, owner, **answers):
         case_id = self.create_analysed_case(owner, **answers)

@@ -1,0 +1,38 @@
+import pytest
+
+from dreiwochen.core.mail import Mail, MailUnavailableError, SmtpMailSender
+from dreiwochen.core.settings import SmtpSettings
+from tests.support.smtp import run_smtp_server
+
+MAIL = Mail(to="jana@example.com", subject="Ihr Code für Dreiwochen", body="Grüße\n")
+
+
+def create_sender(server, **settings):
+    host, port = server.server_address
+    return SmtpMailSender(
+        SmtpSettings(host=host, port=port, sender="Dreiwochen <post@example.org>", **settings)
+    )
+
+
+def test_mail_arrives_with_its_umlauts():
+    with run_smtp_server() as server:
+        create_sender(server, security="none").send_mail(MAIL)
+
+    (message,) = server.messages
+    assert (message["To"], message["Subject"]) == ("jana@example.com", "Ihr Code für Dreiwochen")
+    assert message.get_content().strip() == "Grüße"
+
+
+def test_default_sends_nothing_to_a_server_without_tls():
+    with run_smtp_server() as server, pytest.raises(MailUnavailableError):
+        create_sender(server).send_mail(MAIL)
+
+    assert server.messages == []
+
+
+def test_stopped_server_is_reported_as_unavailable():
+    with run_smtp_server() as server:
+        sender = create_sender(server, security="none")
+
+    with pytest.raises(MailUnavailableError):
+        sender.send_mail(MAIL)
