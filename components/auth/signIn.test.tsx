@@ -78,7 +78,8 @@ describe('Welcome', () => {
 
   test('says that an invite code was refused', async () => {
     const { server } = await openWelcome();
-    const body = { code: 'invalid_input', fieldErrors: { inviteCode: 'invalid_invite' } };
+    const fieldErrors = [{ field: 'inviteCode', code: 'invalid_invite' }];
+    const body = { code: 'invalid_input', fieldErrors };
     server.on('POST /auth/code', () => new FakeFailure(422, body));
 
     typeText('E-mail address', EMAIL);

@@ -1,6 +1,10 @@
 /** One sentence per error code. A key is a request code or a field code, as the server or a form spells it. */
 export const errors = {
   // Requests
+  already_taken: 'Schon vergeben. Eine andere Kanzlei hat den Fall angenommen.',
+  case_deleted: 'Dieser Fall wurde gelöscht.',
+  chat_closed: 'In diesem Chat sind keine neuen Nachrichten möglich.',
+  consent_required: 'Bitte akzeptieren Sie zuerst die Nutzungsbedingungen.',
   daily_limit_reached: 'Für heute ist das Limit erreicht. Bitte versuchen Sie es morgen wieder.',
   damaged_file: 'Diese Datei ist beschädigt. Bitte wählen Sie eine andere.',
   email_in_use: 'Diese E-Mail-Adresse gehört schon zu einem anderen Konto.',
@@ -30,11 +34,13 @@ export const errors = {
     'Die Datei ließ sich nicht speichern. Bitte versuchen Sie es gleich noch einmal.',
   too_many_code_requests:
     'Sie haben zu viele Codes angefordert. Bitte versuchen Sie es in einer Stunde wieder.',
+  too_many_messages: 'Das waren viele Nachrichten auf einmal. Bitte warten Sie eine Minute.',
   too_many_requests: 'Das waren zu viele Versuche. Bitte probieren Sie es später noch einmal.',
   unauthorized: 'Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich neu an.',
   unavailable: 'Der Dienst ist gerade gestört. Bitte versuchen Sie es gleich noch einmal.',
   unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es noch einmal.',
   unsupported_file_type: 'Dieser Dateityp geht nicht. Bitte wählen Sie ein PDF, JPEG oder PNG.',
+  verification_required: 'Ihr Konto muss erst geprüft und freigeschaltet werden.',
 
   // Fields
   after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
@@ -47,6 +53,7 @@ export const errors = {
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
+  date_before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',
   date_in_future: 'Das Datum darf nicht in der Zukunft liegen.',
   date_incomplete: 'Bitte geben Sie Tag, Monat und Jahr an, zum Beispiel 01.03.2017.',

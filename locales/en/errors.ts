@@ -2,6 +2,10 @@ import type * as de from '../de';
 
 export const errors: typeof de.errors = {
   // Requests
+  already_taken: 'Already taken. Another firm has accepted the case.',
+  case_deleted: 'This case was deleted.',
+  chat_closed: 'This chat doesn’t take new messages.',
+  consent_required: 'Please accept the terms of use first.',
   daily_limit_reached: 'You have reached today’s limit. Please try again tomorrow.',
   damaged_file: 'This file is damaged. Please choose another one.',
   email_in_use: 'This e-mail address already belongs to another account.',
@@ -24,11 +28,13 @@ export const errors: typeof de.errors = {
   storage_limit_reached: 'Your storage is full. Please delete a case that you no longer need.',
   storage_unavailable: 'The file couldn’t be saved. Please try again in a moment.',
   too_many_code_requests: 'You have asked for too many codes. Please try again in an hour.',
+  too_many_messages: 'That was a lot of messages at once. Please wait a minute.',
   too_many_requests: 'That was too many attempts. Please try again later.',
   unauthorized: 'Your session has expired. Please sign in again.',
   unavailable: 'The service is having trouble. Please try again in a moment.',
   unknown: 'Something went wrong. Please try again.',
   unsupported_file_type: 'This file type won’t work. Please choose a PDF, JPEG or PNG.',
+  verification_required: 'Your account has to be verified first.',
 
   // Fields
   after_receipt: 'The date can’t be after the day you received the dismissal.',
@@ -41,6 +47,7 @@ export const errors: typeof de.errors = {
   code_incomplete: 'Please enter all six digits.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
+  date_before_receipt: 'The date can’t be before the day you received the dismissal.',
   date_does_not_exist: 'That month doesn’t have this day.',
   date_in_future: 'The date can’t be in the future.',
   date_incomplete: 'Please enter day, month and year, for example 25.03.2017.',
