@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import Any
 
 import typer
-from pydantic import BaseModel, ConfigDict, ValidationError, field_validator
+from pydantic import BaseModel, ConfigDict, ValidationError
 
 from dreiwochen.rules.answers import Answers
 from dreiwochen.rules.assessment import assess_letter
@@ -20,21 +20,11 @@ INVALID_INPUT_EXIT_CODE = 2
 _READING_KEYS = {"text", "pages", "evidence"}
 
 
-class _CaseAnswers(Answers):
-    @field_validator("monthly_gross")
-    @classmethod
-    def reject_ambiguous_amount(cls, amount: Decimal) -> Decimal:
-        """Reject "4.200", which is 4200 in German notation and 4.2 in JSON."""
-        if int(amount.as_tuple().exponent) < -2:
-            raise ValueError(f"expected at most 2 decimal places and no thousands separator, got {amount}")
-        return amount
-
-
 class _CaseInput(BaseModel):
     model_config = ConfigDict(extra="forbid")
 
     today: date
-    answers: _CaseAnswers
+    answers: Answers
     facts: LetterFacts = LetterFacts()
 
 

@@ -3,7 +3,7 @@
 from decimal import Decimal
 from typing import Annotated, Literal
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 
 from dreiwochen.rules.dates import CalendarDate
 
@@ -14,6 +14,16 @@ SpecialProtection = Literal[
 ]
 
 
+def _reject_ambiguous_amount(amount: Decimal) -> Decimal:
+    """Reject "4.200", which is 4200 in German notation and 4.2 in JSON."""
+    if int(amount.as_tuple().exponent) < -2:
+        raise ValueError(f"expected at most 2 decimal places and no thousands separator, got {amount}")
+    return amount
+
+
+MonthlyGross = Annotated[Decimal, Field(ge=0, le=100_000), AfterValidator(_reject_ambiguous_amount)]
+
+
 class Answers(BaseModel):
     model_config = ConfigDict(frozen=True, extra="forbid")
 
@@ -22,7 +32,7 @@ class Answers(BaseModel):
     employer_size: EmployerSize | None = None
     works_council: YesNoUnknown = "unknown"
     signer_is_principal: YesNoUnknown = "unknown"
-    monthly_gross: Annotated[Decimal, Field(ge=0, le=100_000)] | None = None
+    monthly_gross: MonthlyGross | None = None
     age: int | None = None
     special_protections: tuple[SpecialProtection, ...] = ()
     # The employee confirmed that the letter ends a fixed term, and its end date.
