@@ -76,7 +76,7 @@ async function startServer({ apiPort, env = {}, resetsData = false }) {
   process.on('SIGINT', () => stopAll(0));
   process.on('SIGTERM', () => stopAll(0));
 
-  if (spawnSync(PYTHON, ['-m', 'pip', 'show', '--quiet', 'fastapi']).status !== 0) {
+  if (spawnSync(PYTHON, ['-c', 'import fastapi']).status !== 0) {
     exitWithMessage(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
   }
 
