@@ -1,5 +1,6 @@
 import type { AccountScope } from './accountScope';
 import { createCaseStore } from './cases';
+import { createDateConfirmationStore } from './dateConfirmations';
 
 /** Creates the stores that hold one account's data. Add each such store here. */
 export function createAccountStores(scope: AccountScope) {
@@ -8,6 +9,7 @@ export function createAccountStores(scope: AccountScope) {
   return {
     scope,
     cases,
+    dateConfirmations: createDateConfirmationStore(scope, cases),
   };
 }
 

@@ -6,6 +6,7 @@ import type { AccountStores } from './accountStores';
 import type { CaseState } from './cases';
 import type { ConnectionState } from './connection';
 import { useStores } from './context';
+import type { DateConfirmationState } from './dateConfirmations';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
 import type { TodayState } from './today';
@@ -33,6 +34,12 @@ export function useAccountStores(): AccountStores {
 /** The current session's API, for files and for requests whose result no store keeps. */
 export function useApi(): Api {
   return useAccountStores().scope.api;
+}
+
+export function useDateConfirmationStore<Value>(
+  selector: (state: DateConfirmationState) => Value,
+): Value {
+  return useStore(useAccountStores().dateConfirmations, selector);
 }
 
 export function useCaseStore<Value>(selector: (state: CaseState) => Value): Value {

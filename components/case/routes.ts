@@ -6,9 +6,9 @@ export function openCase(caseId: string, tab: CaseTab = 'result'): void {
   router.push({ pathname: '/cases/[caseId]', params: { caseId, tab } });
 }
 
-/** `finding` is the code of a check or of an attack point. */
-export function openEvidence(caseId: string, finding: string): void {
-  router.push({ pathname: '/cases/[caseId]/evidence', params: { caseId, finding } });
+/** `subject` is the code of a check, an attack point or a fact topic. */
+export function openEvidence(caseId: string, subject: string): void {
+  router.push({ pathname: '/cases/[caseId]/evidence', params: { caseId, subject } });
 }
 
 export function openFacts(caseId: string): void {

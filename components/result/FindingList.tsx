@@ -4,7 +4,7 @@ import type { CaseAnalysis } from '@/api/generated';
 import { openEvidence } from '@/components/case/routes';
 import { ExpandableRow, ListGroup, Paragraphs, Text, TextLink } from '@/components/ui';
 
-import { type Finding, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
+import { type Finding, getSubjectCode, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
 
 interface FindingListProps {
   caseId: string;
@@ -39,7 +39,7 @@ export function FindingList({ caseId, analysis, findings }: FindingListProps) {
               <TextLink
                 icon="search"
                 label={t('result.showPassage')}
-                onPress={() => openEvidence(caseId, finding.code)}
+                onPress={() => openEvidence(caseId, getSubjectCode(finding))}
               />
             ) : (
               <Text variant="small" color="textMuted">

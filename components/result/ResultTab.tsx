@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
+import { openFacts } from '@/components/case/routes';
+import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
 import { useCaseStore, useConnectionStore } from '@/store';
 
 import { EstimateCard } from './EstimateCard';
 import { AttackPointSection, CheckSection } from './FindingSections';
+import { OtherDocumentCard } from './OtherDocumentCard';
+import { ReceivedDateQuestion } from './ReceivedDateQuestion';
 import { ResultDeadline } from './ResultDeadline';
 import { ResultDetails } from './ResultDetails';
 
@@ -30,12 +34,17 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
   return (
     <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
+      <OtherDocumentCard caseView={caseView} />
       <ResultDeadline caseView={caseView} />
+      <ReceivedDateQuestion caseView={caseView} />
       {omittedPageCount > 0 && (
         <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />
       )}
       {analysis ? (
         <>
+          {caseView.status !== 'closed' && (
+            <UnreadFactsNotice analysis={analysis} onReview={() => openFacts(id)} />
+          )}
           <EstimateCard analysis={analysis} />
           <AttackPointSection caseId={id} analysis={analysis} />
         </>

@@ -16,3 +16,8 @@ export function getVerdict(finding: Finding): ReportCheck['verdict'] {
 export function listEvidence(analysis: CaseAnalysis, factNames: readonly string[]): Evidence[] {
   return analysis.evidence.filter(({ factName }) => factNames.includes(factName));
 }
+
+/** An attack point's evidence is that of its check, whose code outlasts a correction. */
+export function getSubjectCode(finding: Finding): string {
+  return 'checkCode' in finding && finding.checkCode ? finding.checkCode : finding.code;
+}

@@ -8,6 +8,7 @@ export { Checkbox } from './Checkbox';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { DayGrid } from './DayGrid';
+export { DiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
 export { ErrorNotice } from './ErrorNotice';
 export { ErrorState } from './ErrorState';

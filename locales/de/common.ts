@@ -22,4 +22,8 @@ export const common = {
   stepProgress: 'Schritt {{step}} von {{stepCount}}',
   datePlaceholder: 'TT.MM.JJJJ',
   openCalendar: 'Kalender öffnen',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Was Sie eingegeben haben, ist noch nicht gespeichert.',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
 };

@@ -4,6 +4,8 @@ export { common } from './common';
 export { deadline } from './deadline';
 export { details } from './details';
 export { errors } from './errors';
+export { evidence } from './evidence';
+export { facts } from './facts';
 export { home } from './home';
 export { onboarding } from './onboarding';
 export { result } from './result';

@@ -38,4 +38,10 @@ export const result = {
   noAnalysisMessage:
     'Zu diesem Schreiben gibt es keine Einschätzung. Die Klagefrist gilt trotzdem.',
   shortDisclaimer: 'Unverbindliche Ersteinschätzung, keine Rechtsberatung',
+  dateQuestionTitle: 'Stimmt der Tag des Erhalts?',
+  correctDate: 'Datum korrigieren',
+  confirmDate: 'Es stimmt',
+  correctKind: 'Art des Schreibens korrigieren',
+  confirmFixedTerm: 'Befristung und Ende bestätigen',
+  rescan: 'Neu scannen',
 };

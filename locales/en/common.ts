@@ -24,4 +24,8 @@ export const common: typeof de.common = {
   stepProgress: 'Step {{step}} of {{stepCount}}',
   datePlaceholder: 'DD.MM.YYYY',
   openCalendar: 'Open calendar',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered has not been saved yet.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
 };

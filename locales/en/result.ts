@@ -39,4 +39,10 @@ export const result: typeof de.result = {
   noAnalysisMessage:
     'There is no assessment of this letter. The filing deadline applies all the same.',
   shortDisclaimer: 'Non-binding first assessment, not legal advice',
+  dateQuestionTitle: 'Is the day you received it right?',
+  correctDate: 'Correct the date',
+  confirmDate: 'It is right',
+  correctKind: 'Correct the kind of letter',
+  confirmFixedTerm: 'Confirm fixed term and end date',
+  rescan: 'Scan again',
 };

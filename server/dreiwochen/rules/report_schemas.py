@@ -29,7 +29,7 @@ class ReportFinding(ApiModel):
     # A blank line separates paragraphs.
     explanation: str
     legal_reference: str
-    # The LetterFacts fields whose passages are this finding's evidence.
+    # The camelCase names of the LetterFacts fields whose passages are this finding's evidence.
     fact_names: list[str]
 
 

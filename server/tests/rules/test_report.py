@@ -120,7 +120,7 @@ def test_issue_becomes_an_attack_point_with_the_evidence_of_its_check():
     assert (point.title, point.check_code, point.fact_names) == (
         "Frist zu kurz",
         "notice_period",
-        ["effective_date"],
+        ["effectiveDate"],
     )
 
 

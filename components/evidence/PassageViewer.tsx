@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Polygon } from 'react-native-svg';
+
+import { getPagePath } from '@/api/filePaths';
+import type { CasePage, Evidence } from '@/api/generated';
+import { ZoomableImage } from '@/components/documents/ZoomableImage';
+import { useTheme } from '@/components/ui';
+import { computePassageFocus } from '@/lib/passages';
+import type { Size } from '@/lib/zoom';
+
+const HIGHLIGHT_OPACITY = 0.42;
+/** The stroke that pads a highlight, as a fraction of the page's longer side. */
+const HIGHLIGHT_STROKE = 0.005;
+
+interface PassageViewerProps {
+  caseId: string;
+  page: CasePage;
+  /** Entries of other pages are ignored. At least one must be on `page`. */
+  evidence: Evidence[];
+}
+
+/** Fills its parent with the upright page, zoomed to its highlighted passages. */
+export function PassageViewer({ caseId, page, evidence }: PassageViewerProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [viewport, setViewport] = useState<Size | null>(null);
+  const { width, height } = page;
+  const polygons = evidence
+    .filter(({ pageId }) => pageId === page.id)
+    .map(({ corners }) => corners);
+  // Two facts can share a line.
+  const pointLists = new Set(
+    polygons.map((corners) => corners.map(([x, y]) => `${x * width},${y * height}`).join(' ')),
+  );
+
+  return (
+    <View
+      testID="passage-viewer"
+      style={styles.viewer}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewport(layout)}
+    >
+      <ZoomableImage
+        key={page.id}
+        path={getPagePath(caseId, page.id)}
+        label={t('evidence.pageLabel')}
+        size={page}
+        rotation={page.rotation}
+        focus={viewport ? computePassageFocus(polygons.flat(), page, viewport) : undefined}
+      >
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          <G
+            opacity={HIGHLIGHT_OPACITY}
+            fill={colors.accent}
+            stroke={colors.accent}
+            strokeWidth={HIGHLIGHT_STROKE * Math.max(width, height)}
+            strokeLinejoin="round"
+          >
+            {[...pointLists].map((points) => (
+              <Polygon key={points} testID="highlight" points={points} />
+            ))}
+          </G>
+        </Svg>
+      </ZoomableImage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ viewer: { flex: 1 } });
