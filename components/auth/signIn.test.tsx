@@ -26,7 +26,10 @@ async function openCodeEntry() {
   return { server, router };
 }
 
-const createSession = () => ({ token: 'token', account: buildAccount({ hasConsents: false }) });
+const createSession = () => ({
+  token: 'token',
+  account: buildAccount({ hasRequiredConsents: false }),
+});
 
 afterEach(() => jest.useRealTimers());
 

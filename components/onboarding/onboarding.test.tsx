@@ -9,7 +9,7 @@ const toggleCheckbox = (name: RegExp) => fireEvent.press(screen.getByRole('check
 
 async function openLastCard() {
   const app = await startTestApp();
-  await app.signIn({ hasConsents: false });
+  await app.signIn({ hasRequiredConsents: false });
   renderRouter({ index: OnboardingScreen }, { wrapper: app.Providers });
   pressButton('Continue');
   pressButton('Continue');
@@ -44,13 +44,13 @@ test('one consent alone is not recorded', async () => {
 
 test('both consents are recorded', async () => {
   const { server, stores } = await openLastCard();
-  server.on('POST /account/consents', () => buildAccount({ hasConsents: true }));
+  server.on('POST /account/consents', () => buildAccount({ hasRequiredConsents: true }));
 
   toggleCheckbox(/terms of use/);
   toggleCheckbox(/not legal advice/);
   pressButton('Get started');
 
-  await waitFor(() => expect(stores.session.getState().account?.hasConsents).toBe(true));
+  await waitFor(() => expect(stores.session.getState().account?.hasRequiredConsents).toBe(true));
 });
 
 test('a failed request is shown and keeps the ticks', async () => {
