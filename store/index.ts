@@ -7,6 +7,7 @@ import type { CaseState } from './cases';
 import type { ConnectionState } from './connection';
 import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
+import type { DraftState } from './drafts/store';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
 import type { TodayState } from './today';
@@ -44,4 +45,8 @@ export function useDateConfirmationStore<Value>(
 
 export function useCaseStore<Value>(selector: (state: CaseState) => Value): Value {
   return useStore(useAccountStores().cases, selector);
+}
+
+export function useDraftStore<Value>(selector: (state: DraftState) => Value): Value {
+  return useStore(useAccountStores().drafts, selector);
 }

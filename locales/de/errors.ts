@@ -5,6 +5,7 @@ export const errors = {
   case_deleted: 'Dieser Fall wurde gelöscht.',
   chat_closed: 'In diesem Chat sind keine neuen Nachrichten möglich.',
   consent_required: 'Bitte akzeptieren Sie zuerst die Nutzungsbedingungen.',
+  analysis_running: 'Die vorige Prüfung läuft noch. Ihre Änderungen folgen gleich danach.',
   daily_limit_reached: 'Für heute ist das Limit erreicht. Bitte versuchen Sie es morgen wieder.',
   damaged_file: 'Diese Datei ist beschädigt. Bitte wählen Sie eine andere.',
   email_in_use: 'Diese E-Mail-Adresse gehört schon zu einem anderen Konto.',

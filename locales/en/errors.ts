@@ -6,6 +6,7 @@ export const errors: typeof de.errors = {
   case_deleted: 'This case was deleted.',
   chat_closed: 'This chat doesn’t take new messages.',
   consent_required: 'Please accept the terms of use first.',
+  analysis_running: 'The previous check is still running. Your changes will follow right after it.',
   daily_limit_reached: 'You have reached today’s limit. Please try again tomorrow.',
   damaged_file: 'This file is damaged. Please choose another one.',
   email_in_use: 'This e-mail address already belongs to another account.',

@@ -1,0 +1,87 @@
+import { AxiosError } from 'axios';
+
+import type { CasePage, CaseView } from '@/api/generated';
+
+import { FakeFailure, type FakeRequest } from './fakeServer';
+import { buildCase } from './fixtures';
+import type { TestApp } from './testApp';
+
+const PDF_PAGE_COUNT = 2;
+
+export function buildPage(overrides: Partial<CasePage> = {}): CasePage {
+  const { id = 'page-1' } = overrides;
+  const createdAt = '2025-03-10T08:00:00Z';
+  return {
+    id,
+    uploadId: id,
+    width: 1200,
+    height: 1600,
+    createdAt,
+    rotation: 0,
+    problem: null,
+    ...overrides,
+  };
+}
+
+/** Serves `case-1` with the idempotency of the real routes. Every PDF has two pages. */
+export function serveCase({ server }: TestApp, initialCase?: CaseView) {
+  const state = {
+    storedCase: initialCase,
+    startedRequestIds: [] as string[],
+    /** The next request to one of these routes takes effect, but its response is lost. */
+    lostResponseRoutes: new Set<string>(),
+  };
+
+  function handle(route: string, handler: (request: FakeRequest) => unknown) {
+    server.on(route, (request) => {
+      const response = handler(request);
+      if (state.lostResponseRoutes.delete(route)) throw new AxiosError('Network Error');
+      return response;
+    });
+  }
+
+  function changeCase(changes: Partial<CaseView>): CaseView {
+    state.storedCase = buildCase({ ...state.storedCase, ...changes });
+    return state.storedCase;
+  }
+
+  const getPages = () => state.storedCase?.pages ?? [];
+
+  function handlePageDeletion({ id }: CasePage) {
+    handle(`DELETE /cases/case-1/pages/${id}`, () =>
+      state.storedCase?.status === 'analysing'
+        ? new FakeFailure(409, { code: 'invalid_state' })
+        : changeCase({ pages: getPages().filter((page) => page.id !== id) }),
+    );
+  }
+
+  getPages().forEach(handlePageDeletion);
+  handle('GET /cases', () => ({ items: state.storedCase ? [state.storedCase] : [] }));
+  handle('POST /cases', ({ body }) => state.storedCase ?? changeCase(body));
+  handle('GET /cases/case-1', () => state.storedCase ?? new FakeFailure(404));
+  handle('PATCH /cases/case-1', ({ body }) => changeCase(body));
+  handle('DELETE /cases/case-1', () => void (state.storedCase = undefined));
+  handle('POST /cases/case-1/pages', ({ body }) => {
+    const uploadId = body.get('id');
+    const length = body.get('file').type === 'application/pdf' ? PDF_PAGE_COUNT : 1;
+    const newPages = Array.from({ length }, (_, index) =>
+      buildPage({ id: index === 0 ? uploadId : `${uploadId}-${index}`, uploadId }),
+    );
+    newPages.forEach(handlePageDeletion);
+    changeCase({ pages: [...getPages(), ...newPages] });
+    return newPages;
+  });
+  handle('PUT /cases/case-1/page-order', ({ body }) =>
+    changeCase({
+      pages: body.pageIds.map((id: string) => getPages().find((page) => page.id === id)),
+    }),
+  );
+  handle('POST /cases/case-1/analyse', ({ body }) => {
+    if (state.startedRequestIds.includes(body.requestId)) return state.storedCase;
+    state.startedRequestIds.push(body.requestId);
+    const analysisRequestedAt = new Date().toISOString();
+    return changeCase({ status: 'analysing', analysisStage: 'queued', analysisRequestedAt });
+  });
+
+  return Object.assign(state, { changeCase, listPageIds: () => getPages().map(({ id }) => id) });
+}
