@@ -20,11 +20,12 @@ _STREET_NAME = (
 _HOUSE_NUMBER = r"\d{1,4}(?: ?[a-z]\b)?(?: ?[-–/] ?\d{1,4})?"
 _TOWN = (
     r"(?:(?:Bad|St\.|Sankt|Königs|Schwäbisch|Bergisch) )?[A-ZÄÖÜ][\w-]{1,40}"
-    rf"(?: (?:am|an der|im|ob der|a\. ?d\.) {_WORD}| \({_WORD}\))?"
+    rf"(?: (?:am|an der|im|ob der|a\. ?d\.) {_WORD}| \((?!Arbeit){_WORD}\))?"
 )
 # OCR reads the dot between street and postcode as any mark, or as "e" or "c".
 ADDRESS = re.compile(
-    rf"\b(?P<street>{_STREET_NAME}(?<!Postfach) ?{_HOUSE_NUMBER})(?:\W{{1,5}}| [ce] )(?:D-)?(?P<town>\d{{5}} {_TOWN})"
+    rf"\b(?P<street>{_STREET_NAME}(?<!Postfach) ?{_HOUSE_NUMBER})(?:\W{{1,5}}"
+    rf"| [ce] )(?:D-)?(?P<town>\d{{5}} {_TOWN})"
 )
 RECIPIENT = re.compile(r"(?:Her(?:rn?|m)|Frau|An|Mrs?|Ms)\b(?! de[rm])")
 

@@ -2,9 +2,10 @@
 
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding, Passage
+from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
 from dreiwochen.letter.text.patterns import compile_phrases
 from dreiwochen.letter.text.segments import Segment, is_below, is_same_row
-from dreiwochen.letter.text.sentences import Mention, find_mention, find_mentions, join_segments
+from dreiwochen.letter.text.sentences import join_segments
 from dreiwochen.letter.text.signer import find_signer
 from dreiwochen.rules.facts import PowerOfAttorney
 
@@ -14,15 +15,22 @@ POWER_OF_ATTORNEY = compile_phrases(
 )
 AUTHORISED = compile_phrases(r"bevollmächtigt\b")
 ENCLOSED = compile_phrases(
-    r"bei(?:ge)?(?:fügt|legt|liegend|heftet|geschlossen)|anbei|anlagen?\b|anliegend|angefügt|angeheftet|anl\b",
+    r"bei(?:ge)?(?:fügt|legt|liegend|heftet|geschlossen)|anbei",
+    r"anlagen?\b|anliegend|angefügt|angeheftet|anl\b",
     r"(?:liegt|liegen|fügen?|legen?) … bei\b(?! (?:uns|der|ihnen))",
     r"überreiche|übergebe|(?:mit|zu) diesem schreiben|(?:unter )?(?:vorlage|beifügung)",
     r"enclos|attach",
 )
 COPY = compile_phrases(r"\w*kopie|abschrift|ablichtung|scan\b|eingescannt|pdf\b|copy")
 ORIGINAL = compile_phrases(r"original|urschrift")
+ORIGINAL_POWER = compile_phrases(
+    r"originalvollmacht|\w*vollmacht\w* (?:im )?original|original (?:der )?\w*vollmacht"
+)
+COPY_OF_POWER = compile_phrases(r"(?:\w*kopie|abschrift) (?:\w+ ){0,2}\w*vollmacht")
+OTHER_COPY = compile_phrases(r"(?:\w*kopie|abschrift) de[rs] (?!\w*vollmacht)")
 NOT_YET = compile_phrases(
-    r"nach(?:ge|zu)?reich|reichen? … nach\b|folgt|auf (?:wunsch|verlangen|anfrage|anforderung)|einsehen|eingesehen",
+    r"nach(?:ge|zu)?reich|reichen? … nach\b|folgt",
+    r"auf (?:wunsch|verlangen|anfrage|anforderung)|einsehen|eingesehen",
     r"einsicht|separat|gesondert|will follow|on request|upon request",
 )
 # The employee's own power of attorney ends with the job.
@@ -63,11 +71,13 @@ def find_known_role(document: Document) -> Finding[bool] | None:
     signer = find_signer(document)
     if signer is None:
         return None
+    top = (document.greeting or signer).box.top
+    bottom = signer.box.bottom + MAX_LINES_FROM_SIGNER_TO_ROLE * signer.word_height
     block = [
         segment
         for segment in document.segments
         if segment.page_index == signer.page_index
-        and abs(segment.center_y - signer.center_y) <= MAX_LINES_FROM_SIGNER_TO_ROLE * signer.word_height
+        and top <= segment.center_y <= bottom
         and not segment.is_prose
     ]
     role = find_mention(KNOWN_ROLE, (join_segments([segment]) for segment in block))
@@ -82,7 +92,7 @@ def _classify_statement(mention: Mention) -> PowerOfAttorney | None:
         return "copy"
     if mention.is_negated or NOT_YET.search(mention.clause):
         return "mentioned"
-    if sentence.contains(COPY) and not sentence.contains(ORIGINAL):
+    if sentence.contains(COPY) and not (sentence.contains(ORIGINAL) or sentence.contains(OTHER_COPY)):
         return "copy"
     return "enclosed" if sentence.contains(ENCLOSED) else "mentioned"
 
@@ -90,12 +100,6 @@ def _classify_statement(mention: Mention) -> PowerOfAttorney | None:
 def _is_copy_of_other_document(mention: Mention) -> bool:
     """Return true for "die Vollmacht im Original sowie eine Kopie der Stellungnahme"."""
     return ORIGINAL_POWER.search(mention.clause) is not None and COPY_OF_POWER.search(mention.clause) is None
-
-
-ORIGINAL_POWER = compile_phrases(
-    r"originalvollmacht|\w*vollmacht\w* (?:im )?original|original (?:der )?\w*vollmacht"
-)
-COPY_OF_POWER = compile_phrases(r"(?:\w*kopie|abschrift) (?:\w+ ){0,2}\w*vollmacht")
 
 
 def _classify_list_entry(mention: Mention, segment: Segment, document: Document) -> PowerOfAttorney | None:

@@ -3,24 +3,26 @@
 from collections.abc import Sequence
 
 from dreiwochen.letter.text.findings import Flags
-from dreiwochen.letter.text.patterns import compile_phrases
-from dreiwochen.letter.text.sentences import (
-    Sentence,
+from dreiwochen.letter.text.mentions import (
     find_affirmed_mention,
     find_mention,
     find_mentions,
     reject_sentences,
 )
+from dreiwochen.letter.text.patterns import compile_phrases
+from dreiwochen.letter.text.sentences import Sentence
 
 NEXT_POSSIBLE_DATE = compile_phrases(
-    r"(?:nächst|frühest|erst)(?:en|ens)? ?(?:\w+ )?(?:möglich|zulässig)\w*(?: \w*(?:termin|zeitpunkt|datum))?",
+    r"(?:nächst|frühest|erst)(?:en|ens)? ?(?:\w+ )?(?:möglich"
+    r"|zulässig)\w*(?: \w*(?:termin|zeitpunkt|datum))?",
     r"zum nächsten \w*(?:termin|zeitpunkt)",
     r"(?:next|earliest) (?:\w+ )?(?:possible|permissible|permitted)(?: date)?",
 )
 # "Bitte melden Sie sich zum frühestmöglichen Zeitpunkt arbeitsuchend"
 ERRAND = compile_phrases(r"melden|zurück|rückgabe|abzugeben|register|return")
 _AUTHORITY = (
-    r"(?:integrations|inklusions|gewerbeaufsichts|landes)amt|aufsichtsbehörde|bezirksregierung|regierungspräsidium"
+    r"(?:integrations|inklusions|gewerbeaufsichts|landes)amt"
+    r"|aufsichtsbehörde|bezirksregierung|regierungspräsidium"
     r"|zuständigen? \w*behörde|amt für arbeitsschutz|integration office"
 )
 _PERMISSION = r"zugestimmt|zustimmung|für zulässig erklärt|zulässigkeitserklärung|genehmig|consent|approv"
@@ -36,11 +38,13 @@ CONSENT_PENDING = compile_phrases(
 SEVERANCE = compile_phrases(r"abfindung|severance")
 NOT_SUING = compile_phrases(
     r"1 ?a (?:abs \d )?(?:kschg|kündigungsschutz)",
-    r"verstreichen|klageverzicht|verzicht\w* … \w*klage|\w*klage … (?:verzicht|nicht)|keine \w*klage|nicht klag",
+    r"verstreichen|klageverzicht|verzicht\w* … \w*klage",
+    r"\w*klage … (?:verzicht|nicht)|keine \w*klage|nicht klag",
     r"not (?:file|bring|sue)|waive",
 )
 BUSINESS_TRANSFER = compile_phrases(
-    r"betriebs(?:teil)?(?:übergang|übernahme|veräußerung)|613 ?a\b|inhaberwechsel|neuen (?:inhaber|betreiber|eigentümer)",
+    r"betriebs(?:teil)?(?:übergang|übernahme|veräußerung)|613 ?a\b",
+    r"inhaberwechsel|neuen (?:inhaber|betreiber|eigentümer)",
     r"(?:betrieb|geschäft|praxis|firma|unternehmen)\b … (?:verkauft|veräußert|übergeht|übergegangen)",
     r"transfer of (?:the )?(?:business|undertaking)",
 )

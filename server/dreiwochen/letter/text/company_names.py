@@ -25,13 +25,16 @@ MISREAD_FORMS = (
 PARTICLE = re.compile(r"[&+]|und|u\.|für|a[mn]|i[mn]|de[rs]?|d(?:as|ie)|zu[mr]|v[oa]n|and")
 # Words that stand before a name and are no part of it.
 INTRODUCTION = re.compile(
-    r"Firma|Fa\.|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin|Arbeitgeber(?:in)?|Geschäfts(?:führ|leit)\w+|Vorstand"
-    r"|Personalabteilung|[Nn]amens?|Vermögen|Vollmacht|Auftrag|Insolvenzverwalter(?:in)?|\w+verhältnis\w*"
+    r"Firma|Fa\.|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin"
+    r"|Arbeitgeber(?:in)?|Geschäfts(?:führ|leit)\w+|Vorstand"
+    r"|Personalabteilung|[Nn]amens?|Vermögen|Interessen|Vollmacht"
+    r"|Auftrag|Insolvenzverwalter(?:in)?|\w+verhältnis\w*"
     r"|Betriebsrat|Grüßen?|mit|bei|the|for|of|with"
 )
 SEPARATOR = re.compile(r"[^\w&+(]{1,2}")
 TRADE = re.compile(
-    r"praxis|kanzlei|apotheke|[^\W\d]{4}erei\b|konditorei|betrieb|meister|salon|studio|hotel|restaurant|pension"
+    r"praxis|kanzlei|apotheke|[^\W\d]{4}erei\b|konditorei|betrieb"
+    r"|meister|salon|studio|hotel|restaurant|pension"
     r"|gast(?:haus|hof|stätte)|caf[eé]|pizzeria|bistro|imbiss|werkstatt|autohaus|büro|dienst|friseur|taxi"
     r"|stadt|gemeinde|kreis\b|universität|hochschule|klinik|krankenhaus|stiftung|verband|verein|bistum"
     r"|sparkasse|service|technik|bau\b|handel|transport|spedition|therapie|reinigung|partner",
@@ -88,6 +91,10 @@ def _find_name_start(words: Sequence[Word], form_index: int, min_index: int) -> 
         start_index -= 1
     if min_index == 0 and form_index <= MAX_WORDS_IN_BRAND and all(map(_is_brand_word, words[:start_index])):
         start_index = 0
+    if start_index > 0 and words[start_index - 1].text.islower():
+        # Inside a sentence the name follows the last article: "die rechtlichen Interessen der Nord GmbH".
+        articles = [index for index in range(start_index, form_index) if words[index].text in ("der", "die")]
+        start_index = max(articles, default=start_index)
     while start_index < form_index and PARTICLE.fullmatch(words[start_index].text):
         start_index += 1
     return start_index

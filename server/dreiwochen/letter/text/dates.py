@@ -5,7 +5,8 @@ from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
-from dreiwochen.letter.text.sentences import Mention, Sentence
+from dreiwochen.letter.text.mentions import Mention
+from dreiwochen.letter.text.sentences import Sentence
 
 MONTH_NAMES = (
     "januar|january|janner|jan",

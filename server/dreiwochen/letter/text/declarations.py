@@ -2,19 +2,17 @@
 
 from collections.abc import Sequence
 
+from dreiwochen.letter.text.mentions import Mention, find_mentions
 from dreiwochen.letter.text.patterns import CONDITION, CONTRACT, compile_phrases
-from dreiwochen.letter.text.sentences import Mention, Sentence, find_mentions
+from dreiwochen.letter.text.sentences import Sentence
 
 # "Wir kündigen an" announces something.
 _NO_ANNOUNCEMENT = r"\b(?! (?:\w+ ){0,8}an[.,:])"
 _COMPELLED = r"(?:müssen|muss|gezwungen|veranlasst|entschieden|entschlossen|beschlossen|bleibt|bedauern)\b"
 DECLARATION = compile_phrases(
-    rf"(?:kündigen?|entlassen?) (?:wir|ich|ihnen|dir|hiermit|daher|deshalb){_NO_ANNOUNCEMENT}",
-    rf"(?:wir|ich|und) (?:kündigen?|entlassen?){_NO_ANNOUNCEMENT}",
-    r"kündigt (?:\w+ ){0,8}(?:hiermit|ihnen|das|den)\b",
-    rf"(?:hiermit|namens)\b … kündig(?:en|e|t){_NO_ANNOUNCEMENT}",
-    rf"{_COMPELLED} … (?:kündigen|entlassen)\b",
-    r"(?:dass|weshalb) (?:wir|ich)\b … (?:kündigen?|beenden?)\b",
+    rf"(?:(?:wir|ich) )?(?:(?:auf(?:zu)?)?kündig(?:en|e|t)|entlassen?)(?: (?:wir|ich))?{_NO_ANNOUNCEMENT}",
+    r"(?:dass|weshalb) (?:wir|ich)\b … beenden?\b",
+    r"(?:die|unsere) (?:\w+ ){0,2}kündigung (?:\w+ ){0,3}(?:erfolgt|wird zum \d)",
     r"(?:wird|werden|bist|sind|ist)\b … (?:gekündigt|entlassen|gefeuert)\b",
     r"(?:sprechen?|erklären?|erteilen?) (?:wir|ich|ihnen|dir|hiermit)\b … \w*kündigung\b",
     r"\w*kündigung (?:\w+ ){0,3}(?:aussprechen|auszusprechen)",
@@ -34,11 +32,13 @@ IMMEDIACY = compile_phrases(r"hiermit|hereby")
 DATED_NOTICE = compile_phrases(
     r"(?:ge)?kündig(?:en|e|t)\b … zum (?:\d|ende|nächst)|zum \d … (?:ge)?kündig(?:en|e|t)\b"
 )
-PRESENT_NOTICE = compile_phrases(r"kündigen? (?:wir|ich)\b|(?:wir|ich) kündigen?\b")
+PRESENT_NOTICE = compile_phrases(
+    r"^(?:wir|ich) kündigen?\b|(?:daher|deshalb|nun|nunmehr|zugleich|außerdem) kündigen?\b"
+)
 SUBJUNCTIVE = compile_phrases(r"(?:würden?|müssten?|hätten?|wären?|werden wir|werde ich)\b")
 # Mutual, planned, possible, past or denied: no declaration by this letter.
 NO_DECLARATION = compile_phrases(
-    r"einvernehm|mutual|beabsichtig|erwägen",
+    r"einvernehm|mutual|beabsichtig|erwägen|um\b … zu vermeiden",
     r"(?:kann|können|könnten?|berechtigt) … (?:gekündigt|kündigen|beenden)",
     r"gekündigt (?:haben|hast|hat|worden)|(?:haben sie|sie haben|du hast|hast du) … gekündigt",
     r"(?:nicht|keine|not) (?:\w+ ){0,2}(?:\w*kündig|terminat)|kündigen? (?:\w+ ){0,4}nicht\W*$",

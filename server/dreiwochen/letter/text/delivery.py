@@ -4,15 +4,17 @@ import re
 
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Flags, Passage
-from dreiwochen.letter.text.patterns import compile_phrases
-from dreiwochen.letter.text.sentences import find_mention, find_mentions, join_segments
+from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
+from dreiwochen.letter.text.patterns import POSTCODE, Pattern, compile_phrases
+from dreiwochen.letter.text.sentences import join_segments
 
 _CHANNEL = r"(?:e ?mail|mail|(?:tele)?fax|whats ?app|sms)\b"
 _BY_CHANNEL = rf"(?:per|via|by|als|mit) {_CHANNEL}"
 ADVANCE_COPY = compile_phrases(
     rf"(?:vorab|zusätzlich|in advance|advance copy) (?:\w+ ){{0,3}}{_BY_CHANNEL}",
     rf"{_BY_CHANNEL} (?:\w+ )?(?:vorab|voraus|in advance)",
-    rf"{_BY_CHANNEL} (?:und|sowie|and) (?:\w+ ){{0,2}}(?:post|bote|einschreiben|einwurf|brief|courier|registered)",
+    rf"{_BY_CHANNEL} (?:und|sowie|and) (?:\w+ ){{0,2}}(?:post|bote"
+    r"|einschreiben|einwurf|brief|courier|registered)",
     rf"(?:post|boten?|einschreiben) (?:und|sowie) {_BY_CHANNEL}",
 )
 # In the head: "Per E-Mail an: ...".
@@ -35,20 +37,21 @@ DELIVERY_STATEMENT = compile_phrases(
 OTHER_DOCUMENT = compile_phrases(r"abrechnung|bescheinigung|zeugnis|agentur")
 MAIL_HEADER = re.compile(r"(?:von|an|cc|from|to)(?::| (?:mich|me)\b| .*@)|(?:gesendet|sent)\b.*\d\d:\d\d")
 MESSENGER_LABEL = re.compile(
-    r"(?:online|zuletzt online.*|zul\. online.*|nachricht(?: schreiben)?|imessage|sms|whatsapp|zugestellt|gelesen"
+    r"(?:online|zuletzt online.*|zul\. online.*|nachricht(?: schreiben)?"
+    r"|imessage|sms|whatsapp|zugestellt|gelesen"
     r"|heute|gestern|posteingang|antworten|allen antworten|weiterleiten|inbox|reply|forward)"
 )
 # A message's time stands alone or at the end of its last line.
 TIME_STAMP = re.compile(r"(?<!\bum )(?<!bis )(?<!- )(?<![\d:-])[0-2]?\d:[0-5]\d(?: \S{1,2})?$")
-FAX_HEADER = compile_phrases(r"\d\d:\d\d … (?:fax\b|s \d+/\d+)", r"telefax\W*$|faxnachricht")
-POSTCODE = re.compile(r"\b\d{5} [a-z]")
+FAX_HEADER = compile_phrases(r"\d\d:\d\d … (?:fax\b|s \d+/\d+)", r"faxnachricht")
 MIN_INTERFACE_SIGNS_IN_LETTER = 2
 
 SIGNATURE_SUBSTITUTE = compile_phrases(
     r"ohne (?:\w+ )?unterschrift (?:\w+ )?(?:gültig|wirksam|rechts)|gültig ohne unterschrift",
     r"(?:bedarf|benötigt|trägt|enthält) (?:\w+ ){0,2}keiner? (?:\w+ )?unterschrift",
     r"unterschrift (?:\w+ ){0,2}nicht (?:erforderlich|notwendig|nötig)",
-    r"(?:elektronisch|digital) (?:signiert|unterschrieben|unterzeichnet)|(?:elektronische|digitale)\w? signatur",
+    r"(?:elektronisch|digital) (?:signiert|unterschrieben|unterzeichnet)",
+    r"(?:elektronische|digitale)\w? signatur",
     r"maschinell erstellt|docusign|adobe sign",
     r"(?:electronically|digitally) signed|signed (?:electronically|digitally)|without (?:a )?signature",
 )
@@ -56,7 +59,7 @@ SIGNATURE_SUBSTITUTE = compile_phrases(
 
 def find_delivery_flags(document: Document) -> Flags:
     flags: Flags = {}
-    advance_copy = find_mention(ADVANCE_COPY, document.sentences)
+    advance_copy = _find_statement(ADVANCE_COPY, document)
     if advance_copy:
         flags["is_advance_electronic_copy"] = advance_copy.passages
     electronic = _find_interface(document) or ([] if advance_copy else _find_delivery_wording(document))
@@ -88,7 +91,11 @@ def _find_delivery_wording(document: Document) -> list[Passage]:
     for mention in find_mentions(DELIVERY_NOTE, (join_segments([segment]) for segment in document.head)):
         if mention.start == 0:
             return mention.passages
-    for mention in find_mentions(DELIVERY_STATEMENT, document.sentences):
-        if not OTHER_DOCUMENT.search(mention.clause):
-            return mention.passages
-    return []
+    statement = _find_statement(DELIVERY_STATEMENT, document)
+    return statement.passages if statement else []
+
+
+def _find_statement(pattern: Pattern, document: Document) -> Mention | None:
+    """Return the first match that is about this letter, not about a payslip or reference."""
+    mentions = find_mentions(pattern, document.sentences)
+    return next((mention for mention in mentions if not OTHER_DOCUMENT.search(mention.clause)), None)

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding
+from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
 from dreiwochen.letter.text.patterns import Pattern, compile_phrases
-from dreiwochen.letter.text.sentences import Mention, Sentence, find_mention, find_mentions
+from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DismissalKind
 
 IMMEDIATE = compile_phrases(
@@ -19,7 +20,7 @@ IMMEDIATE_EFFECT = compile_phrases(
 )
 RELEASE = compile_phrases(r"frei(?:gestellt|stell|\b)|released|leave")
 ORDINARY = compile_phrases(
-    r"ordentlich|fristgerecht|fristgemäß|nächst(?:möglich|zulässig|en (?:möglich|zulässig|termin))",
+    r"ordentlich|fristgerecht|fristgemäß|nächst(?:en)? ?(?:möglich|zulässig|termin)",
     r"unter (?:einhaltung|wahrung)|mit (?:der )?(?:gesetzliche|vertragliche|tarifliche)\w \w*frist",
     r"ordinar|with (?:due )?notice|next possible|notice period",
 )
@@ -33,6 +34,7 @@ ALTERED_TERMS = compile_phrases(
     r"änderungskündigung|änderungsangebot",
     r"(?:biete|angebot) … (?:geänderten|neuen|veränderten|folgenden|anderen) \w*(?:bedingungen|konditionen)",
     r"(?:biete|angebot) … (?:fortzusetzen|fortzuführen|fortsetzung|weiter(?:zu)?(?:beschäftig|arbeiten))",
+    r"(?:mit|zu) (?:den )?(?:ver|ge)änderten \w*bedingungen",
     r"biete … neuen (?:arbeits)?vertrag",
     r"offer … (?:continue|amended|altered|changed|new terms)",
 )
@@ -44,7 +46,9 @@ WAIVER = compile_phrases(
     r"rechtfertig|obwohl|anstelle|statt\b",
 )
 DENIAL_BEFORE = compile_phrases(r"(?:nicht|keine|not|no) (?:\w+ )?$")
-DENIAL_IN_CLAUSE = compile_phrases(r"nicht (?:möglich|in betracht|anbieten)|abgelehnt|nicht angenommen")
+DENIAL_IN_CLAUSE = compile_phrases(
+    r"(?:nicht|keine?) (?:\w+ ){0,3}(?:möglich|in betracht|anbieten)|abgelehnt|nicht angenommen"
+)
 
 
 def find_dismissal_kind(document: Document, declarations: Sequence[Mention]) -> Finding[DismissalKind]:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from dreiwochen.letter.layout import TextPage
-from dreiwochen.letter.text.patterns import compile_phrases
+from dreiwochen.letter.text.patterns import POSTCODE, compile_phrases
 from dreiwochen.letter.text.segments import Segment, is_same_row, split_segments
 from dreiwochen.letter.text.sentences import Sentence, split_sentences
 
@@ -23,12 +23,18 @@ GREETING = compile_phrases(
     r"(?:yours )?(?:sincerely|faithfully|truly)|(?:with )?(?:\w+ )?regards\W*$|best(?: wishes)?\W*$",
 )
 ENCLOSURE_TITLE = compile_phrases(
-    r"(?:anlage (?:\d )?)?(?:original|kündigungs|einzel|general|handlungs)?vollmacht\w*\W*(?:$|zu[mr]\b|für\b)",
+    r"(?:anlage (?:\d )?)?(?:original|kündigungs|einzel|general"
+    r"|handlungs)?vollmacht\w*\W*(?:$|zu[mr]\b|für\b)",
     r"power of attorney$",
     r"stellungnahme (?:des|der|zur)",
     r"anlage (?:\d\W*$|zu[mr]\b)",
     r"merkblatt",
     r"empfangs(?:bestätigung|bekenntnis)",
+)
+SUBJECT_WORD = compile_phrases(
+    r"\w*(?:kündig|mahnung|vertrag|vereinbarung|verhältnis|zeugnis|befrist)",
+    r"beendigung|rechnung|betr\b|betreff",
+    r"subject|termination|agreement",
 )
 PAGE_NUMBER = compile_phrases(r"(?:seite|blatt|page) (\d)\b")
 MAX_WORDS_IN_TITLE = 8
@@ -44,19 +50,20 @@ class Document:
     # Everything from the greeting on: signer, list of enclosures, receipt and footer.
     trailer: list[Segment]
     enclosure_titles: list[Segment]
-    head_sentences: list[Sentence]
+    letterhead_sentences: list[Sentence]
+    subject_sentences: list[Sentence]
     body_sentences: list[Sentence]
     trailer_sentences: list[Sentence]
     enclosure_sentences: list[Sentence]
 
     @property
     def message_sentences(self) -> list[Sentence]:
-        """The body, then the head with the subject."""
-        return self.body_sentences + self.head_sentences
+        """What the sender says. Names in the letterhead ("Wohnungsbau", "Insolvenzverwalter") say nothing."""
+        return self.body_sentences + self.subject_sentences
 
     @property
     def sentences(self) -> list[Sentence]:
-        return self.message_sentences + self.trailer_sentences
+        return self.message_sentences + self.letterhead_sentences + self.trailer_sentences
 
 
 def parse_document(pages: Sequence[TextPage]) -> Document:
@@ -69,6 +76,7 @@ def parse_document(pages: Sequence[TextPage]) -> Document:
 
     segments = [segment for page in letter_pages for segment in page]
     head = _find_head(letter_pages[0]) if letter_pages else []
+    subject = _find_subject(head)
     head_set = set(head)
     rest = [segment for segment in segments if segment not in head_set]
     greeting = _find_greeting(rest)
@@ -80,7 +88,8 @@ def parse_document(pages: Sequence[TextPage]) -> Document:
         greeting=greeting,
         trailer=trailer,
         enclosure_titles=[title for page in enclosure_pages if (title := _find_enclosure_title(page))],
-        head_sentences=split_sentences(head),
+        letterhead_sentences=split_sentences([segment for segment in head if segment not in subject]),
+        subject_sentences=split_sentences(subject),
         body_sentences=split_sentences([segment for segment in rest if segment not in trailer_set]),
         trailer_sentences=split_sentences(trailer),
         enclosure_sentences=split_sentences([segment for page in enclosure_pages for segment in page]),
@@ -126,6 +135,14 @@ def _find_head(first_page: Sequence[Segment]) -> list[Segment]:
         segment
         for segment in first_page
         if segment.center_y < body_start.center_y and not is_same_row(segment, body_start)
+    ]
+
+
+def _find_subject(head: Sequence[Segment]) -> list[Segment]:
+    """Return the lines below the last address, and the lines above it that read like a subject."""
+    address_bottom = max((segment.box.bottom for segment in head if POSTCODE.search(segment.text)), default=0)
+    return [
+        segment for segment in head if segment.box.top >= address_bottom or SUBJECT_WORD.search(segment.text)
     ]
 
 

@@ -37,7 +37,8 @@ OTHER_COMPANY = compile_phrases(
 )
 # Lines of the head that name no sender.
 NO_SENDER = compile_phrases(
-    r"\w*kündigung|beendigung|abmahnung|einschreiben|\w+verhältnis|\w*vertrag|betreff|chef|fachbereich|\w*abteilung"
+    r"\w*kündigung|beendigung|abmahnung|einschreiben|\w+verhältnis",
+    r"\w*vertrag|betreff|chef|fachbereich|\w*abteilung",
 )
 STREET = re.compile(r"\D+ \d{1,4}\w?")
 

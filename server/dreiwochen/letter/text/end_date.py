@@ -4,14 +4,16 @@ from calendar import monthrange
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import pairwise
 
 from dreiwochen.letter.text import end_date_patterns as patterns
 from dreiwochen.letter.text.dates import DateMention, find_dates
 from dreiwochen.letter.text.dismissal_kind import FALLBACK, PHASE_OUT
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding
+from dreiwochen.letter.text.mentions import CLAUSE_BOUNDARY, Mention, find_mention
 from dreiwochen.letter.text.patterns import Pattern
-from dreiwochen.letter.text.sentences import CLAUSE_BOUNDARY, Mention, Sentence, find_mention
+from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DismissalKind
 
 # Collective agreements reach 12 months to the end of a quarter.
@@ -42,6 +44,7 @@ def find_effective_date(
     if kind == "extraordinary" and not find_mention(PHASE_OUT, sentences):
         return None
     candidates = list(_find_candidates(sentences, declarations, notice_date))
+    candidates = candidates or list(_find_referenced_candidates(sentences, declarations, notice_date))
     best_rank = min((candidate.rank for candidate in candidates), default=DECLARED)
     best = [candidate for candidate in candidates if candidate.rank == best_rank]
     # A precautionary date ("hilfsweise zum ...") neither contradicts nor replaces the main date.
@@ -82,12 +85,23 @@ def _find_candidates(
         )
         is_declared = is_declared or (follows_notice and sentence.contains(patterns.CALCULATION))
         follows_notice = is_declared or sentence.contains(patterns.NOTICE_TOPIC)
-        if not (follows_notice or sentence.contains(patterns.LAST_DAY)):
+        if not (follows_notice or sentence.contains(patterns.END_NOUN)):
             continue
         for date_mention, mention in _find_end_dates(sentence):
             rank = _rank_date(mention, is_declaration, is_declared)
             if rank is not None:
                 yield Candidate(rank, _resolve_plausible_date(date_mention, notice_date), mention)
+
+
+def _find_referenced_candidates(
+    sentences: Sequence[Sentence], declarations: Sequence[Mention], notice_date: date | None
+) -> Iterator[Candidate]:
+    """Resolve "Wir schließen zum 30. April. Zu diesem Termin kündigen wir"."""
+    referring = {each.sentence for each in declarations if each.sentence.contains(patterns.BACK_REFERENCE)}
+    for previous, sentence in pairwise(sentences):
+        if sentence in referring:
+            for date_mention, mention in list(_find_end_dates(sentence)) or _find_end_dates(previous):
+                yield Candidate(DECLARED, _resolve_plausible_date(date_mention, notice_date), mention)
 
 
 def _find_end_dates(sentence: Sentence) -> Iterator[tuple[DateMention, Mention]]:
@@ -105,7 +119,11 @@ def _find_end_dates(sentence: Sentence) -> Iterator[tuple[DateMention, Mention]]
 
 
 def _rank_date(mention: Mention, is_declaration: bool, is_declared: bool) -> int | None:
-    if _is_immediate_end(mention) or patterns.OTHER_DISMISSAL.search(mention.clause):
+    is_fixed_term = patterns.FIXED_TERM_PARTICIPLE.match(mention.text_after.lstrip())
+    if is_fixed_term or _is_immediate_end(mention) or patterns.OTHER_DISMISSAL.search(mention.clause):
+        return None
+    is_plain_date = patterns.PLAIN_PREPOSITION.match(mention.text)
+    if is_plain_date and not is_declared and not patterns.END_NOUN.search(mention.text_before):
         return None
     if not _is_other_topic(mention, patterns.END_TOPIC):
         is_weak = patterns.WEAK_PREPOSITION.match(mention.text)

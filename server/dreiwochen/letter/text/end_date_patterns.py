@@ -10,20 +10,23 @@ from dreiwochen.letter.text.patterns import CONTRACT, compile_phrases
 _WEEKDAY = r"(?:(?:\w+tag|mittwoch|\w+day) (?:de[mn] )?)?"
 END_PREPOSITION = compile_phrases(
     rf"(?:mit (?:wirkung|ablauf) (?:zum|vom|des|am)|(?:zum )?(?:ablauf|ende) des|bis zum) {_WEEKDAY}$",
-    rf"(?:zum|zu|per|auf den|am|de[rmn]|mit|bis|ab|also|somit|mithin|d ?h) {_WEEKDAY}$",
+    rf"(?:zum|zu|per|auf den|am|de[rmn]|mit|bis|also|somit|mithin|d ?h) {_WEEKDAY}$",
     rf"(?:with effect from|effective(?: as of| on| from)?|as (?:of|at)|on|is|be|at the|to|i ?e) {_WEEKDAY}$",
     r"\w*(?:datum|termin|zeitpunkt|ende|arbeitstag|date) $",
 )
-START_PREPOSITION = compile_phrases(r"seit (?:dem )?$", r"(?:\w*vertrag\w*|schreiben) ab (?:dem )?$")
+START_PREPOSITION = compile_phrases(r"(?:seit|ab|vor|nach) (?:dem )?$")
 # "Das zum 1. April 2019 begonnene Arbeitsverhältnis"
 START_PARTICIPLE = re.compile(
     r" (?:(?:mit|zwischen|bei|ihnen|dir|uns|und) ){0,4}"
-    r"(?:begonnen|begrundet|bestehend|befristet|\w*geschlossen|eingegangen|unterzeichnet|angeboten"
+    r"(?:begonnen|begrundet|bestehend|\w*geschlossen|eingegangen|unterzeichnet|angeboten"
     r"|vereinbart|laufend|dauernd|verlangert)e"
 )
 
-# "Bis zum" and "ab" more often limit something else.
-WEAK_PREPOSITION = compile_phrases(r"(?:bis|ab|to)\b")
+# "Bis zum" more often limits something else.
+WEAK_PREPOSITION = compile_phrases(r"(?:bis|to)\b")
+
+# These date any event: "Die Kündigung wurde am ... übergeben".
+PLAIN_PREPOSITION = compile_phrases(r"(?:am|bis|de[rmn]|on|is|be|to)\b")
 
 # The sentence
 
@@ -41,6 +44,7 @@ END_STATEMENT = compile_phrases(
     r"scheide\w+ … aus\b",
     r"(?:termination|end) date|notice period … (?:end|expire)",
 )
+FIXED_TERM_PARTICIPLE = compile_phrases(r"befristete")
 # The end that the contract itself sets, which a dismissal may bring forward.
 AGREED_END = compile_phrases(
     r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)|ohnehin"
@@ -51,7 +55,11 @@ CALCULATION = compile_phrases(
     r"(?:unsere[rn]|meiner) (?:be)?rechnung|ergibt sich|errechnet|wird … wirksam",
     r"our calculation|this is|this will be|that is",
 )
+BACK_REFERENCE = compile_phrases(
+    r"(?:zu diesem|zum selben|zum gleichen|zu demselben) (?:datum|zeitpunkt|termin|tag)"
+)
 LAST_DAY = compile_phrases(r"letzte[rn]? (?:arbeits|beschäftigungs)?tag|last (?:working )?day")
+END_NOUN = compile_phrases(LAST_DAY, r"kündigungsfrist|beendigung|ausscheiden|notice period")
 FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist", END_STATEMENT)
 
 # The clause
@@ -60,10 +68,12 @@ END_TOPIC = compile_phrases(NOTICE_TOPIC, r"beend|letzte", CONTRACT)
 FIXED_TERM_TOPIC = compile_phrases(r"\w*befrist|endet|läuft|fixed|expire", CONTRACT)
 # A clause on one of these subjects dates that subject, unless the dismissal is named nearer to the date.
 OTHER_TOPIC = compile_phrases(
-    r"\w*urlaub|freistell|freigestellt|stellen? (?:wir|ich)\b|zurück|rückgabe|herauszugeben|abzugeben|geben sie",
+    r"\w*urlaub|freistell|freigestellt|stellen? (?:wir|ich)\b",
+    r"zurück|rückgabe|herauszugeben|abzugeben|geben sie",
     r"betriebsrat|personalrat|mitarbeitervertretung|angehört|anhörung|zugestimmt|\w+amt\b|bescheid",
     r"angebot|annahme|annehmen|bieten|biete\b|fortzusetzen|neuen? (?:bedingungen|stelle)",
-    r"\w*(?:still(?:ge)?leg|schließung)|schließen|eingestellt|einstell|einzustellen|entfällt|wegfall|aufgegeben",
+    r"\w*(?:still(?:ge)?leg|schließung)|schließen|eingestellt",
+    r"einstell|einzustellen|entfällt|wegfall|aufgegeben",
     r"melden|agentur|zeugnis|abfindung|gehalt|lohn|vergütung|abmahnung|abgemahnt|eröffnet|elternzeit",
     r"(?:die|ihre|deine) probezeit|probezeit (?:endet|läuft)|befrist|\w*wohnung|auftrag|kunde|wettbewerb",
     r"return|leave|vacation|holiday|released|council|offer|severance|salary|clos(?:e|ing|ure)",

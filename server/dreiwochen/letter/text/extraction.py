@@ -15,9 +15,9 @@ from dreiwochen.letter.text.document_kind import find_document_kind
 from dreiwochen.letter.text.employer import find_employer
 from dreiwochen.letter.text.end_date import find_effective_date, find_fixed_term_end_date
 from dreiwochen.letter.text.findings import Finding, Flags, TextFindings
+from dreiwochen.letter.text.mentions import Mention
 from dreiwochen.letter.text.notice_date import find_notice_date
 from dreiwochen.letter.text.reason import find_reason
-from dreiwochen.letter.text.sentences import Mention
 from dreiwochen.letter.text.works_council import find_works_council_flags
 from dreiwochen.rules.facts import LetterFacts
 
@@ -64,7 +64,7 @@ def _find_dismissal_facts(
     return {
         "dismissal_kind": dismissal_kind,
         "effective_date": find_effective_date(document, declarations, dismissal_kind.value, notice_date),
-        "reason": find_reason(sentences, dismissal_kind.value),
+        "reason": find_reason(sentences, declarations, dismissal_kind.value),
         "power_of_attorney": find_power_of_attorney(document),
         "signer_has_known_role": find_known_role(document),
         **_convert_flags(find_works_council_flags(document.sentences)),

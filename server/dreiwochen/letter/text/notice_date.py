@@ -10,6 +10,7 @@ from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.patterns import compile_phrases
 from dreiwochen.letter.text.segments import Segment, find_segment_above, find_segment_left
 from dreiwochen.letter.text.sentences import join_segments
+from dreiwochen.letter.text.signer import RECEIPT
 
 MIN_CONFIDENCE = 20
 EARLIEST_YEAR = 2015
@@ -41,7 +42,10 @@ def find_notice_date(document: Document) -> Finding[date] | None:
 
 def _find_candidates(document: Document) -> Iterator[tuple[int, Finding[date]]]:
     head = set(document.head)
+    receipt = next((each for each in document.trailer if RECEIPT.search(each.text)), None)
     for segment in document.segments:
+        if receipt and segment in document.trailer and segment.box.bottom > receipt.box.top:
+            continue
         for date_mention in find_dates(join_segments([segment])):
             value = date_mention.resolve()
             if (

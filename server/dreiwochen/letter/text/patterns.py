@@ -50,14 +50,16 @@ EMPLOYMENT_CONTRACT = (
     r"(?:verhältnis|vertrag)\w*|employment|minijob"
 )
 CONTRACT = rf"(?:{EMPLOYMENT_CONTRACT}|\w*vertrag|beschäftigung|anstellung|zusammenarbeit|contract)"
+POSTCODE = re.compile(r"\b\d{5} [a-z]")
 NEGATION = compile_phrases(r"(?:nicht|kein\w{0,2}|ohne|weder|nie|not|no|without|never)\b", r"\w+n't")
 # A condition, threat or reservation: the sentence declares nothing yet.
 CONDITION = compile_phrases(
     r"(?:sollte\w{0,2}|falls|wenn|sofern|andernfalls|anderenfalls|ansonsten|sonst|würden?|müssten?|wären?)\b",
     r"wiederholung",
     r"(?:im|für den) falle?\b",
-    r"beim? (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste|fortsetzung|fortgesetzt)|nächste[sn]? mal",
-    r"noch (?:ein)?mal\b",
+    r"beim? (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste|fortsetzung|fortgesetzt)",
+    r"nächste[sn]? mal",
+    r"noch (?:ein)?mal\b|(?:nochmals|wieder|erneut) vor\b",
     r"behalten? (?:wir |ich )?(?:uns|mir)",
     r"(?:if|should|unless|otherwise|may|could)\b(?! \d)",
 )

@@ -1,13 +1,11 @@
-"""Joins segments into sentences, and maps a match in a sentence back to the words on the page."""
+"""Joins segments into sentences, across line breaks, hyphenation and lost full stops."""
 
 import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
-from itertools import groupby
 
-from dreiwochen.letter.layout import Line, Word
-from dreiwochen.letter.text.findings import Passage
-from dreiwochen.letter.text.patterns import NEGATION, Pattern
+from dreiwochen.letter.layout import Word
+from dreiwochen.letter.text.patterns import Pattern
 from dreiwochen.letter.text.segments import Segment, is_below, is_same_row
 from dreiwochen.letter.text.spelling import normalize_word
 
@@ -18,14 +16,15 @@ MIN_WORDS_IN_RUNNING_TEXT = 5
 
 # A full stop after one of these ends no sentence: an ordinal, an initial or an abbreviation.
 ABBREVIATION = re.compile(
-    r"\(?(?:\d{1,2}|\d{1,2}\.\d{1,2}|(?:[a-z]\.)*[a-z]|abs|nr|ziff|gem|bzw|ggf|inkl|zzgl|vgl|ca|co|dr|prof|hr|fr"
+    r"\(?(?:\d{1,2}|\d{1,2}\.\d{1,2}|(?:[a-z]\.)*[a-z]|abs|nr|ziff"
+    r"|gem|bzw|ggf|inkl|zzgl|vgl|ca|co|dr|prof|hr|fr"
     r"|mr|mrs|ms|str|az|ppa|gez|geb|sec|no|jan|feb|febr|mrz|apr|aug|sep|sept|okt|nov|dez)\."
 )
 # Capitalised only at the start of a sentence, so they mark one where OCR lost the full stop.
 SENTENCE_OPENER = re.compile(
-    r"Wir|Ich|Bitte|D(?:er|ie|as|ies|iese[rs]?)|Eine?|Sollten?|Falls|Wenn|Hiermit|Daher|Deshalb|Nach|Damit|Bis"
+    r"Wir|Ich|Bitte|D(?:er|ie|as|ies|iese[rs]?)|Eine?|Sollten?"
+    r"|Falls|Wenn|Hiermit|Daher|Deshalb|Nach|Damit|Bis"
 )
-CLAUSE_BOUNDARY = re.compile(r"[,;] | (?:und|aber|sondern|and|but) ")
 # The sentence goes on after such a line, even if a gap and a centred date follow.
 OPEN_END = re.compile(
     r"(?:[,-]|\b(?:zum|per|am|de[mnrs]|und|auf|mit|fristgerecht|ordentlich):?|(?<![\d.])\d{1,2}\.)$"
@@ -62,77 +61,6 @@ class Sentence:
 
     def contains(self, pattern: Pattern) -> bool:
         return pattern.search(self.text) is not None
-
-
-@dataclass(frozen=True)
-class Mention:
-    """The characters from `start` to `end` of a sentence."""
-
-    sentence: Sentence
-    start: int
-    end: int
-
-    @property
-    def text(self) -> str:
-        return self.sentence.text[self.start : self.end]
-
-    @property
-    def text_before(self) -> str:
-        return self.sentence.text[: self.start]
-
-    @property
-    def text_after(self) -> str:
-        return self.sentence.text[self.end :]
-
-    @property
-    def clause(self) -> str:
-        head = CLAUSE_BOUNDARY.split(self.text_before)[-1]
-        tail = CLAUSE_BOUNDARY.split(self.text_after, maxsplit=1)[0]
-        return head + self.text + tail
-
-    @property
-    def is_negated(self) -> bool:
-        return NEGATION.search(self.clause) is not None
-
-    @property
-    def tokens(self) -> tuple[Token, ...]:
-        first_index = self.text_before.count(" ")
-        last_index = self.sentence.text[: self.end].rstrip().count(" ")
-        return self.sentence.tokens[first_index : last_index + 1]
-
-    @property
-    def confidence(self) -> float:
-        return min(word.confidence for token in self.tokens for _, word in token.sources)
-
-    @property
-    def passages(self) -> list[Passage]:
-        sources = (source for token in self.tokens for source in token.sources)
-        return [
-            Passage(segment.page_index, Line(tuple(word for _, word in group)))
-            for segment, group in groupby(sources, key=lambda source: source[0])
-        ]
-
-
-def find_mentions(pattern: Pattern, sentences: Iterable[Sentence]) -> Iterator[Mention]:
-    for sentence in sentences:
-        for match in pattern.finditer(sentence.text):
-            yield Mention(sentence, *match.span())
-
-
-def find_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | None:
-    return next(find_mentions(pattern, sentences), None)
-
-
-def find_affirmed_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | None:
-    return next((mention for mention in find_mentions(pattern, sentences) if not mention.is_negated), None)
-
-
-def reject_sentences(pattern: Pattern, sentences: Iterable[Sentence]) -> list[Sentence]:
-    return [sentence for sentence in sentences if not sentence.contains(pattern)]
-
-
-def mention_sentence(sentence: Sentence) -> Mention:
-    return Mention(sentence, 0, len(sentence.text))
 
 
 def split_sentences(segments: Sequence[Segment]) -> list[Sentence]:

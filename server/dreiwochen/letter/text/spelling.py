@@ -20,7 +20,8 @@ DIGIT_BY_LETTER = str.maketrans("OoDQIl|!iSsBZz", "00001111155822")
 _DIGIT = r"[\dOoDQIl|!iSsBZz]"
 # A date, day, year or postcode in which letters may stand for digits: "3l.O3.2O27".
 DAMAGED_NUMBER = re.compile(
-    rf"(?=.*\d)(?:(?:{_DIGIT}{{1,2}}[.,]){{1,2}}{_DIGIT}{{0,4}}|[lI]\d|[123][lO]|2[Oo0]{_DIGIT}{{2}}|[\dOlI]{{5}})"
+    rf"(?=.*\d)(?:(?:{_DIGIT}{{1,2}}[.,]){{1,2}}{_DIGIT}{{0,4}}"
+    rf"|[lI]\d|[123][lO]|2[Oo0]{_DIGIT}{{2}}|[\dOlI]{{5}})"
 )
 # "StraBe", "Pf1ege"
 MISREAD_LETTERS = (
@@ -55,7 +56,7 @@ def repair_digits(word: str) -> str:
 def normalize_word(text: str) -> str:
     """Return the spelling that patterns match, or "" if `text` holds only punctuation."""
     word = repair_digits(clean_printed_word(text))
-    if not any(character.isalnum() for character in word):
+    if word != "&" and not any(character.isalnum() for character in word):
         return ""
     # Decomposition can produce a space, which would split the word.
     word = remove_diacritics(word).lower().replace(" ", "")

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 
 from dreiwochen.letter.text.findings import Flags
+from dreiwochen.letter.text.mentions import Mention, find_mentions, mention_sentence
 from dreiwochen.letter.text.patterns import NEGATION, compile_phrases
-from dreiwochen.letter.text.sentences import Mention, Sentence, find_mentions, mention_sentence
+from dreiwochen.letter.text.sentences import Sentence
 
 COUNCIL = compile_phrases(
     r"(?:gesamt|konzern|haupt|bezirks)?(?:betriebs|personal)r[aä]t(?:e?s|e)?\b",
@@ -15,12 +16,15 @@ COUNCIL = compile_phrases(
 )
 NO_COUNCIL = compile_phrases(
     r"kein\w{0,2} (?:\w+ )?(?:betriebsrat|personalrat|\w+vertretung)|mangels|betriebsratslos",
-    r"(?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht|nicht (?:besteht|existiert|vorhanden|gebildet|gewählt)",
-    r"keiner (?:\w+ )?(?:gewählt|besteht|existiert|vorhanden|gebildet)|no works council|not have a works council",
+    r"(?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht",
+    r"nicht (?:besteht|existiert|vorhanden|gebildet|gewählt)",
+    r"keiner (?:\w+ )?(?:gewählt|besteht|existiert|vorhanden|gebildet)",
+    r"no works council|not have a works council",
 )
 HEARING = compile_phrases(
     r"angehört|gehört\b|\w*anhörung|anzuhören|anhören|beteiligt|\w*beteiligung|einbezogen|mitgewirkt",
-    r"mitbestimmung|mitwirkung|mitberatung|erörter|eingebunden|gewahrt|mitgeteilt|102 (?:abs \d )?betrvg",
+    r"mitbestimmung|mitwirkung|mitberatung|erörter|eingebunden|gewahrt|einvernehmen|benehmen|abgestimmt",
+    r"beraten|befasst|vorgelegt|kenntnis gesetzt|mitgeteilt|102 (?:abs \d )?betrvg",
     r"unterrichtet|informiert|heard|consult|hearing|informed",
 )
 # Any answer, silence included, shows that the council was asked.
@@ -31,8 +35,10 @@ RESPONSE = compile_phrases(
 )
 OBJECTION = compile_phrases(r"widersproch|widerspr[ua]ch|object(?:ed|ion)")
 STILL_TO_COME = compile_phrases(
-    r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus|unterblieb|verzichtet|entbehrlich|entfällt",
-    r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+|informier\w+|unterricht\w+|erfolgen|eingeholt)"
+    r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus",
+    r"unterblieb|verzichtet|entbehrlich|entfällt",
+    r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+"
+    r"|informier\w+|unterricht\w+|erfolgen|eingeholt)"
     r"\b(?! worden)",
     r"erfolgt (?:noch|in kürze|zeitnah|umgehend|anschließend|parallel|im anschluss)|läuft noch",
     r"will be (?:\w+ )?(?:heard|consulted|informed)",

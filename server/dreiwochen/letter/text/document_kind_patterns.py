@@ -1,0 +1,79 @@
+"""The wording of each kind of document. A title counts in the subject, a statement in the body."""
+
+from dreiwochen.letter.text.patterns import CONTRACT, EMPLOYMENT_CONTRACT, compile_phrases
+
+DISMISSAL_TITLE = compile_phrases(
+    r"(?:(?:betreff|betr|subject|re) )?(?:\w+e (?:hilfsweise |und )?){0,3}\w*(?<!eigen)kündigung\b",
+    r"(?:(?:subject|re) )?(?:notice of )?(?:termination|dismissal)(?! agreement)",
+)
+# Any wording that a dismissal could use.
+DISMISSAL_HINT = compile_phrases(
+    r"(?!an|ver|er|un)\w*kündig(?!ungsfristen)|entlass|gefeuert|rausgeworfen|beendigung|ausscheiden",
+    r"arbeits?suchend|arbeitslos|arbeitsamt|agentur für arbeit|letzte[rn] (?:arbeits)?tag|deine papiere",
+    r"trennen|trennung|nicht (?:mehr|weiter|länger) (?:\w+ ){0,3}\w*(?:kommen|beschäftigen|erscheinen)",
+    rf"(?:{CONTRACT}|job|stelle) … (?:endet|ende\b|beend|aufgelöst|auflös|vorbei|end\b|ends\b)",
+    rf"(?:endet|beenden?)\b … {CONTRACT}",
+    r"terminat|dismiss|let you go|fired|last (?:working )?day",
+)
+
+EMPLOYMENT_CONTEXT = compile_phrases(
+    EMPLOYMENT_CONTRACT,
+    r"arbeits?suchend|agentur für arbeit|arbeits(?:agentur|amt|zeugnis|platz|tag|papiere)|resturlaub",
+    r"probezeit|betriebsrat|betriebsbedingt|freigestellt|lohn|gehalt|beschäftig",
+)
+OTHER_CONTRACT = compile_phrases(
+    r"\w*miet(?:vertrag|verhältnis)|pacht(?:vertrag|verhältnis)|wohnung\b|eigenbedarf|tenancy|lease\b",
+    r"abo(?:nnements?)?\b|mitgliedschaft|(?:mobilfunk|handy|internet|strom|gas|leasing|kredit)vertrag",
+    r"versicherungs(?:vertrag|schein)|ihrer? \w*versicherung\b|(?:giro)?konto\b|darlehen",
+)
+OWN_RESIGNATION = compile_phrases(
+    rf"kündige (?:(?:ich|hiermit) ){{0,2}}meine?n? (?:\w+ )?(?:{EMPLOYMENT_CONTRACT})\b(?! mit (?:ihnen|dir))"
+)
+OTHER_TITLE = compile_phrases(
+    r"^(?:arbeits|zwischen|dienst)?zeugnis\W*$|^arbeitsvertrag\W*$|^arbeitsbescheinigung|^nachtrag",
+    r"^(?:lohn|gehalts|entgelt)?(?:ab)?rechnung\b|^einladung|^kurzarbeit|^versetzung|^invoice",
+)
+
+_AGREEMENT = r"(?:aufhebungs|auflösungs|abwicklungs|beendigungs)(?:vertrag|vereinbarung)"
+AGREEMENT_TITLE = compile_phrases(
+    _AGREEMENT,
+    r"einvernehmliche|(?:vertrag|vereinbarung) (?:über die|zur) (?:aufhebung|auflösung|beendigung)",
+    r"(?:termination|separation|settlement) agreement",
+)
+AGREEMENT_STATEMENT = compile_phrases(
+    rf"(?:diese|folgende|beiliegende|beigefügte|anliegende)\w? {_AGREEMENT}|^{_AGREEMENT}\W*$",
+    rf"(?:anbei|entwurf|bieten?|schlagen?)\b … {_AGREEMENT}",
+    r"einvernehm\w+ … (?:end|beend|aufgehoben|aufgelöst|auflös|aufheb|aufzu)",
+    r"(?:endet|beenden|lösen|heben)\b … einvernehm",
+    r"(?:\w*parteien|vertragspartner) (?:sind )?(?:sich )?(?:darüber )?(?:einig|heben|lösen|beenden)",
+    r"mutual (?:agreement|consent)|parties agree",
+)
+
+WARNING_TITLE = compile_phrases(r"abmahnung\b|ermahnung|verwarnung|(?:written|formal|final) warning")
+# A dismissal may recall a warning too, so the word alone is not enough in the body.
+WARNING_STATEMENT = compile_phrases(
+    r"abzumahnen|abmahnen|ermahnen?\b|mahnen? (?:wir|ich|sie|dich)\b … ab\b|hiermit … abgemahnt",
+    r"(?:erteilen?|sprechen?|erhalten sie|bekommst|das ist"
+    r"|dies ist)\b … (?:abmahnung|ermahnung|verwarnung)\b",
+    r"dieser? abmahnung|wiederholungsfall|arbeitsrechtliche\w? (?:konsequenzen|schritte|maßnahmen)",
+    r"(?:this|issu\w+) … (?:written|formal|final) warning",
+)
+
+# "Bestätigen Sie den Erhalt" and "Ihre Kündigung erhalten Sie" are addressed to a dismissed employee.
+_OWN_NOTICE = r"(?:ihre?|deine?)[rs]? (?:\w+ )?kündigung(?:sschreibens?)?\b"
+RESIGNATION = compile_phrases(
+    r"eigenkündigung|kündigungsbestätigung|your resignation",
+    rf"(?:wir bestätigen|bestätigen wir|ich bestätige|bestätige ich|bestätigung|^eingang)\b … {_OWN_NOTICE}",
+    rf"{_OWN_NOTICE} … (?:(?:wir|ich)\b … (?:erhalten|kenntnis|an\.)|(?:uns|mir) … (?:ein|zu)gegangen)",
+    rf"(?:wir haben|haben wir|ich habe|habe ich) {_OWN_NOTICE} … (?:erhalten|kenntnis)",
+    r"(?:haben sie|sie haben|du hast|hast du) … gekündigt",
+)
+
+FIXED_TERM_END = compile_phrases(
+    r"\w*(?<!un)(?:befristet|befristung) … (?:endet|enden|läuft|ausl[aä]uf|ablauf|nicht verlänger)",
+    r"(?:endet|läuft|ende|ablauf|auslaufen|beendigung) … (?:befristet|befristung|fristablauf|zeitablauf)",
+    r"nichtverlängerung|zweckerreichung|ohne dass es einer kündigung bedarf",
+    r"(?:\w*vertrag|ihn)\b … nicht (?:\w+ )?verlänger",
+    r"\w*vertrag … endet (?:wie vereinbart|vereinbarungsgemäß|vertragsgemäß|automatisch)",
+    r"fixed term … (?:end|expire|not be)",
+)

@@ -1,0 +1,75 @@
+from datetime import date
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from benchmarks.typesetting import typeset_page
+from dreiwochen.letter.text.dates import find_dates
+from dreiwochen.letter.text.segments import split_segments
+from dreiwochen.letter.text.sentences import join_segments
+
+GERMAN_MONTHS = "Januar Februar März April Mai Juni Juli August September Oktober November Dezember"
+FORMATS = [
+    "{0:%d.%m.%Y}",
+    "{0.day}.{0.month}.{0.year}",
+    "{0.day}.{0.month}.{0:%y}",
+    "{0:%d. %m. %Y}",
+    "{0:%Y-%m-%d}",
+    "{0.day}. {month} {0.year}",
+    "{0.day} {0:%B} {0.year}",
+    "{0:%B} {0.day}, {0.year}",
+]
+DATES = st.dates(date(2015, 1, 1), date(2059, 12, 31))
+seeded = settings(derandomize=True, deadline=None, database=None)
+
+
+def parse_dates(text, reference_date=None):
+    sentence = join_segments(split_segments(typeset_page(text), page_index=0))
+    return [date_mention.resolve(reference_date) for date_mention in find_dates(sentence)]
+
+
+@seeded
+@given(DATES, st.sampled_from(FORMATS), st.sampled_from([".", ",", " und", ")"]))
+def test_date_is_read_in_every_format(value, date_format, suffix):
+    printed = date_format.format(value, month=GERMAN_MONTHS.split()[value.month - 1])
+
+    assert parse_dates(f"zum {printed}{suffix}") == [value]
+
+
+@seeded
+@given(DATES, st.sampled_from([("0", "O"), ("1", "l"), ("1", "I"), (".", ",")]))
+def test_misread_characters_do_not_change_a_date(value, misreading):
+    assert parse_dates("zum " + f"{value:%d.%m.%Y}".replace(*misreading)) == [value]
+
+
+@seeded
+@given(st.text("0123456789.,/- OlMärzEnde", max_size=40))
+def test_arbitrary_characters_give_only_real_dates_or_none(text):
+    assert all(value is None or 1900 <= value.year <= 2100 for value in parse_dates(text, date(2027, 1, 12)))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Ende März", date(2027, 3, 31)),
+        ("Ende Februar 2028", date(2028, 2, 29)),
+        ("31.3.", date(2027, 3, 31)),
+        ("15. Januar", date(2027, 1, 15)),
+        ("Ende dieses Monats", date(2026, 12, 31)),
+        ("Jahresende", date(2026, 12, 31)),
+    ],
+)
+def test_incomplete_date_is_the_next_one_after_the_reference_date(text, expected):
+    assert parse_dates(text, date(2026, 12, 10)) == [expected]
+
+
+def test_date_without_a_year_needs_a_reference_date():
+    assert parse_dates("Ende März") == [None]
+
+
+@pytest.mark.parametrize(
+    "text", ["Az. 70203311/14.12.2026", "1.250,00 Euro", "Version 3.1.2.27", "04/05/2027"]
+)
+def test_other_numbers_and_ambiguous_dates_are_no_dates(text):
+    assert parse_dates(text) == []
