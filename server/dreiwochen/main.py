@@ -8,6 +8,8 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from dreiwochen.admin.app import create_console
+from dreiwochen.admin.pages import CONSOLE_PATH
 from dreiwochen.core.context import Context, create_production_context
 from dreiwochen.core.events import EventBus
 from dreiwochen.core.logs import configure_logging
@@ -59,6 +61,7 @@ def create_app(context: Context) -> FastAPI:
     app.state.upload_slots = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount(CONSOLE_PATH, create_console(context))
     add_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_UPLOAD_BODY_BYTES)
     app.add_middleware(PrivateResponseMiddleware)

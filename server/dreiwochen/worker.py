@@ -9,8 +9,11 @@ from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.core.context import Context, create_production_context
 from dreiwochen.core.logs import configure_logging
 from dreiwochen.letter.reader import read_letter
+from dreiwochen.notifications.delivery import purge_sent_notifications, send_notifications
+from dreiwochen.notifications.reminders import queue_reminders
 
 ANALYSIS_POLL_SECONDS = 0.2
+MAIL_POLL_SECONDS = 2
 
 
 def run_worker(context: Context) -> None:
@@ -23,6 +26,9 @@ def run_worker(context: Context) -> None:
         seconds=ANALYSIS_POLL_SECONDS,
         max_instances=context.settings.analysis_concurrency,
     )
+    scheduler.add_job(send_notifications, "interval", args=[context], seconds=MAIL_POLL_SECONDS)
+    scheduler.add_job(queue_reminders, "interval", args=[context], minutes=1)
+    scheduler.add_job(purge_sent_notifications, "interval", args=[context], hours=1)
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     try:
         scheduler.start()

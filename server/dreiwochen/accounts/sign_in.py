@@ -7,7 +7,7 @@ from dreiwochen.accounts.codes import consume_code, send_code
 from dreiwochen.accounts.models import User
 from dreiwochen.accounts.sessions import create_session
 from dreiwochen.core.context import Context
-from dreiwochen.core.errors import ConflictError
+from dreiwochen.core.errors import ConflictError, ForbiddenError
 from dreiwochen.core.identity import Identity, UserRole
 from dreiwochen.core.locale import Locale
 from dreiwochen.firms.invites import get_open_invite_id, redeem_invite
@@ -15,6 +15,10 @@ from dreiwochen.firms.invites import get_open_invite_id, redeem_invite
 
 class EmailInUseError(ConflictError):
     code = "email_in_use"
+
+
+class NoOperatorError(ForbiddenError):
+    code = "no_operator"
 
 
 def request_sign_in_code(
@@ -34,6 +38,16 @@ def sign_in(context: Context, email: str, code: str, locale: Locale) -> Identity
             user = _register_user(session, email, locale, invite_id)
         elif invite_id and user.role != "lawyer":
             raise EmailInUseError(f"an invite needs a new address, got an account with role {user.role}")
+        return create_session(session, user)
+
+
+def sign_in_operator(context: Context, email: str, code: str) -> Identity:
+    """Start a session of an existing operator; never creates an account."""
+    consume_code(context, email, "sign_in", code)
+    with context.database.open_service_session("app_auth") as session:
+        user = find_user(session, email)
+        if user is None or user.role != "admin":
+            raise NoOperatorError("the address belongs to no operator")
         return create_session(session, user)
 
 

@@ -9,10 +9,16 @@ from dreiwochen.core.errors import UnavailableError
 from dreiwochen.core.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 10
+# Shutting down, local error, and TLS or authentication trouble: not the fault of one mail.
+SERVER_FAILURE_CODES = frozenset({421, 451, 454, 530})
 
 
 class MailUnavailableError(UnavailableError):
     code = "mail_unavailable"
+
+
+class MailRefusedError(MailUnavailableError):
+    """The SMTP server works, but does not take this recipient or this mail."""
 
 
 @dataclass(frozen=True)
@@ -24,7 +30,7 @@ class Mail:
 
 class MailSender(Protocol):
     def send_mail(self, mail: Mail) -> None:
-        """Deliver the mail or raise MailUnavailableError."""
+        """Deliver the mail or raise MailUnavailableError, of which MailRefusedError is a kind."""
 
 
 class SmtpMailSender:
@@ -40,7 +46,7 @@ class SmtpMailSender:
                     connection.starttls(context=self._tls_context)
                 if settings.username:
                     connection.login(settings.username, settings.password.get_secret_value())
-                connection.send_message(self._build_message(mail))
+                _submit_message(connection, self._build_message(mail))
         except OSError as error:
             # The SMTP server's reply can quote the recipient, so only the error's type is passed on.
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from None
@@ -60,3 +66,18 @@ class SmtpMailSender:
         message["Message-ID"] = make_msgid(domain=parseaddr(self._settings.sender)[1].rpartition("@")[2])
         message.set_content(mail.body, cte="quoted-printable")
         return message
+
+
+def _submit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
+    try:
+        connection.send_message(message)
+    except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError, smtplib.SMTPNotSupportedError) as error:
+        if _get_reply_code(error) in SERVER_FAILURE_CODES:
+            raise
+        raise MailRefusedError(f"the SMTP server refused the mail with {type(error).__name__}") from None
+
+
+def _get_reply_code(error: smtplib.SMTPException) -> int | None:
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        return next(code for code, _ in error.recipients.values())
+    return error.smtp_code if isinstance(error, smtplib.SMTPResponseException) else None

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import FetchedValue, ForeignKey, Index
+from sqlalchemy import FetchedValue, ForeignKey, Index, Text, Uuid, column, table
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dreiwochen.core.database import Base
@@ -38,3 +39,11 @@ class Invite(Base):
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(server_default=FetchedValue())
+
+
+verified_lawyers = table(
+    "verified_lawyers",
+    column("user_id", Uuid),
+    column("firm_id", Uuid),
+    column("region_prefixes", ARRAY(Text)),
+)

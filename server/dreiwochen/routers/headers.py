@@ -3,7 +3,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 
 class PrivateResponseMiddleware:
-    """Keeps every response out of caches and from being sniffed as another type."""
+    """Keeps responses from being sniffed as another type and, unless they allow it, out of caches."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -12,7 +12,7 @@ class PrivateResponseMiddleware:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
-                headers["Cache-Control"] = "no-store"
+                headers.setdefault("Cache-Control", "no-store")
                 headers["X-Content-Type-Options"] = "nosniff"
             await send(message)
 

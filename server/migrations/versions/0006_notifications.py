@@ -56,13 +56,15 @@ BEGIN
 END $$;
 CREATE TRIGGER delete_notifications AFTER DELETE ON cases
     FOR EACH ROW EXECUTE FUNCTION delete_notifications();
+CREATE TRIGGER delete_notifications AFTER DELETE ON deleted_case_notices
+    FOR EACH ROW EXECUTE FUNCTION delete_notifications();
 CREATE TRIGGER delete_notifications AFTER UPDATE OF deleted_at ON users
     FOR EACH ROW WHEN (NEW.deleted_at IS NOT NULL) EXECUTE FUNCTION delete_notifications();
 """
 
 # This is all that the sender of mail can learn of a case.
 SUBJECTS = """
-CREATE VIEW case_states WITH (security_barrier) AS
+CREATE VIEW case_states AS
     SELECT id, status, region, excluded_firm_ids, handed_over_at, deadline_date, claim_filed_date FROM cases;
 GRANT SELECT ON case_states TO app_maintenance;
 

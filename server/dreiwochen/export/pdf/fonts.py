@@ -6,13 +6,14 @@ from pathlib import Path
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
+FONT_DIRECTORY = Path(__file__).parent / "typeface"
 REGULAR_FONT = "Inter-Regular"
 BOLD_FONT = "Inter-Bold"
 
 
 def _register_font(font_name: str) -> frozenset[int]:
     """Register the font with reportlab and return the code points that it has glyphs for."""
-    font = TTFont(font_name, Path(__file__).parent / "typeface" / f"{font_name}.ttf")
+    font = TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf")
     registerFont(font)
     return frozenset(code_point for code_point, glyph_id in font.face.charToGlyph.items() if glyph_id != 0)
 

@@ -1,0 +1,47 @@
+import html
+import re
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dreiwochen.admin.security import SESSION_COOKIE
+
+
+class Browser:
+    """Keeps cookies, follows redirects, and sends the CSRF token of the page that it last saw."""
+
+    def __init__(self, app):
+        self.client = TestClient(app, base_url="https://testserver", headers={"Accept-Language": "en"})
+        self.response = None
+
+    def open_page(self, path):
+        self.response = self.client.get(f"/admin{path}")
+        return self.get_text()
+
+    def submit_form(self, path, **values):
+        csrf_token = self.find_match(r'name="csrf_token" value="(\w+)"')
+        self.response = self.client.post(f"/admin{path}", data={"csrf_token": csrf_token, **values})
+        return self.get_text()
+
+    def find_match(self, pattern):
+        return html.unescape(re.search(pattern, self.response.text)[1])
+
+    def get_text(self):
+        return " ".join(html.unescape(re.sub(r"<[^>]*>", " ", self.response.text)).split())
+
+
+@pytest.fixture
+def browser(client):
+    """Signed out, on the sign-in page."""
+    browser = Browser(client.app)
+    browser.open_page("/sign-in")
+    return browser
+
+
+@pytest.fixture
+def console(browser, scenario):
+    """Signed in as an operator who reads English."""
+    scenario.operator.patch("/account", json={"locale": "en"}).raise_for_status()
+    browser.client.cookies.set(SESSION_COOKIE, scenario.operator.token)
+    browser.open_page("/")
+    return browser

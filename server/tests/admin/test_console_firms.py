@@ -1,0 +1,191 @@
+import re
+from uuid import uuid4
+
+import pytest
+
+INVITE_CODE = r"(\w{4}-\w{4}-\w{4}-\w{4})</code>"
+
+
+def get_verification_status(lawyer):
+    return lawyer.get("/account").json()["firm"]["verificationStatus"]
+
+
+def request_code(client, invite_code):
+    return client.post("/auth/code", json={"email": "new@example.com", "inviteCode": invite_code})
+
+
+def test_new_firm_starts_unverified(console):
+    text = console.submit_form(f"/firms/{uuid4()}", name="Kanzlei Nord", regions="22, 20 21 04")
+
+    assert "Kanzlei Nord Pending Regions 04, 20–22" in text
+
+
+def test_form_sent_twice_creates_one_firm(console):
+    path = f"/firms/{uuid4()}"
+    for _ in range(2):
+        console.submit_form(path, name="Kanzlei Nord", regions="20")
+
+    assert "1 entry" in console.open_page("/firms")
+
+
+def test_editing_keeps_the_verification(console, lawyer):
+    console.open_page(f"/firms/{lawyer.firm_id}/edit")
+
+    text = console.submit_form(f"/firms/{lawyer.firm_id}", name="Kanzlei Süd", regions="80")
+
+    assert "Kanzlei Süd Verified Region 80" in text
+
+
+@pytest.mark.parametrize(
+    ("name", "regions", "expected_error"),
+    [
+        ("Kanzlei", "20, 20095", "“20095” is not a region."),
+        ("Kanzlei", " , ", "Please fill in this field."),
+        (" ", "20", "Please fill in this field."),
+        ("K" * 151, "20", "Please use at most 150 characters."),
+    ],
+)
+def test_invalid_firm_shows_the_error_and_keeps_the_text(console, name, regions, expected_error):
+    text = console.submit_form(f"/firms/{uuid4()}", name=name, regions=regions)
+
+    assert expected_error in text
+    assert console.find_match(r'name="name" value="(.*?)"') == name
+    assert console.find_match(r'name="regions" value="(.*?)"') == regions
+
+
+def test_firm_name_stays_text(console):
+    firm_id = uuid4()
+    console.submit_form(f"/firms/{firm_id}", name="<b>Müller & {Co}</b>", regions="20")
+
+    for path in ("/firms", f"/firms/{firm_id}", f"/firms/{firm_id}/access/revoke"):
+        assert "<b>Müller & {Co}</b>" in console.open_page(path)
+        assert "<b>" not in console.response.text
+
+
+def test_list_pages_through_every_firm_once(console, owner_connection):
+    owner_connection.execute(
+        "INSERT INTO firms (name, region_prefixes) SELECT 'Büro ' || n, '{20}' FROM generate_series(1, 40) n"
+    )
+
+    first_text = console.open_page("/firms?search=büro")
+    second_text = console.open_page(console.find_match(r'href="/admin([^"]*)">Next page'))
+
+    assert sorted(map(int, re.findall(r"Büro (\d+)", first_text + second_text))) == list(range(1, 41))
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_text"),
+    [
+        ("search=muster+81", "1 entry"),
+        ("search=%25", "Nothing found"),
+        ("search=%00", "2 entries"),
+        ("status=pending", "Nothing found"),
+        ("status=verified", "2 entries"),
+    ],
+)
+def test_firms_are_filtered(console, scenario, lawyer, query, expected_text):
+    scenario.create_lawyer(regions=["80", "81"])
+
+    assert expected_text in console.open_page(f"/firms?{query}")
+
+
+def test_lawyers_are_filtered(console, scenario, lawyer):
+    scenario.create_lawyer(name="RA Max Neu", is_verified=False)
+
+    assert "1 entry RA Max Neu" in console.open_page("/lawyers?status=pending&search=kanzlei")
+
+
+def test_invite_is_shown_once(console, client, lawyer):
+    console.submit_form(f"/firms/{lawyer.firm_id}/invites", email="")
+    code = console.find_match(INVITE_CODE)
+
+    assert request_code(client, code).status_code == 204
+    assert code not in console.open_page(f"/firms/{lawyer.firm_id}")
+
+
+def test_invite_is_mailed_in_the_chosen_language(console, context, lawyer):
+    console.submit_form(f"/firms/{lawyer.firm_id}/invites", email="new@example.com", locale="de")
+
+    [mail] = context.mail_sender.mails
+    assert (mail.to, mail.subject) == ("new@example.com", "Ihre Einladung zu Dreiwochen")
+    assert console.find_match(INVITE_CODE) in mail.body
+
+
+def test_invite_is_shown_when_its_mail_fails(console, context, lawyer):
+    context.mail_sender.is_failing = True
+
+    text = console.submit_form(f"/firms/{lawyer.firm_id}/invites", email="new@example.com")
+
+    assert "could not be sent" in text
+    assert console.find_match(INVITE_CODE) in text
+
+
+def test_invalid_address_issues_no_invite(console, lawyer):
+    text = console.submit_form(f"/firms/{lawyer.firm_id}/invites", email="new@")
+
+    assert "Please enter a valid e-mail address." in text
+    assert "There is no open invite." in console.open_page(f"/firms/{lawyer.firm_id}")
+
+
+def test_cancelled_invite_admits_nobody(console, client, lawyer):
+    console.submit_form(f"/firms/{lawyer.firm_id}/invites")
+    code = console.find_match(INVITE_CODE)
+    console.open_page(f"/firms/{lawyer.firm_id}")
+
+    console.submit_form(console.find_match(r'action="/admin([^"]*/cancel)"'))
+
+    assert request_code(client, code).status_code == 422
+
+
+def test_lawyer_needs_all_three_verifications(console, scenario):
+    firm_id = uuid4()
+    console.submit_form(f"/firms/{firm_id}", name="Kanzlei Nord", regions="20")
+    lawyer = scenario.create_lawyer(firm_id=firm_id, is_verified=False)
+    verify_path = f"/lawyers/{lawyer.identity.user_id}/verify"
+    statuses = []
+
+    for path in (
+        f"{verify_path}/bar-admission",
+        f"{verify_path}/specialist-title",
+        f"/firms/{firm_id}/verify",
+    ):
+        console.submit_form(path)
+        statuses.append(get_verification_status(lawyer))
+
+    assert statuses == ["pending", "pending", "verified"]
+
+
+@pytest.fixture(params=["firm", "lawyer"])
+def access_path(request, lawyer):
+    if request.param == "firm":
+        return f"/firms/{lawyer.firm_id}/access"
+    return f"/lawyers/{lawyer.identity.user_id}/access"
+
+
+def test_revocation_closes_the_cases_that_it_announced(console, scenario, employee, lawyer, access_path):
+    case_id = scenario.create_accepted_case(employee, lawyer)
+    scenario.create_closed_case(employee, lawyer)
+
+    assert "This closes 1 open case for good." in console.open_page(f"{access_path}/revoke")
+    console.submit_form(f"{access_path}/revoke")
+
+    assert employee.get(f"/cases/{case_id}").json()["status"] == "closed"
+
+
+def test_revoking_a_lawyer_with_a_colleague_closes_no_case(console, scenario, employee, lawyer):
+    scenario.create_accepted_case(employee, lawyer)
+    scenario.create_lawyer(firm_id=lawyer.firm_id)
+
+    text = console.open_page(f"/lawyers/{lawyer.identity.user_id}/access/revoke")
+
+    assert "This closes no open case." in text
+
+
+def test_revoked_access_can_be_restored(console, lawyer, access_path):
+    console.submit_form(f"{access_path}/revoke")
+    assert get_verification_status(lawyer) == "revoked"
+
+    console.open_page(f"{access_path}/restore")
+    console.submit_form(f"{access_path}/restore")
+
+    assert get_verification_status(lawyer) == "verified"
