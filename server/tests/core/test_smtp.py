@@ -1,6 +1,6 @@
 import pytest
 
-from dreiwochen.core.mail import Mail, MailUnavailableError, SmtpMailSender
+from dreiwochen.core.mail import Mail, MailRefusedError, MailUnavailableError, SmtpMailSender
 from dreiwochen.core.settings import SmtpSettings
 from tests.support.smtp import run_smtp_server
 
@@ -36,3 +36,19 @@ def test_stopped_server_is_reported_as_unavailable():
 
     with pytest.raises(MailUnavailableError):
         sender.send_mail(MAIL)
+
+
+@pytest.mark.parametrize(
+    ("reply_code", "expected_type"),
+    [
+        (550, MailRefusedError),
+        (452, MailRefusedError),
+        (421, MailUnavailableError),
+        (530, MailUnavailableError),
+    ],
+)
+def test_refused_recipient_is_told_from_a_server_failure(reply_code, expected_type):
+    with run_smtp_server(reply_code) as server, pytest.raises(MailUnavailableError) as raised:
+        create_sender(server, security="none").send_mail(MAIL)
+
+    assert raised.type is expected_type

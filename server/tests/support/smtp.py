@@ -15,6 +15,9 @@ class SmtpHandler(socketserver.StreamRequestHandler):
             if command == b"QUIT":
                 self.wfile.write(b"221 bye\r\n")
                 return
+            if command.startswith(b"RCPT"):
+                self.wfile.write(b"%d recipient\r\n" % self.server.recipient_reply_code)
+                continue
             if command == b"DATA":
                 self.wfile.write(b"354 go on\r\n")
                 content = b"".join(line.removeprefix(b".") for line in iter(self.rfile.readline, b".\r\n"))
@@ -23,10 +26,11 @@ class SmtpHandler(socketserver.StreamRequestHandler):
 
 
 @contextmanager
-def run_smtp_server():
+def run_smtp_server(recipient_reply_code=250):
     """Yield a server on a free loopback port; `messages` holds what it received."""
     with socketserver.ThreadingTCPServer(("127.0.0.1", 0), SmtpHandler) as server:
         server.messages = []
+        server.recipient_reply_code = recipient_reply_code
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server
