@@ -1,17 +1,29 @@
 import type { AccountScope } from './accountScope';
 import { createCaseStore } from './cases';
+import { createComposerStore } from './chat/composer';
+import { createChatHistoryStore } from './chat/history';
+import { createOutboxStore } from './chat/outbox';
 import { createDateConfirmationStore } from './dateConfirmations';
+import { createDocumentStore } from './documents';
 import { createDraftStore } from './drafts/store';
 
 /** Creates the stores that hold one account's data. Add each such store here. */
 export function createAccountStores(scope: AccountScope) {
   const cases = createCaseStore(scope);
+  const chatHistory = createChatHistoryStore(scope, cases);
+  const composer = createComposerStore(scope, cases);
+  const documents = createDocumentStore(scope, cases);
+  const outbox = createOutboxStore(scope, { cases, chatHistory, composer, documents });
   const drafts = createDraftStore(scope, cases);
 
   return {
     scope,
     cases,
     dateConfirmations: createDateConfirmationStore(scope, cases),
+    chatHistory,
+    composer,
+    documents,
+    outbox,
     drafts,
   };
 }

@@ -31,10 +31,15 @@ export function subscribeToCaseEvents(scope: AccountScope, store: StoreApi<CaseS
       errorsByCaseId: { ...errorsByCaseId, [caseId]: error },
     }));
     removeCase(caseId);
-    void adapters.files.clearDownloads();
+  }
+
+  function clearDownloadsAfterRemoval({ casesById }: CaseState, previous: CaseState): void {
+    const isCaseRemoved = Object.keys(previous.casesById).some((caseId) => !(caseId in casesById));
+    if (isCaseRemoved) void adapters.files.clearDownloads();
   }
 
   return [
+    store.subscribe(clearDownloadsAfterRemoval),
     socket.subscribeToResync(reloadAllCases),
     socket.subscribe('case:updated', reloadCase),
     socket.subscribe('case:accepted', reloadCase),

@@ -1,6 +1,7 @@
 import { toApiError, type ApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { CaseChanges, CaseView } from '@/api/generated';
+import { fetchAllPages } from '@/api/pagination';
 
 import type { AccountScope } from './accountScope';
 import { subscribeToCaseEvents } from './caseEvents';
@@ -43,16 +44,7 @@ export function createCaseStore(scope: AccountScope) {
     }
   }
 
-  async function fetchAllCases(): Promise<CaseView[]> {
-    const cases: CaseView[] = [];
-    let cursor: string | undefined;
-    do {
-      const { data } = await sdk.listCases({ client, query: { cursor } });
-      cases.push(...data.items);
-      cursor = data.nextCursor ?? undefined;
-    } while (cursor);
-    return cases;
-  }
+  const fetchAllCases = () => fetchAllPages((query) => sdk.listCases({ client, query }));
 
   const store = createPersistedStore<CaseState>(
     scope,
@@ -99,7 +91,6 @@ export function createCaseStore(scope: AccountScope) {
           if (toApiError(error).code !== 'not_found') throw error;
         }
         get().removeCase(caseId);
-        await scope.adapters.files.clearDownloads();
       },
 
       storeCase(dismissalCase) {

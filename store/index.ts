@@ -4,9 +4,13 @@ import type { Api } from '@/api/client';
 
 import type { AccountStores } from './accountStores';
 import type { CaseState } from './cases';
+import type { ComposerState } from './chat/composer';
+import type { ChatHistoryState } from './chat/history';
+import type { OutboxState } from './chat/outbox';
 import type { ConnectionState } from './connection';
 import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
+import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
@@ -45,6 +49,22 @@ export function useDateConfirmationStore<Value>(
 
 export function useCaseStore<Value>(selector: (state: CaseState) => Value): Value {
   return useStore(useAccountStores().cases, selector);
+}
+
+export function useChatHistoryStore<Value>(selector: (state: ChatHistoryState) => Value): Value {
+  return useStore(useAccountStores().chatHistory, selector);
+}
+
+export function useComposerStore<Value>(selector: (state: ComposerState) => Value): Value {
+  return useStore(useAccountStores().composer, selector);
+}
+
+export function useOutboxStore<Value>(selector: (state: OutboxState) => Value): Value {
+  return useStore(useAccountStores().outbox, selector);
+}
+
+export function useDocumentStore<Value>(selector: (state: DocumentState) => Value): Value {
+  return useStore(useAccountStores().documents, selector);
 }
 
 export function useDraftStore<Value>(selector: (state: DraftState) => Value): Value {

@@ -2,9 +2,8 @@ import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAdapters } from '@/lib/adapters/context';
-import { formatNumber } from '@/lib/format';
-import { useLanguage } from '@/locales/useLanguage';
 
+import { CharacterCounter } from './CharacterCounter';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
 import { IsInSheetContext } from './Sheet';
@@ -85,21 +84,13 @@ export function TextField({
           ) : null}
         </View>
         {characterLimit !== undefined && (
-          <CharacterCounter text={inputProps.value} limit={characterLimit} />
+          <View style={styles.counter}>
+            <CharacterCounter text={inputProps.value} limit={characterLimit} />
+          </View>
         )}
       </View>
       <FieldMessage error={error} hint={hint} />
     </View>
-  );
-}
-
-function CharacterCounter({ text, limit }: { text: string; limit: number }) {
-  const language = useLanguage();
-  const count = [...text].length; // Code points, as the server counts them.
-  return (
-    <Text variant="caption" color={count > limit ? 'danger' : 'textMuted'} style={styles.counter}>
-      {`${formatNumber(count, language)}/${formatNumber(limit, language)}`}
-    </Text>
   );
 }
 

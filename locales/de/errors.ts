@@ -2,6 +2,8 @@
 export const errors = {
   // Requests
   already_taken: 'Schon vergeben. Eine andere Kanzlei hat den Fall angenommen.',
+  camera_denied:
+    'Die Kamera ist gesperrt. Erlauben Sie sie in den Einstellungen Ihres Telefons, oder wählen Sie ein Foto.',
   case_deleted: 'Dieser Fall wurde gelöscht.',
   chat_closed: 'In diesem Chat sind keine neuen Nachrichten möglich.',
   consent_required: 'Bitte akzeptieren Sie zuerst die Nutzungsbedingungen.',

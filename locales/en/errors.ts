@@ -3,6 +3,7 @@ import type * as de from '../de';
 export const errors: typeof de.errors = {
   // Requests
   already_taken: 'Already taken. Another firm has accepted the case.',
+  camera_denied: 'The camera is blocked. Allow it in your phone’s settings, or choose a photo.',
   case_deleted: 'This case was deleted.',
   chat_closed: 'This chat doesn’t take new messages.',
   consent_required: 'Please accept the terms of use first.',

@@ -1,11 +1,14 @@
 export { auth } from './auth';
 export { caseScreen } from './caseScreen';
+export { chat } from './chat';
 export { common } from './common';
 export { deadline } from './deadline';
 export { details } from './details';
+export { documents } from './documents';
 export { errors } from './errors';
 export { evidence } from './evidence';
 export { facts } from './facts';
 export { home } from './home';
 export { onboarding } from './onboarding';
+export { report } from './report';
 export { result } from './result';

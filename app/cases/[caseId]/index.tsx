@@ -7,6 +7,8 @@ import { CaseLoader } from '@/components/case/CaseLoader';
 import { CaseMenu } from '@/components/case/CaseMenu';
 import { DeleteCaseDialog } from '@/components/case/DeleteCaseDialog';
 import type { CaseTab } from '@/components/case/routes';
+import { ChatTab } from '@/components/chat/ChatTab';
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { ResultTab } from '@/components/result/ResultTab';
 import { Header, ScreenFrame, SegmentedControl, type SegmentOption } from '@/components/ui';
 
@@ -49,6 +51,8 @@ function CaseTabs({ caseView, requestedTab }: { caseView: CaseView; requestedTab
   return (
     <ScreenFrame header={header}>
       {tab === 'result' && <ResultTab caseView={caseView} onDelete={openDeleteDialog} />}
+      {tab === 'chat' && caseView.handover?.acceptedAt && <ChatTab caseView={caseView} />}
+      {tab === 'documents' && <DocumentsTab caseView={caseView} />}
       <DeleteCaseDialog
         caseView={caseView}
         isOpen={isDeleteOpen}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CaseView } from '@/api/generated';
+import { Notice, spacing, Text } from '@/components/ui';
+
+import { getAuthorName, useOwnRole } from './parties';
+
+/** Stands above the first message, and alone in an empty chat. */
+export function ChatIntro({ caseView }: { caseView: CaseView }) {
+  const { t } = useTranslation();
+  const isClient = useOwnRole() === 'employee';
+  const acceptedByName = caseView.handover?.acceptedByName ?? null;
+  const lawyerName = getAuthorName(t, caseView, 'lawyer', acceptedByName);
+  const clientName = getAuthorName(t, caseView, 'employee', null);
+  return (
+    <View style={styles.intro}>
+      <View style={styles.texts}>
+        <Text variant="label" align="center">
+          {t(isClient ? 'chat.acceptedForClient' : 'chat.acceptedForFirm', { name: lawyerName })}
+        </Text>
+        {caseView.status === 'accepted' && (
+          <Text variant="small" color="textMuted" align="center">
+            {isClient ? t('chat.introForClient') : t('chat.introForFirm', { name: clientName })}
+          </Text>
+        )}
+      </View>
+      {isClient && <Notice message={t('chat.secondDismissal')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.lg, paddingTop: spacing.xl },
+  texts: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

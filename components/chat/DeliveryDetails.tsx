@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ErrorNotice, ProgressBar, spacing, Text } from '@/components/ui';
+import { useOutboxStore } from '@/store';
+import type { Delivery, OutgoingMessage } from '@/store/chat/outbox';
+
+import { useIsConnected } from './useIsConnected';
+
+export function describeDelivery(t: TFunction, delivery: Delivery): string {
+  if (delivery.status === 'failed') return t('chat.notSent');
+  if (delivery.status === 'sending') return t('chat.sending');
+  return t('chat.uploading', { percent: Math.round(delivery.progress * 100) });
+}
+
+interface DeliveryDetailsProps {
+  message: OutgoingMessage;
+  delivery: Delivery;
+}
+
+/** The progress of an upload, or the cause of a failure and what to do about it. */
+export function DeliveryDetails({ message, delivery }: DeliveryDetailsProps) {
+  const { t } = useTranslation();
+  const retryMessage = useOutboxStore((state) => state.retryMessage);
+  const discardMessage = useOutboxStore((state) => state.discardMessage);
+  const isConnected = useIsConnected();
+
+  if (delivery.status === 'sending') return null;
+  if (delivery.status === 'uploading') {
+    return (
+      <View style={styles.details}>
+        <ProgressBar progress={delivery.progress} label={describeDelivery(t, delivery)} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.details}>
+      <ErrorNotice error={delivery.errorCode} />
+      {message.isFileUploaded && (
+        <Text variant="small" color="textMuted">
+          {t('chat.alreadyUploaded')}
+        </Text>
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant="dangerText"
+          size="compact"
+          label={t('chat.discard')}
+          onPress={() => discardMessage(message)}
+        />
+        {delivery.isRetryable && (
+          <Button
+            variant="secondary"
+            size="compact"
+            label={t('chat.resend')}
+            isDisabled={!isConnected}
+            onPress={() => retryMessage(message)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm, paddingTop: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+  },
+});
