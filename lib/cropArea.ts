@@ -1,9 +1,5 @@
 import { clamp } from './clamp';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from './zoom';
 
 /** The edges, as fractions of the image's width and height. */
 export interface CropArea {
@@ -44,16 +40,6 @@ export function moveCorner(
 /** Returns the same part of the image after a clockwise rotation by 90 degrees. */
 export function rotateArea({ left, top, right, bottom }: CropArea): CropArea {
   return { left: 1 - bottom, top: left, right: 1 - top, bottom: right };
-}
-
-export function rotateSize({ width, height }: Size, degrees: number): Size {
-  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
-}
-
-/** Returns the largest size with the proportions of `size` that fits into `bounds`. */
-export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
 }
 
 export function toPixelRectangle(area: CropArea, { width, height }: Size) {

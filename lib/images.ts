@@ -1,6 +1,7 @@
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 
-import { type CropArea, rotateSize, type Size, toPixelRectangle } from './cropArea';
+import { type CropArea, toPixelRectangle } from './cropArea';
+import { rotateSize, type Size } from './zoom';
 
 // An A4 page at about 200 dpi, which text recognition still reads well.
 const MAX_IMAGE_SIDE = 2400;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
+import { DraftCard } from '@/components/drafts/DraftCard';
 import { CaseCard } from '@/components/home/CaseCard';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
@@ -16,6 +17,7 @@ import {
 } from '@/components/ui';
 import { isCaseFinished, sortCasesByUrgency } from '@/lib/cases';
 import { useCaseStore, useConnectionStore, useTodayStore } from '@/store';
+import { useNewCaseDrafts } from '@/store/drafts/hooks';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -24,9 +26,12 @@ export default function HomeScreen() {
   const { casesById, isListLoaded, listError, loadCases } = useCaseStore((state) => state);
   const retry = useAsyncAction(loadCases);
 
-  const cases = sortCasesByUrgency(Object.values(casesById), today);
+  const drafts = useNewCaseDrafts();
+  const cases = sortCasesByUrgency(Object.values(casesById), today).filter(
+    ({ id }) => !drafts.some((draft) => draft.id === id),
+  );
   const openCases = cases.filter((caseView) => !isCaseFinished(caseView));
-  const hasContent = cases.length > 0;
+  const hasContent = cases.length > 0 || drafts.length > 0;
   const isEmpty = isListLoaded && !hasContent;
   const isUnloaded = !isListLoaded && !hasContent;
 
@@ -51,6 +56,9 @@ export default function HomeScreen() {
       )}
       {!isUnloaded && isOnline && <ErrorNotice error={listError} onRetry={retry.run} />}
       {isEmpty && <EmptyHome />}
+      {drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
       {openCases.map((caseView) => (
         <CaseCard key={caseView.id} caseView={caseView} />
       ))}

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
 import { openCase } from '@/components/case/routes';
-import { Badge, Icon, spacing, Text, Touchable } from '@/components/ui';
+import { Badge, Touchable } from '@/components/ui';
 import { countDaysLeft } from '@/lib/deadline';
 import { formatDaysLeft } from '@/lib/format';
 import { useTodayStore } from '@/store';
+
+import { CardFooter, CardHeader } from './CardParts';
 
 export function CaseCard({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
@@ -20,22 +21,11 @@ export function CaseCard({ caseView }: { caseView: CaseView }) {
     ? t('deadline.claimFiled')
     : formatDaysLeft(t, countDaysLeft(caseView.deadlineDate, today));
 
-  const header = (
-    <View style={styles.row}>
-      <Text variant="strong" color="onBanner" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      <Badge label={statusLabel} tone="onBanner" />
-    </View>
-  );
+  const header = <CardHeader title={title} status={statusLabel} />;
   const footer = (
-    <View style={styles.row}>
-      <Text variant="label" color="onBanner" style={styles.action}>
-        {unreadLabel ? t('home.openChat') : t(`home.action.${status}`)}
-      </Text>
+    <CardFooter label={unreadLabel ? t('home.openChat') : t(`home.action.${status}`)}>
       {unreadLabel && <Badge label={unreadLabel} tone="accent" icon="message-circle" />}
-      <Icon name="arrow-right" color="onBanner" />
-    </View>
+    </CardFooter>
   );
 
   return (
@@ -47,9 +37,3 @@ export function CaseCard({ caseView }: { caseView: CaseView }) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  action: { flexGrow: 1 },
-});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
+import { AnalysisStatus } from '@/components/analysing/AnalysisStatus';
 import { openFacts } from '@/components/case/routes';
 import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
@@ -34,6 +35,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
   return (
     <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
+      <AnalysisStatus caseView={caseView} />
       <OtherDocumentCard caseView={caseView} />
       <ResultDeadline caseView={caseView} />
       <ReceivedDateQuestion caseView={caseView} />
@@ -49,7 +51,9 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
           <AttackPointSection caseId={id} analysis={analysis} />
         </>
       ) : (
-        <Notice title={t('result.noAnalysisTitle')} message={t('result.noAnalysisMessage')} />
+        caseView.handover && (
+          <Notice title={t('result.noAnalysisTitle')} message={t('result.noAnalysisMessage')} />
+        )
       )}
       {analysis && <CheckSection caseId={id} analysis={analysis} />}
       <ResultDetails caseView={caseView} />

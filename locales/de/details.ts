@@ -1,7 +1,7 @@
 export const details = {
   title: 'Angaben',
   submit: 'Schreiben prüfen',
-  checkFields: 'Bitte prüfen Sie: {{fields}}',
+  checkField: 'Bitte prüfen Sie: {{label}}',
   labels: {
     receivedDate: 'Erhalten am',
     employerName: 'Arbeitgeber',

@@ -3,7 +3,7 @@ import type * as de from '../de';
 export const details: typeof de.details = {
   title: 'Details',
   submit: 'Check letter',
-  checkFields: 'Please check: {{fields}}',
+  checkField: 'Please check: {{label}}',
   labels: {
     receivedDate: 'Received on',
     employerName: 'Employer',

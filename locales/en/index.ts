@@ -1,3 +1,4 @@
+export { analysing } from './analysing';
 export { auth } from './auth';
 export { caseScreen } from './caseScreen';
 export { chat } from './chat';
@@ -5,6 +6,7 @@ export { common } from './common';
 export { deadline } from './deadline';
 export { details } from './details';
 export { documents } from './documents';
+export { drafts } from './drafts';
 export { errors } from './errors';
 export { evidence } from './evidence';
 export { facts } from './facts';
@@ -12,3 +14,4 @@ export { home } from './home';
 export { onboarding } from './onboarding';
 export { report } from './report';
 export { result } from './result';
+export { scan } from './scan';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
+import { AnalysisGate } from '@/components/analysing/AnalysisGate';
 import { CaseLoader } from '@/components/case/CaseLoader';
 import { CaseMenu } from '@/components/case/CaseMenu';
 import { DeleteCaseDialog } from '@/components/case/DeleteCaseDialog';
@@ -15,9 +16,11 @@ import { Header, ScreenFrame, SegmentedControl, type SegmentOption } from '@/com
 export default function CaseScreen() {
   const { caseId, tab } = useLocalSearchParams<{ caseId: string; tab?: string }>();
   return (
-    <CaseLoader caseId={caseId}>
-      {(caseView) => <CaseTabs caseView={caseView} requestedTab={tab} />}
-    </CaseLoader>
+    <AnalysisGate caseId={caseId}>
+      <CaseLoader caseId={caseId}>
+        {(caseView) => <CaseTabs caseView={caseView} requestedTab={tab} />}
+      </CaseLoader>
+    </AnalysisGate>
   );
 }
 

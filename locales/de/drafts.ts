@@ -1,0 +1,42 @@
+export const drafts = {
+  untitled: 'Neues Schreiben',
+  noDeadline:
+    'Ihre drei Wochen laufen schon. Geben Sie an, wann das Schreiben kam, dann sehen Sie Ihre Frist.',
+  edit: 'Bearbeiten',
+  editing: {
+    status: 'Entwurf',
+    action: 'Fortsetzen',
+    title: 'Noch nicht geprüft',
+    message: 'Ihre Seiten und Angaben sind auf diesem Telefon gespeichert.',
+  },
+  uploading: { status: 'Wird hochgeladen', action: 'Stand ansehen' },
+  waiting: {
+    status: 'Wartet auf Upload',
+    action: 'Stand ansehen',
+    title: 'Gespeichert, wartet auf Upload',
+    message:
+      'Wir laden Ihr Schreiben hoch und prüfen es, sobald die App wieder Verbindung hat. Nichts geht verloren.',
+  },
+  refused: {
+    status: 'Nicht gesendet',
+    action: 'Entwurf öffnen',
+    title: 'Das Senden hat nicht geklappt',
+    message: 'Ihre Seiten und Angaben sind noch da.',
+  },
+  rescan: {
+    unsent: 'Sie haben Seiten geändert, aber noch nicht zur Prüfung gesendet.',
+    waiting: 'Wir prüfen Ihr Schreiben erneut, sobald die App wieder Verbindung hat.',
+    open: 'Seiten öffnen',
+  },
+  confirmDiscard: 'Verwerfen',
+  discard: {
+    label: 'Entwurf verwerfen',
+    title: 'Entwurf verwerfen?',
+    message: 'Seiten und Angaben werden endgültig gelöscht. Ihre Klagefrist läuft trotzdem weiter.',
+  },
+  discardRescan: {
+    label: 'Änderungen verwerfen',
+    title: 'Änderungen verwerfen?',
+    message: 'Seiten, die noch nicht hochgeladen sind, werden gelöscht. Ihr Fall bleibt bestehen.',
+  },
+};
