@@ -6,6 +6,8 @@ from sqlalchemy import Uuid, cast, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.usage import record_usage
+from dreiwochen.analysis.assessment import update_assessment
+from dreiwochen.analysis.models import Analysis
 from dreiwochen.cases.access import create_transition_error, get_case
 from dreiwochen.core.errors import ConflictError, LimitReachedError
 from dreiwochen.core.settings import Settings
@@ -35,3 +37,7 @@ def request_analysis(session: Session, settings: Settings, case_id: UUID, reques
     if retry_count > MAX_RETRIES_PER_DAY:
         raise RetryLimitError(f"retry_count must be at most {MAX_RETRIES_PER_DAY} a day")
     record_usage(session, "analysis", settings.analyses_per_day)
+    if case.fact_corrections:
+        # They describe the earlier pages; a confirmed fixed term would postpone a new letter's deadline.
+        case.fact_corrections = {}
+        update_assessment(case, session.get(Analysis, case_id))

@@ -81,6 +81,15 @@ def test_fixed_term_moves_the_deadline_only_once_confirmed(scenario, employee):
     assert (unconfirmed_case["deadlineDate"], confirmed_case["deadlineDate"]) == ("2025-03-26", "2025-05-21")
 
 
+def test_new_analysis_discards_the_corrections_of_the_earlier_pages(scenario, employee):
+    case_id = scenario.create_analysed_case(employee, FIXED_TERM_FACTS)
+    correct_facts(employee, case_id, documentKind="fixed_term_end", fixedTermEndDate="2025-04-30")
+
+    case = employee.post(f"/cases/{case_id}/analyse").json()
+
+    assert (case["analysis"]["correctedFactNames"], case["deadlineDate"]) == ([], "2025-03-26")
+
+
 def test_firm_sees_which_facts_were_corrected(scenario, employee, lawyer):
     case_id = scenario.create_accepted_case(employee, lawyer)
     correct_facts(employee, case_id, effectiveDate="2025-06-30")
