@@ -1,4 +1,5 @@
-import { fitSize, type Point, rotateSize, type Size } from './zoom';
+import { fitSize, rotateSize, type Size } from './cropArea';
+import type { Point } from './zoom';
 
 /** The share of the viewport that a passage may fill. */
 const PASSAGE_FILL = 0.86;
