@@ -44,7 +44,7 @@ NOT_SUING = compile_phrases(
 )
 BUSINESS_TRANSFER = compile_phrases(
     r"betriebs(?:teil)?(?:übergang|übernahme|veräußerung)|613 ?a\b",
-    r"inhaberwechsel|neuen (?:inhaber|betreiber|eigentümer)",
+    r"inhaberwechsel|neue[rn]? (?:inhaber|betreiber|eigentümer)",
     r"(?:betrieb|geschäft|praxis|firma|unternehmen)\b … (?:verkauft|veräußert|übergeht|übergegangen)",
     r"transfer of (?:the )?(?:business|undertaking)",
 )

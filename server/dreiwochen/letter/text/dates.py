@@ -43,7 +43,7 @@ DATE_FORMATS = tuple(
         rf"{_DAY}(?P<slash>[/-]){_MONTH}[/-](?P<year>20\d\d)",  # 31/03/2027
         rf"{_DAY}{_ORDINAL}[.,]? ?(?:of )?{_MONTH_NAME}{_OPTIONAL_YEAR}",  # 31. März 2027
         rf"\b{_MONTH_NAME} {_DAY}{_ORDINAL}{_OPTIONAL_YEAR}",  # March 31, 2027
-        rf"{_DAY}\. ?{_MONTH}\.(?! ?\d)(?![a-z])",  # 31.3.
+        rf"{_DAY}\. ?{_MONTH}\.(?! ?\d(?!\d?:))(?![a-z])",  # 31.3.
         # Ende März, mit Ablauf des Monats März 2027
         rf"\b(?:(?:monats)?ende|ablauf|end of)(?: des)?(?: monats?)? {_MONTH_NAME}{_OPTIONAL_YEAR}",
         r"\b(?:jahresende|ende (?:des|dieses) jahres|end of (?:the|this) year)(?: (?P<year>20\d\d))?",

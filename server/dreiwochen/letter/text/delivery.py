@@ -20,13 +20,14 @@ ADVANCE_COPY = compile_phrases(
 # In the head: "Per E-Mail an: ...".
 DELIVERY_NOTE = compile_phrases(rf"(?:(?:nur|ausschließlich|versand|zustellung|sent|only) )*{_BY_CHANNEL}")
 _ELECTRONICALLY = (
-    rf"(?:{_BY_CHANNEL}|elektronisch\b|in elektronischer form|digital\b|electronically|über das \w*portal)"
+    rf"(?:{_BY_CHANNEL}|elektronisch\b|digital\b|electronically|über das \w*portal"
+    r"|in (?:elektronischer|digitaler) form|auf (?:elektronischem|digitalem) wege?)"
 )
 _THIS_LETTER = (
     r"(?:(?:diese[s]?|die|das) (?:\w*schreiben|kündigung|dokument|mitteilung)|this (?:letter|notice))"
 )
 DELIVERY_STATEMENT = compile_phrases(
-    rf"{_THIS_LETTER} … (?:nur|ausschließlich|lediglich|only|solely) {_ELECTRONICALLY}",
+    rf"{_THIS_LETTER} … (?:nur|ausschließlich|allein|lediglich|only|solely) {_ELECTRONICALLY}",
     rf"{_THIS_LETTER} … {_ELECTRONICALLY} (?:zugestellt|übermittelt|versandt|versendet|zu\b|only)",
     rf"(?:zustellung|versand|übermittlung) (?:\w+ ){{0,3}}{_ELECTRONICALLY}",
     rf"(?:erhalten sie|sie erhalten) {_THIS_LETTER} (?:\w+ )?{_ELECTRONICALLY}",
@@ -35,7 +36,10 @@ DELIVERY_STATEMENT = compile_phrases(
     r"kein\w? (?:\w+ )?(?:postversand|papierform|original per post)|no (?:hard|paper) copy",
 )
 OTHER_DOCUMENT = compile_phrases(r"abrechnung|bescheinigung|zeugnis|agentur")
-MAIL_HEADER = re.compile(r"(?:von|an|cc|from|to)(?::| (?:mich|me)\b| .*@)|(?:gesendet|sent)\b.*\d\d:\d\d")
+MAIL_HEADER = re.compile(
+    r"(?:von|an|cc|from|to)(?::| (?:mich|me)\b| .*@)|(?:gesendet|sent)\b.*\d:\d\d"
+    r"|.*\b20\d\d,? (?:um |at )?\d?\d:\d\d"
+)
 MESSENGER_LABEL = re.compile(
     r"(?:online|zuletzt online.*|zul\. online.*|nachricht(?: schreiben)?"
     r"|imessage|sms|whatsapp|zugestellt|gelesen"

@@ -35,6 +35,7 @@ ALTERED_TERMS = compile_phrases(
     r"(?:biete|angebot) … (?:geänderten|neuen|veränderten|folgenden|anderen) \w*(?:bedingungen|konditionen)",
     r"(?:biete|angebot) … (?:fortzusetzen|fortzuführen|fortsetzung|weiter(?:zu)?(?:beschäftig|arbeiten))",
     r"(?:mit|zu) (?:den )?(?:ver|ge)änderten \w*bedingungen",
+    r"angebot … unter (?:dem )?vorbehalt|unter (?:dem )?vorbehalt … (?:annehmen|anzunehmen)",
     r"biete … neuen (?:arbeits)?vertrag",
     r"offer … (?:continue|amended|altered|changed|new terms)",
 )

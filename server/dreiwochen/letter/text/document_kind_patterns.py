@@ -13,6 +13,8 @@ DISMISSAL_HINT = compile_phrases(
     r"trennen|trennung|nicht (?:mehr|weiter|länger) (?:\w+ ){0,3}\w*(?:kommen|beschäftigen|erscheinen)",
     rf"(?:{CONTRACT}|job|stelle) … (?:endet|ende\b|beend|aufgelöst|auflös|vorbei|end\b|ends\b)",
     rf"(?:endet|beenden?)\b … {CONTRACT}",
+    r"brauch\w+ … nicht|ist (?:\w+ )?schluss|das war ?s|bist (?:du )?raus",
+    r"jemand anderen|neuen job|andere stelle",
     r"terminat|dismiss|let you go|fired|last (?:working )?day",
 )
 
@@ -45,6 +47,7 @@ AGREEMENT_STATEMENT = compile_phrases(
     rf"(?:anbei|entwurf|bieten?|schlagen?)\b … {_AGREEMENT}",
     r"einvernehm\w+ … (?:end|beend|aufgehoben|aufgelöst|auflös|aufheb|aufzu)",
     r"(?:endet|beenden|lösen|heben)\b … einvernehm",
+    r"sind sich (?:\w+ )?einig",
     r"(?:\w*parteien|vertragspartner) (?:sind )?(?:sich )?(?:darüber )?(?:einig|heben|lösen|beenden)",
     r"mutual (?:agreement|consent)|parties agree",
 )

@@ -29,6 +29,7 @@ MAX_LINES_IN_CLOSING = 10
 CLIENT_INTRODUCTION = compile_phrases(
     r"(?:mandant\w*|vermögen|namens?|vollmacht|auftrag|interessen|arbeitgeber\w*|insolvenzverwalter\w*|client"
     r"|behalf of) (?:(?:der|die|des|von|firma|fa|your employer) )*$",
+    r"(?:wir sind|ich bin|sind wir) von (?:der )?(?:firma )?$|(?:wir|ich) für die $",
     r"(?:vertreten?|wir|ich|uns) (?:\w+ )?die (?:firma )?$",
 )
 # A bank, a general partner or a parent company.

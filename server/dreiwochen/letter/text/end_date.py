@@ -89,7 +89,7 @@ def _find_candidates(
             continue
         for date_mention, mention in _find_end_dates(sentence):
             rank = _rank_date(mention, is_declaration, is_declared)
-            if rank is not None:
+            if rank is not None and not _is_past_event(date_mention, mention, notice_date):
                 yield Candidate(rank, _resolve_plausible_date(date_mention, notice_date), mention)
 
 
@@ -125,12 +125,21 @@ def _rank_date(mention: Mention, is_declaration: bool, is_declared: bool) -> int
     is_plain_date = patterns.PLAIN_PREPOSITION.match(mention.text)
     if is_plain_date and not is_declared and not patterns.END_NOUN.search(mention.text_before):
         return None
+    if patterns.LIMIT_PREPOSITION.match(mention.text):
+        is_end = is_declaration or patterns.DURATION.search(mention.clause)
+        return IMPLIED if is_end and not _is_other_topic(mention, patterns.END_TOPIC) else None
     if not _is_other_topic(mention, patterns.END_TOPIC):
-        is_weak = patterns.WEAK_PREPOSITION.match(mention.text)
-        return DECLARED if is_declared and not is_weak else IMPLIED
+        return DECLARED if is_declared else IMPLIED
     # "Wir kündigen wegen der Auftragslage zum ...": the date belongs to the verb, if the verb has no other.
     has_verb = is_declaration and patterns.NOTICE_VERB.search(mention.clause)
     return BESIDE_OTHER_TOPIC if has_verb and not patterns.OPEN_DATE.search(mention.clause) else None
+
+
+def _is_past_event(date_mention: DateMention, mention: Mention, notice_date: date | None) -> bool:
+    value = date_mention.resolve(notice_date)
+    return bool(
+        value and notice_date and value <= notice_date and patterns.PLAIN_PREPOSITION.match(mention.text)
+    )
 
 
 def _is_immediate_end(mention: Mention) -> bool:

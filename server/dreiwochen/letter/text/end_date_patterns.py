@@ -22,8 +22,9 @@ START_PARTICIPLE = re.compile(
     r"|vereinbart|laufend|dauernd|verlangert)e"
 )
 
-# "Bis zum" more often limits something else.
-WEAK_PREPOSITION = compile_phrases(r"(?:bis|to)\b")
+# "Bis zum" mostly sets a time limit, and gives an end date only after a duration.
+LIMIT_PREPOSITION = compile_phrases(r"(?:bis|to)\b")
+DURATION = compile_phrases(r"(?:kündigungs|auslauf)frist|läuft|besteht|notice period")
 
 # These date any event: "Die Kündigung wurde am ... übergeben".
 PLAIN_PREPOSITION = compile_phrases(r"(?:am|bis|de[rmn]|on|is|be|to)\b")
@@ -47,7 +48,8 @@ END_STATEMENT = compile_phrases(
 FIXED_TERM_PARTICIPLE = compile_phrases(r"befristete")
 # The end that the contract itself sets, which a dismissal may bring forward.
 AGREED_END = compile_phrases(
-    r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)|ohnehin"
+    r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)",
+    r"ohnehin|eigentlich|regulär|würde",
 )
 # Spells out the date of the sentence before it: "Das ist nach unserer Berechnung der ...".
 CALCULATION = compile_phrases(
@@ -84,7 +86,10 @@ OTHER_VERB = compile_phrases(
     r"zurück|abzugeben|räumen|verlager|aufge(?:ben|geben)|angehört|erschienen",
 )
 # The employee's own notice, or an earlier one.
-OTHER_DISMISSAL = compile_phrases(r"(?:ihre|deine)r? (?:eigen)?kündigung … (?:erhalten|eingegangen)")
+OTHER_DISMISSAL = compile_phrases(
+    r"(?:ihre|deine)r? (?:eigen)?kündigung … (?:erhalten|eingegangen)",
+    r"kündigung vom \d … (?:zurück|unwirksam|gegenstandslos)",
+)
 OPEN_DATE = compile_phrases(r"nächst|frühest|next possible")
-IMMEDIATE_END = compile_phrases(r"fristlos|mit (?:dem )?zugang|without notice")
+IMMEDIATE_END = compile_phrases(r"fristlos|sofortiger wirkung|mit (?:dem )?zugang|without notice")
 LATER_END = compile_phrases(FALLBACK, ORDINARY, PHASE_OUT, r"spätestens")

@@ -70,7 +70,7 @@ DESCRIBED_CONDUCT = compile_phrases(
     r"\w*diebstahl|gestohlen|entwendet|\w*betrug|unterschlag|untreue|manipul|fälsch|gefälscht|vorgetäuscht",
     r"straftat|aus der kasse|falsch (?:\w+ )?(?:erfasst|abgerechnet|gestempelt|eingetragen|angegeben)",
     r"beleidig|beschimpf|bedroh|tätlich|geschlagen|angeschrien|belästig|mobbing|betriebsfrieden",
-    r"alkohol|betrunken|drogen|konkurrenztätigkeit|(?:vertraulich|geheim)\w* … weitergegeben",
+    r"alkohol|[a-z]{2}trunken|drogen|konkurrenztätigkeit|(?:vertraulich|geheim)\w* … weitergegeben",
     r"vertrauens(?:bruch|verhältnis|verlust|basis|grundlage)",
     r"schlechtleistung|verdachts?(?:kündigung| de[rs])",
     r"breach of|theft|fraud|(?:written|prior|previous) warning|unexcused|violat",
@@ -96,23 +96,27 @@ SUGGESTED_OPERATIONAL = compile_phrases(
     r"sparen|rückläufig|rückgang|verkleiner|reduzier|streichen|gestrichen|abbau|dicht\b|schließen|aufgeben",
     r"ruhestand|nachfolger|verkauft|verkauf\b|fusion|konzern",
     r"zentral|künftig|bedarf\b|saison|auslast|konjunktur",
+    r"kundschaft|gäste|nichts los|hören? (?:wir |ich )?auf\b|aufhören|\w*(?:pacht|miet)vertrag|halten können",
     r"wirtschaftlich|finanzi|digitalisier|umstellung|überkapazität|unrentabel|rentier|lohnt|läuft nicht",
     r"costs?\b|funding|economic|market|headcount|revenue",
 )
 SUGGESTED_PERSONAL = compile_phrases(
-    r"\w*(?:ärztlich|arzt\b|allergie|eignung|tauglich)|attest|gesundheit|krankheit|erkrankt|erwerbsminder",
-    r"zuverlässigkeit|prüfung … nicht bestanden",
+    r"\w*(?:ärztlich|arzt\b|allergie|eignung|tauglich)|attest|gesundheit|krankheit",
+    r"krankgeschrieben|erkrankt|arbeitsunfähig|erwerbsminder",
+    r"zuverlässigkeit|\w*prüfung … nicht bestanden|dürfen (?:wir )?sie nicht",
     r"nicht (?:mehr )?(?:einsetzen dürfen|in der lage)|illness|health",
 )
 SUGGESTED_CONDUCT = compile_phrases(
-    r"verhalten|(?:an)?weisung|beschwerde|verschlafen|schon wieder|wiederholt|trotz (?:mehr|aller)|fehler",
+    r"verhalten|(?:an)?weisung|beschwer[dt]|vorw[uü]rf|verschlafen",
+    r"schon wieder|wiederholt|trotz (?:mehr|aller)|fehler",
     r"ohne (?:\w+ )?(?:erlaubnis|genehmigung|absprache|abmeldung)|beschädig|gelogen|täusch|äußerungen",
     r"behaviou?r|falsif|repeated",
 )
 # Before an immediate dismissal, any account of what the employee did is an accusation.
 ACCUSATION = compile_phrases(
     r"(?:haben sie|sie haben|hast du|du hast|weil sie|da sie|weil du|da du|you \w+ed)\b",
-    r"wegen (?:ihre|deine)|(?:anlass|grund) (?:\w+ )?(?:ist|sind|war)\b",
+    r"(?:sind sie|sie sind|du bist) am \d|am \d\S* (?:\w+ ){0,2}(?:sind sie|bist du)",
+    r"(?:wegen|nach|aufgrund) (?:ihre|deine)(?!r anhörung)|(?:anlass|grund) (?:\w+ )?(?:ist|sind|war)\b",
 )
 EXPLANATION = compile_phrases(r"(?<!wichtigem\s)grund\b|gründe\b|anlass|hintergrund|begründ|ursache|reason")
 

@@ -6,7 +6,7 @@ import unicodedata
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
-from dreiwochen.letter.text.vocabulary import KEYWORDS
+from dreiwochen.letter.text.vocabulary import KEYWORDS, LOOKALIKES
 
 MAX_WORD_LENGTH = 60
 # A keyword of at least this length tolerates this edit distance.
@@ -67,12 +67,15 @@ def _reduce_confusions(word: str) -> str:
     return CONFUSION.sub(lambda match: CONFUSIONS[match.group()], word)
 
 
+_LOOKALIKE_FORMS = frozenset(map(remove_diacritics, LOOKALIKES))
 _KEYWORD_BY_REDUCED_FORM = {
     _reduce_confusions(keyword): keyword for keyword in map(remove_diacritics, KEYWORDS)
 }
 
 
 def _repair_keyword(word: str) -> str:
+    if word in _LOOKALIKE_FORMS:
+        return word
     reduced_form = _reduce_confusions(word)
     if reduced_form in _KEYWORD_BY_REDUCED_FORM:
         return _KEYWORD_BY_REDUCED_FORM[reduced_form]
@@ -83,7 +86,7 @@ def _repair_keyword(word: str) -> str:
         return word
     keyword_form, distance, _ = nearest
     keyword = _KEYWORD_BY_REDUCED_FORM[keyword_form]
-    is_inflection = reduced_form.startswith(keyword_form)
+    is_inflection = reduced_form.startswith(keyword_form) or keyword_form == f"{reduced_form}n"
     is_near = any(
         len(keyword) >= length and distance <= limit for length, limit in EDIT_DISTANCE_BY_LENGTH.items()
     )

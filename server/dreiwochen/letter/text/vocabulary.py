@@ -1,8 +1,4 @@
-"""The words that a damaged spelling is repaired to.
-
-A word that differs from a keyword in one letter and means something else ("kündigten", "gehörte") must be
-listed too, or it is taken for a damaged form of that keyword.
-"""
+"""The words that a damaged spelling is repaired to, and the real words that must not be taken for one."""
 
 _FUNCTION_WORDS = """
     wir ich sie ihr ihre ihnen ihren ihres dir dich dein mit zum vom bis seit ist wird wurde worden nicht kein
@@ -24,7 +20,7 @@ _OTHER_KIND_WORDS = """
     verlängern bestätigen bestätigung
 """
 _CHECK_WORDS = """
-    betriebsrat betriebsrats betriebsrates betriebsart personalrat mitarbeitervertretung angehört anhörung
+    betriebsrat betriebsrats betriebsrates personalrat mitarbeitervertretung angehört anhörung
     gehört gehörte beteiligt zugestimmt zustimmung widersprochen widerspruch ordnungsgemäß vollmacht
     vollmachtsurkunde originalvollmacht bevollmächtigt original kopie beigefügt beiliegend anlage anlagen
     nachgereicht betriebsbedingt betriebsbedingten betrieblichen betrieblicher verhaltensbedingt
@@ -59,3 +55,12 @@ KEYWORDS = " ".join(
         _ENGLISH_WORDS,
     ]
 ).split()
+
+# Real words within the tolerated distance of a keyword, found with Tesseract's German word list.
+_LOOKALIKES = """
+    vorn mal mali mall blenden gründet grünen gründer gründern runden bereit bereite gewendet gespendet
+    anlegen ablagen ansagen gelehrte gelehrter soliden sollen wollten verhalten herhalten betätigen
+    betätigung verlagert verlagern verlangen verlange großen größen russen erwähnung beerdigung betriebsart
+    widersprechen bestätigten mandanten freundlich
+"""
+LOOKALIKES = _LOOKALIKES.split()

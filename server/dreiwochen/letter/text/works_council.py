@@ -15,8 +15,10 @@ COUNCIL = compile_phrases(
     r"(?:works|staff) council",
 )
 NO_COUNCIL = compile_phrases(
-    r"kein\w{0,2} (?:\w+ )?(?:betriebsrat|personalrat|\w+vertretung)|mangels|betriebsratslos",
-    r"(?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht",
+    r"kein\w{0,2} (?:\w+ )?(?:betriebsrat|personalrat|\w+vertretung)",
+    r"mangels (?:\w+ )?betriebsrat|betriebsratslos",
+    r"(?:\w+rat|\w+vertretung) (?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht",
+    r"(?:\w+rat|\w+vertretung) haben wir nicht",
     r"nicht (?:besteht|existiert|vorhanden|gebildet|gewählt)",
     r"keiner (?:\w+ )?(?:gewählt|besteht|existiert|vorhanden|gebildet)",
     r"no works council|not have a works council",
@@ -24,8 +26,8 @@ NO_COUNCIL = compile_phrases(
 HEARING = compile_phrases(
     r"angehört|gehört\b|\w*anhörung|anzuhören|anhören|beteiligt|\w*beteiligung|einbezogen|mitgewirkt",
     r"mitbestimmung|mitwirkung|mitberatung|erörter|eingebunden|gewahrt|einvernehmen|benehmen|abgestimmt",
-    r"beraten|befasst|vorgelegt|kenntnis gesetzt|mitgeteilt|102 (?:abs \d )?betrvg",
-    r"unterrichtet|informiert|heard|consult|hearing|informed",
+    r"beraten|befasst|vorgelegt|kenntnis (?:ge)?setz|mitgeteilt|102 (?:abs \d )?betrvg",
+    r"unterricht|informier|information|heard|consult|hearing|informed",
 )
 # Any answer, silence included, shows that the council was asked.
 RESPONSE = compile_phrases(
@@ -38,14 +40,14 @@ STILL_TO_COME = compile_phrases(
     r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus",
     r"unterblieb|verzichtet|entbehrlich|entfällt",
     r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+"
-    r"|informier\w+|unterricht\w+|erfolgen|eingeholt)"
+    r"|informier\w+|unterricht\w+|erfolgen|eingeholt|setzen)"
     r"\b(?! worden)",
     r"erfolgt (?:noch|in kürze|zeitnah|umgehend|anschließend|parallel|im anschluss)|läuft noch",
     r"will be (?:\w+ )?(?:heard|consulted|informed)",
 )
 # The employee was heard, or may turn to the council, or the council only gets a copy.
 OTHER_ROLE = compile_phrases(
-    r"(?:wurden sie|sie wurden|haben (?:wir )?sie|ihre[r]? anhörung)",
+    r"wurden sie|sie wurden|haben wir sie|wir haben sie|ihrer? anhörung",
     r"wenden|einspruch|im beisein|in anwesenheit|erhält (?:\w+ )?(?:kopie|abschrift|durchschrift)",
 )
 CONTINUATION = compile_phrases(r"(?:er|sie hat|diese[r]?|das gremium|seine|ihre stellungnahme|it)\b")
