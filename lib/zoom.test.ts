@@ -1,6 +1,10 @@
-import { clampOffset, NO_ZOOM, rotatePoint, scaleZoom } from './zoom';
+import { clampOffset, fitSize, NO_ZOOM, rotatePoint, scaleZoom } from './zoom';
 
 const viewport = { width: 400, height: 800 };
+
+test('a landscape image fits the width of a portrait viewport', () => {
+  expect(fitSize({ width: 2000, height: 1000 }, viewport)).toEqual({ width: 400, height: 200 });
+});
 
 test('a quarter turn moves a point from the top to the right', () => {
   const { x, y } = rotatePoint({ x: 0, y: -10 }, 90);

@@ -1,4 +1,7 @@
-import type { Size } from './cropArea';
+export interface Size {
+  width: number;
+  height: number;
+}
 
 export interface Point {
   x: number;
@@ -13,6 +16,11 @@ export interface Zoom extends Point {
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
 
+/** `rotation` is a multiple of 90 degrees. */
+export function rotateSize({ width, height }: Size, rotation: number): Size {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
 /** Rotates `point` clockwise around the origin, with the y axis pointing down. */
 export function rotatePoint({ x, y }: Point, rotation: number): Point {
   const angle = (rotation * Math.PI) / 180;
@@ -20,6 +28,12 @@ export function rotatePoint({ x, y }: Point, rotation: number): Point {
     x: x * Math.cos(angle) - y * Math.sin(angle),
     y: x * Math.sin(angle) + y * Math.cos(angle),
   };
+}
+
+/** Returns the largest size with the aspect ratio of `content` that fits into `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  const factor = Math.min(bounds.width / content.width, bounds.height / content.height);
+  return { width: content.width * factor, height: content.height * factor };
 }
 
 /** Limits the offset so that the content cannot be moved past the viewport's edges. */

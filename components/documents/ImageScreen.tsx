@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, IconButton, Screen } from '@/components/ui';
-import type { Size } from '@/lib/cropArea';
+import type { Size } from '@/lib/zoom';
 
 import { useShareFile } from './useShareFile';
 import { ZoomableImage } from './ZoomableImage';

@@ -6,8 +6,8 @@ import { getPagePath } from '@/api/filePaths';
 import type { CaseView } from '@/api/generated';
 import { getAuthorName, useOwnRole } from '@/components/chat/parties';
 import { Icon, shadows, spacing, Text, Touchable, useTheme } from '@/components/ui';
-import { rotateSize } from '@/lib/cropArea';
 import { formatDate } from '@/lib/format';
+import { rotateSize } from '@/lib/zoom';
 import { useLanguage } from '@/locales/useLanguage';
 
 import { AuthenticatedImage } from './AuthenticatedImage';

@@ -5,8 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { ErrorState, spacing, useTheme } from '@/components/ui';
-import { fitSize, rotateSize, type Size } from '@/lib/cropArea';
-import { NO_ZOOM, type Point, rotatePoint } from '@/lib/zoom';
+import { fitSize, NO_ZOOM, type Point, rotatePoint, rotateSize, type Size } from '@/lib/zoom';
 
 import { AuthenticatedImage } from './AuthenticatedImage';
 import { useZoom } from './useZoom';

@@ -3,8 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/components/ui';
-import type { Size } from '@/lib/cropArea';
-import { clampOffset, NO_ZOOM, scaleZoom, type Zoom } from '@/lib/zoom';
+import { clampOffset, NO_ZOOM, scaleZoom, type Size, type Zoom } from '@/lib/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const TIMING = { duration: MOTION_DURATION_MS };

@@ -7,8 +7,8 @@ import { getPagePath } from '@/api/filePaths';
 import type { CasePage, Evidence } from '@/api/generated';
 import { ZoomableImage } from '@/components/documents/ZoomableImage';
 import { useTheme } from '@/components/ui';
-import type { Size } from '@/lib/cropArea';
 import { computePassageFocus } from '@/lib/passages';
+import type { Size } from '@/lib/zoom';
 
 const HIGHLIGHT_OPACITY = 0.42;
 /** The stroke that pads a highlight, as a fraction of the page's longer side. */
