@@ -29,6 +29,8 @@ export const errors = {
     'Mehr als sechs Seiten passen nicht in einen Fall. Jede Seite eines PDFs zählt mit.',
   pdf_password_protected:
     'Das PDF ist mit einem Passwort geschützt. Bitte speichern Sie es ohne Passwort.',
+  pdf_too_complex:
+    'Dieses PDF ist zu aufwendig, um es zu öffnen. Bitte fotografieren Sie die Seiten.',
   retry_limit_reached:
     'Sie haben die Prüfung heute schon dreimal wiederholt. Morgen geht es wieder. Ihre Frist läuft weiter.',
   storage_limit_reached:
@@ -56,7 +58,6 @@ export const errors = {
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
-  date_before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',
   date_in_future: 'Das Datum darf nicht in der Zukunft liegen.',
   date_incomplete: 'Bitte geben Sie Tag, Monat und Jahr an, zum Beispiel 01.03.2017.',

@@ -25,6 +25,7 @@ export const errors: typeof de.errors = {
   page_file_missing: 'This page is no longer on the phone. Please capture it again.',
   page_limit_reached: 'A case holds six pages at most. Each page of a PDF counts.',
   pdf_password_protected: 'The PDF is protected by a password. Please save it without one.',
+  pdf_too_complex: 'This PDF is too complex to open. Please take a photo of the pages instead.',
   retry_limit_reached:
     'You have already repeated the check three times today. You can try again tomorrow. Your deadline keeps running.',
   storage_limit_reached: 'Your storage is full. Please delete a case that you no longer need.',
@@ -49,7 +50,6 @@ export const errors: typeof de.errors = {
   code_incomplete: 'Please enter all six digits.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
-  date_before_receipt: 'The date can’t be before the day you received the dismissal.',
   date_does_not_exist: 'That month doesn’t have this day.',
   date_in_future: 'The date can’t be in the future.',
   date_incomplete: 'Please enter day, month and year, for example 25.03.2017.',

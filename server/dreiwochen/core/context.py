@@ -3,7 +3,7 @@ from datetime import date
 from dreiwochen.core.clock import Clock, get_system_time, to_berlin_date
 from dreiwochen.core.database import Database
 from dreiwochen.core.mail import MailSender, SmtpMailSender
-from dreiwochen.core.settings import Settings, SmtpSettings
+from dreiwochen.core.settings import Settings, SmtpSettings, load_settings
 from dreiwochen.core.storage import FileStorage
 
 
@@ -24,5 +24,4 @@ class Context:
 
 
 def create_production_context() -> Context:
-    """Read the settings from the environment; raises and names each one that is missing."""
-    return Context(Settings(), get_system_time, SmtpMailSender(SmtpSettings()))
+    return Context(load_settings(Settings), get_system_time, SmtpMailSender(load_settings(SmtpSettings)))

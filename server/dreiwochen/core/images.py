@@ -16,13 +16,16 @@ class ImageTooLargeError(FileTooLargeError):
     code = "image_too_large"
 
 
+def require_pixel_count(pixel_count: int) -> None:
+    if pixel_count > MAX_PIXEL_COUNT:
+        raise ImageTooLargeError(f"pixel_count must be at most {MAX_PIXEL_COUNT}, got {pixel_count}")
+
+
 def decode_image(content: bytes, max_side: int) -> Image.Image:
     """Return an RGB image of at most max_side pixels a side, upright by EXIF and without metadata."""
     try:
         image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
-        pixel_count = image.width * image.height
-        if pixel_count > MAX_PIXEL_COUNT:
-            raise ImageTooLargeError(f"pixel_count must be at most {MAX_PIXEL_COUNT}, got {pixel_count}")
+        require_pixel_count(image.width * image.height)
         scale = min(1.0, max_side / max(image.size))
         image.draft("RGB", (max(1, round(image.width * scale)), max(1, round(image.height * scale))))
         ImageOps.exif_transpose(image, in_place=True)

@@ -1,5 +1,6 @@
 """The only caller of PDFium, which is not thread-safe even across documents."""
 
+import math
 import threading
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
@@ -19,6 +20,13 @@ class PasswordProtectedPdfError(UnsupportedFileError):
 def count_pdf_pages(content: bytes) -> int:
     with _open_pdf(content) as document:
         return len(document)
+
+
+def get_largest_image_pixel_count(content: bytes, page_index: int) -> int:
+    """Read the sizes of the page's images without decoding them."""
+    with _open_pdf(content) as document:
+        images = document[page_index].get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE])
+        return max((int(math.prod(image.get_px_size())) for image in images), default=0)
 
 
 def render_pdf_page(content: bytes, page_index: int, max_side: int) -> Image.Image:

@@ -1,15 +1,15 @@
 """Settings from the environment; .env.example describes each."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Literal, TypeVar
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
 class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
-
     database_url: str
 
     @field_validator("database_url")
@@ -43,7 +43,7 @@ class Settings(DatabaseSettings):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str = Field(min_length=1)
     port: int = 587
@@ -51,3 +51,13 @@ class SmtpSettings(BaseSettings):
     username: str | None = None
     password: SecretStr = SecretStr("")
     sender: str = Field(min_length=1)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit and name each variable that is missing or invalid."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        problems = [f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings (see .env.example):", *problems])) from None
