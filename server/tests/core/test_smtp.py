@@ -1,16 +1,15 @@
 import pytest
 
+from dev.smtp_server import run_smtp_server
 from dreiwochen.core.mail import Mail, MailRefusedError, MailUnavailableError, SmtpMailSender
 from dreiwochen.core.settings import SmtpSettings
-from tests.support.smtp import run_smtp_server
 
 MAIL = Mail(to="jana@example.com", subject="Ihr Code für Dreiwochen", body="Grüße\n")
 
 
 def create_sender(server, **settings):
-    host, port = server.server_address
     return SmtpMailSender(
-        SmtpSettings(host=host, port=port, sender="Dreiwochen <post@example.org>", **settings)
+        SmtpSettings(host="127.0.0.1", port=server.port, sender="Dreiwochen <post@example.org>", **settings)
     )
 
 

@@ -19,7 +19,8 @@ def stop_database(database_url, owner_connection):
             try:
                 owner_connection.execute(
                     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-                    " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+                    " WHERE datname = current_database() AND usename = current_user"
+                    " AND pid <> pg_backend_pid()"
                 )
                 yield
             finally:

@@ -17,10 +17,10 @@ from benchmarks.processes import (
     wait_until,
 )
 from dev.sample_letter import draw_sample_letter
+from dev.smtp_server import run_smtp_server
 from dreiwochen.core.clock import get_system_time
 from tests.support.files import create_image
 from tests.support.scenario import DEFAULT_HANDOVER
-from tests.support.smtp import run_smtp_server
 
 LETTER = draw_sample_letter("Nordlicht Logistik GmbH", date(2025, 3, 4), date(2025, 4, 30))
 
@@ -38,7 +38,7 @@ def smtp_server():
 
 @pytest.fixture
 def environment(context, smtp_server):
-    return build_environment(context.settings, smtp_server.server_address[1])
+    return build_environment(context.settings, smtp_server.port)
 
 
 @pytest.fixture
