@@ -10,8 +10,9 @@ from email.message import EmailMessage
 
 
 class SmtpServer(socketserver.ThreadingTCPServer):
-    def __init__(self) -> None:
+    def __init__(self, recipient_reply_code: int) -> None:
         super().__init__(("127.0.0.1", 0), SmtpHandler)
+        self.recipient_reply_code = recipient_reply_code
         self.port = self.server_address[1]
         self.messages: list[EmailMessage] = []
 
@@ -26,6 +27,9 @@ class SmtpHandler(socketserver.StreamRequestHandler):
             if command == b"QUIT":
                 self.wfile.write(b"221 bye\r\n")
                 return
+            if command.startswith(b"RCPT"):
+                self.wfile.write(b"%d recipient\r\n" % self.server.recipient_reply_code)
+                continue
             if command == b"DATA":
                 self.wfile.write(b"354 go on\r\n")
                 content = b"".join(line.removeprefix(b".") for line in iter(self.rfile.readline, b".\r\n"))
@@ -34,8 +38,8 @@ class SmtpHandler(socketserver.StreamRequestHandler):
 
 
 @contextmanager
-def run_smtp_server() -> Iterator[SmtpServer]:
-    with SmtpServer() as server:
+def run_smtp_server(recipient_reply_code: int = 250) -> Iterator[SmtpServer]:
+    with SmtpServer(recipient_reply_code) as server:
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server
