@@ -1,5 +1,4 @@
-import { fitSize, rotateSize, type Size } from './cropArea';
-import type { Point } from './zoom';
+import { fitSize, type Point, rotateSize, type Size } from './zoom';
 
 /** The share of the viewport that a passage may fill. */
 const PASSAGE_FILL = 0.86;
