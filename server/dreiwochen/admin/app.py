@@ -1,6 +1,5 @@
 """The operator's console: an application of its own, so that it stays out of the API's OpenAPI file."""
 
-from collections.abc import Awaitable, Callable
 from pathlib import Path
 
 import structlog
@@ -9,10 +8,11 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.staticfiles import StaticFiles
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import Scope
 
-from dreiwochen.admin.pages import CONSOLE_PATH, Page, redirect_to
+from dreiwochen.admin.pages import Page, redirect_to
 from dreiwochen.admin.routes import firms, invites, lawyers, overview, reports, sign_in
-from dreiwochen.admin.security import SECURITY_HEADERS, CsrfError, verify_csrf_token
+from dreiwochen.admin.security import CsrfError, verify_csrf_token
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import InvalidFieldError, NotFoundError, UnauthorizedError
 from dreiwochen.export.pdf.fonts import FONT_DIRECTORY
@@ -36,6 +36,15 @@ ERROR_PAGES: dict[type[Exception], tuple[int, str]] = {
 logger = structlog.get_logger()
 
 
+class RevalidatedFiles(StaticFiles):
+    """Lets the browser keep styles and fonts, which the API's default of `no-store` would forbid."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = "no-cache"
+        return response
+
+
 def create_console(context: Context) -> FastAPI:
     console = FastAPI(
         openapi_url=None, dependencies=[Depends(verify_csrf_token)], telemetry={"auto_configure": False}
@@ -43,22 +52,13 @@ def create_console(context: Context) -> FastAPI:
     console.state.context = context
     for router in ROUTERS:
         console.include_router(router)
-    console.mount("/static/fonts", StaticFiles(directory=FONT_DIRECTORY))
-    console.mount("/static", StaticFiles(directory=Path(__file__).parent / "static"))
+    console.mount("/static/fonts", RevalidatedFiles(directory=FONT_DIRECTORY))
+    console.mount("/static", RevalidatedFiles(directory=Path(__file__).parent / "static"))
     console.add_exception_handler(UnauthorizedError, _redirect_to_sign_in)
     for error_type in ERROR_PAGES:
         console.add_exception_handler(error_type, _render_error_page)
     console.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    console.middleware("http")(_add_headers)
     return console
-
-
-async def _add_headers(request: Request, call_next: Callable[[Request], Awaitable[Response]]) -> Response:
-    response = await call_next(request)
-    response.headers.update(SECURITY_HEADERS)
-    if request.url.path.startswith(f"{CONSOLE_PATH}/static/"):
-        response.headers["Cache-Control"] = "no-cache"
-    return response
 
 
 async def _redirect_to_sign_in(_request: Request, _error: Exception) -> Response:

@@ -11,7 +11,13 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from dreiwochen.accounts.models import User
-from dreiwochen.admin.security import CSRF_COOKIE, CurrentOperator, compute_csrf_token, set_cookie
+from dreiwochen.admin.security import (
+    CSRF_COOKIE,
+    SECURITY_HEADERS,
+    CurrentOperator,
+    compute_csrf_token,
+    set_cookie,
+)
 from dreiwochen.admin.texts import TEXTS, translate
 from dreiwochen.core.clock import BERLIN, to_berlin_date
 from dreiwochen.core.context import Context
@@ -54,7 +60,8 @@ class Page:
             "values": {},
             "errors": {},
         }
-        response = HTMLResponse(templates.get_template(template_name).render(defaults | values), status_code)
+        content = templates.get_template(template_name).render(defaults | values)
+        response = HTMLResponse(content, status_code, SECURITY_HEADERS)
         set_cookie(response, CSRF_COOKIE, csrf_secret)
         return response
 

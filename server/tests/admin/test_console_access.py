@@ -119,6 +119,11 @@ def test_wrong_address_shows_a_page(console, path):
     assert "Page not found" in console.open_page(path)
 
 
+@pytest.mark.parametrize("path", ["theme.css", "fonts/Inter-Regular.ttf"])
+def test_styles_and_fonts_may_be_cached(browser, path):
+    assert browser.client.get(f"/admin/static/{path}").headers["Cache-Control"] == "no-cache"
+
+
 def test_oversized_form_is_refused(browser):
     assert browser.client.post("/admin/sign-in", data={"email": "a" * 70_000}).status_code == 413
 

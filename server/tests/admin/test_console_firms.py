@@ -155,6 +155,21 @@ def test_lawyer_needs_all_three_verifications(console, scenario):
     assert statuses == ["pending", "pending", "verified"]
 
 
+def test_verification_of_a_pending_lawyer_can_be_undone(console, scenario):
+    lawyer = scenario.create_lawyer(is_verified=False)
+    path = f"/lawyers/{lawyer.identity.user_id}/verify/bar-admission"
+    console.submit_form(path)
+
+    assert "Verify bar admission" in console.submit_form(f"{path}/undo")
+
+
+def test_undo_cannot_end_a_lawyers_access(console, lawyer):
+    text = console.submit_form(f"/lawyers/{lawyer.identity.user_id}/verify/bar-admission/undo")
+
+    assert "Revoke it first." in text
+    assert get_verification_status(lawyer) == "verified"
+
+
 @pytest.fixture(params=["firm", "lawyer"])
 def access_path(request, lawyer):
     if request.param == "firm":

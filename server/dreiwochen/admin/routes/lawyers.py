@@ -38,6 +38,15 @@ def verify_credential(
     return redirect_to(f"/lawyers/{lawyer_id}", "verified")
 
 
+@router.post("/{lawyer_id}/verify/{credential}/undo")
+def undo_verification(
+    lawyer_id: UUID, credential: lawyers.Credential, operator: CurrentOperator, context: AppContext
+) -> Response:
+    with context.database.open_session(operator) as session:
+        is_undone = lawyers.undo_verification(session, lawyer_id, credential)
+    return redirect_to(f"/lawyers/{lawyer_id}", "undone" if is_undone else "revoke_first")
+
+
 @router.get("/{lawyer_id}/access/{change}")
 def confirm_access_change(
     lawyer_id: UUID, change: AccessChange, page: OperatorPage, operator: CurrentOperator, context: AppContext

@@ -81,6 +81,17 @@ def verify_credential(session: Session, lawyer_id: UUID, credential: Credential)
     )
 
 
+def undo_verification(session: Session, lawyer_id: UUID, credential: Credential) -> bool:
+    """Return false for a lawyer with access, because ending it can close cases and needs a confirmation."""
+    changed_id = session.scalar(
+        update(LawyerProfile)
+        .where(LawyerProfile.user_id == lawyer_id, ~exists().where(verified_lawyers.c.user_id == lawyer_id))
+        .values({CREDENTIAL_COLUMNS[credential]: False})
+        .returning(LawyerProfile.user_id)
+    )
+    return changed_id is not None
+
+
 def set_lawyer_revocation(session: Session, lawyer_id: UUID, *, is_revoked: bool) -> None:
     revoked_at = func.get_now() if is_revoked else None
     session.execute(

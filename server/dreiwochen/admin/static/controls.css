@@ -33,7 +33,9 @@
 .tabs a[aria-current] {
   background: var(--surface);
   color: var(--text);
-  box-shadow: 0 1px 3px rgb(0 0 0 / 12%);
+  box-shadow:
+    0 0 0 1px var(--border),
+    0 1px 3px rgb(0 0 0 / 12%);
 }
 
 .button {
@@ -91,6 +93,11 @@
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+.field select {
+  padding-right: 40px;
+  background: var(--surface) url('chevron.svg') no-repeat right 12px center / 20px;
+  appearance: none;
 }
 .field [aria-invalid]:is(input) {
   border: 2px solid var(--danger);

@@ -46,6 +46,9 @@ main > .lead {
 .page-header {
   justify-content: space-between;
 }
+.page-header {
+  row-gap: 16px;
+}
 .site-header {
   padding: 12px 0;
 }
@@ -215,36 +218,36 @@ a.card:is(:hover, :active) {
     display: none;
   }
   .regions tr {
-    display: grid;
-    grid-template-columns: repeat(6, 1fr);
-    gap: 8px;
+    display: flex;
+    flex-direction: column;
+    gap: 6px;
     padding: 16px 20px;
   }
   .regions tr + tr {
     border-top: 1px solid var(--border);
   }
   .regions :is(th, td) {
-    grid-column: span 2;
     padding: 0;
-  }
-  .regions td:nth-last-child(-n + 2) {
-    grid-column: span 3;
-  }
-  .regions tbody th {
-    grid-column: 1 / -1;
   }
   .regions th::before {
     content: attr(data-label) ' ';
   }
+  .regions td {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 12px;
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
   .regions td::before {
-    display: block;
     color: var(--text-muted);
-    font-size: 0.75rem;
+    font-weight: 400;
     content: attr(data-label);
   }
-  .regions .idle :is(th, td) {
-    grid-column: span 3;
-    align-self: center;
+  .regions tr.idle {
+    flex-direction: row;
+    justify-content: space-between;
   }
   .regions .idle td:not(:last-child) {
     display: none;

@@ -1,4 +1,4 @@
-/* The colours and type of the app's theme (components/ui/theme). */
+/* The colours and type of the app's theme (components/ui/theme.ts). */
 
 @font-face {
   font-family: Inter;

@@ -60,11 +60,14 @@
 </li>
 {% endmacro %}
 
-{% macro verification_row(name, is_verified, path) %}
+{% macro verification_row(name, is_verified, path, can_undo=false) %}
 <li class="row wraps">
   <strong class="row-text">{{ t("verification." ~ name) }}</strong>
   {% if is_verified %}
-  {{ status_badge("verified") }}
+  <div class="actions">
+    {{ status_badge("verified") }}
+    {% if can_undo %}{{ post_button(path ~ "/undo", t("verification.undo"), "plain") }}{% endif %}
+  </div>
   {% else %}
   {{ post_button(path, t("verification." ~ name ~ ".action")) }}
   {% endif %}

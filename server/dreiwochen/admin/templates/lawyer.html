@@ -12,8 +12,11 @@
 <h2>{{ t("verification.title") }}</h2>
 <ul class="card rows">
   {{ controls.link_row("/firms/" ~ firm.id, t("verification.firm"), firm.name, firm.status) }}
-  {{ controls.verification_row("bar-admission", lawyer.is_bar_admission_verified, path ~ "/verify/bar-admission") }}
-  {{ controls.verification_row("specialist-title", lawyer.is_specialist_title_verified, path ~ "/verify/specialist-title") }}
+  {% for credential, is_verified in [
+    ("bar-admission", lawyer.is_bar_admission_verified), ("specialist-title", lawyer.is_specialist_title_verified),
+  ] %}
+  {{ controls.verification_row(credential, is_verified, path ~ "/verify/" ~ credential, lawyer.status != "verified") }}
+  {% endfor %}
 </ul>
 <p class="muted">{{ t("verification.footnote") }}</p>
 

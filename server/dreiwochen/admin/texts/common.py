@@ -42,6 +42,11 @@ COMMON_TEXTS = {
     "status.resolved": Text("Erledigt", "Resolved"),
     "notice.saved": Text("Die Kanzlei ist gespeichert.", "The firm is saved."),
     "notice.verified": Text("Die Prüfung ist gespeichert.", "The verification is saved."),
+    "notice.undone": Text("Die Prüfung ist zurückgenommen.", "The verification is undone."),
+    "notice.revoke_first": Text(
+        "Die Person ist freigeschaltet. Sperren Sie zuerst ihren Zugang.",
+        "The lawyer already has access. Revoke it first.",
+    ),
     "notice.revoke": Text("Der Zugang ist gesperrt.", "Access is revoked."),
     "notice.restore": Text("Die Sperre ist aufgehoben.", "Access is restored."),
     "notice.invite_cancelled": Text("Die Einladung ist zurückgezogen.", "The invite is cancelled."),

@@ -42,6 +42,7 @@ FIRM_TEXTS = {
         "The lawyer sees cases only once all three are verified. "
         "Admission and title are in the official register (Bundesweites Amtliches Anwaltsverzeichnis).",
     ),
+    "verification.undo": Text("Zurücknehmen", "Undo"),
     "verification.firm": Text("Kanzlei", "Firm"),
     "verification.firm.action": Text("Kanzlei bestätigen", "Verify firm"),
     "verification.bar-admission": Text("Anwaltszulassung", "Bar admission"),
@@ -54,7 +55,7 @@ FIRM_TEXTS = {
     "invites.empty": Text("Es gibt keine offene Einladung.", "There is no open invite."),
     "invite.issue": Text("Einladung erstellen", "Issue invite"),
     "invite.lead": Text(
-        "Mit dem Code tritt eine Person der Kanzlei {name} bei.", "With the code, one person joins {name}."
+        "Der Code gibt einer Person Zugang für {name}.", "The code lets one person join {name}."
     ),
     "invite.email": Text("Per E-Mail senden an (optional)", "Send by e-mail to (optional)"),
     "invite.email_hint": Text(
@@ -66,7 +67,7 @@ FIRM_TEXTS = {
         "Sie sehen diesen Code nur jetzt. Kopieren Sie ihn, bevor Sie die Seite verlassen.",
         "You see this code only now. Copy it before you leave the page.",
     ),
-    "invite.issued": Text("Erstellt am {date} um {time} Uhr", "Issued on {date} at {time}"),
+    "invite.issued": Text("Vom {date}, {time} Uhr", "Issued {date}, {time}"),
     "invite.expires": Text("Gilt für eine Person, bis {date}", "Valid for one person, until {date}"),
     "invite.mailed": Text("Wir haben den Code an {email} gesendet.", "We have sent the code to {email}."),
     "invite.mail_failed": Text(
