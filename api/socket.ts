@@ -25,6 +25,8 @@ export interface EventSocket {
   /** Connects, and reconnects with backoff until `close`. */
   open(): void;
   close(): void;
+  /** Replaces an open connection that has stopped responding. */
+  reconnect(): void;
   subscribe<Name extends EventName>(
     event: Name,
     listener: (frame: FrameOf<Name>) => void,
@@ -91,6 +93,7 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
   return {
     open,
     close,
+    reconnect: () => socket?.reconnect(),
     subscribe: (event, listener) =>
       addListener((frame) => {
         if (frame.event === event) listener(frame as FrameOf<typeof event>);

@@ -36,8 +36,10 @@ export interface DocumentState {
 export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseState>) {
   const { socket, adapters } = scope;
   const { client } = scope.api;
-  // Responses arrive in any order, so only the result of a case's latest request is stored.
-  const latestRequests = new Map<string, Promise<CaseDocuments>>();
+  // Responses arrive in any order. For each case that a screen has asked for since the start,
+  // this holds the index of the request whose result is stored.
+  const storedRequestIndexes = new Map<string, number>();
+  let requestCount = 0;
 
   async function fetchDocuments(caseId: string): Promise<CaseDocuments> {
     const path = { case_id: caseId };
@@ -59,10 +61,12 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
       documentsByCaseId: {},
 
       async loadDocuments(caseId) {
-        const request = fetchDocuments(caseId);
-        latestRequests.set(caseId, request);
-        const documents = await request;
-        if (latestRequests.get(caseId) !== request) return;
+        const requestIndex = ++requestCount;
+        if (!storedRequestIndexes.has(caseId)) storedRequestIndexes.set(caseId, 0);
+        const documents = await fetchDocuments(caseId);
+        const storedIndex = storedRequestIndexes.get(caseId);
+        if (storedIndex === undefined || storedIndex > requestIndex) return;
+        storedRequestIndexes.set(caseId, requestIndex);
         set({ documentsByCaseId: { ...get().documentsByCaseId, [caseId]: documents } });
       },
 
@@ -86,17 +90,17 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
 
   /** Reloads the documents if a screen has asked for them since the app started. */
   async function refreshDocuments(caseId: string): Promise<void> {
-    if (!latestRequests.has(caseId)) return;
+    if (!storedRequestIndexes.has(caseId)) return;
     await store.getState().loadDocuments(caseId).catch(ignoreApiError);
   }
 
   function removeDocuments(caseId: string): void {
-    latestRequests.delete(caseId);
+    storedRequestIndexes.delete(caseId);
     store.setState({ documentsByCaseId: omitKey(store.getState().documentsByCaseId, caseId) });
   }
 
   scope.onStart(() => [
-    socket.subscribeToResync(() => [...latestRequests.keys()].forEach(refreshDocuments)),
+    socket.subscribeToResync(() => [...storedRequestIndexes.keys()].forEach(refreshDocuments)),
     socket.subscribe('case:updated', ({ caseId }) => void refreshDocuments(caseId)),
     socket.subscribe('message:new', ({ message }) => {
       if (message.kind === 'document_request' || message.answeredRequestId) {
@@ -105,7 +109,7 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
     }),
     pruneRemovedCases(
       cases,
-      () => [...latestRequests.keys(), ...Object.keys(store.getState().documentsByCaseId)],
+      () => [...storedRequestIndexes.keys(), ...Object.keys(store.getState().documentsByCaseId)],
       removeDocuments,
     ),
   ]);

@@ -20,15 +20,15 @@ export function ChatHeader({ caseView }: { caseView: CaseView }) {
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
       <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />
       <View style={styles.content}>
-        <View style={styles.texts}>
           <Text variant="strong" numberOfLines={1}>
             {getAuthorName(t, caseView, isClient ? 'lawyer' : 'employee', null)}
           </Text>
+        <View style={styles.details}>
           <Text variant="small" color="textMuted" numberOfLines={1}>
             {isClient ? t(isOpen ? 'chat.verifiedFirm' : 'chat.firm') : t('chat.client')}
           </Text>
-        </View>
         {isOpen && <CountdownChip caseView={caseView} />}
+        </View>
       </View>
     </View>
   );
@@ -58,16 +58,16 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
     borderBottomWidth: 1,
   },
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  details: {
+    justifyContent: 'space-between',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 105 },
 });

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { fonts, sizes, spacing, useTheme } from '@/components/ui';
+
+const LINE_HEIGHT = 20;
+const MAX_FONT_SCALE = 2;
 
 interface MessageInputProps {
   value: string;
@@ -13,6 +16,7 @@ interface MessageInputProps {
 export function MessageInput(props: MessageInputProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
@@ -20,7 +24,7 @@ export function MessageInput(props: MessageInputProps) {
       aria-label={t('chat.input')}
       placeholder={t('chat.input')}
       multiline
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
@@ -28,6 +32,8 @@ export function MessageInput(props: MessageInputProps) {
       onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
+        // A multiline input can keep its height when its text is cleared from code.
+        !props.value && { height: sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1) },
         { color: colors.text, borderColor: isFocused ? colors.primary : colors.inputBorder },
       ]}
     />

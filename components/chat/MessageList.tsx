@@ -7,9 +7,9 @@ import type { CaseView, ChatMessage } from '@/api/generated';
 import { useCaseUploads } from '@/components/documents/useCaseUploads';
 import { IconButton, radius, shadows, spacing, useAsyncAction } from '@/components/ui';
 import { getFirstSequence } from '@/lib/messageRange';
-import { useChatHistoryStore } from '@/store';
+import { useChatHistoryStore, useOutboxStore } from '@/store';
 import type { Conversation } from '@/store/chat/history';
-import type { OutgoingMessage } from '@/store/chat/outbox';
+import { type OutgoingMessage, selectDelivery } from '@/store/chat/outbox';
 
 import { ChatIntro } from './ChatIntro';
 import { MessageRow } from './MessageRow';
@@ -42,10 +42,13 @@ export function MessageList({ caseView, conversation }: MessageListProps) {
   const lastReceived = messages.findLast(({ senderRole }) => senderRole !== ownRole);
   useReadMarker(caseId, lastReceived?.sequence ?? 0, isEndVisible);
 
-  const outgoingCount = outgoingMessages.length;
+  // Brings a message into view when it is sent, and again when its failure adds to its height.
+  const deliveryStatuses = useOutboxStore((state) =>
+    outgoingMessages.map(({ id }) => selectDelivery(state, id).status).join(),
+  );
   useEffect(() => {
-    if (outgoingCount > 0) listRef.current?.scrollToEnd();
-  }, [outgoingCount]);
+    if (deliveryStatuses) listRef.current?.scrollToEnd();
+  }, [deliveryStatuses]);
 
   const items = useMemo(() => [...messages, ...outgoingMessages], [messages, outgoingMessages]);
   const hasOlder = getFirstSequence(messages) > 1;

@@ -16,7 +16,7 @@ import {
 import { documentRequestSchema } from '@/lib/chat';
 import { useOutboxStore } from '@/store';
 
-const SUGGESTIONS = ['contract', 'warnings', 'payslips', 'insurance', 'powerOfAttorney'] as const;
+const SUGGESTIONS = ['contract', 'warnings', 'insurance', 'powerOfAttorney', 'payslips'] as const;
 
 interface DocumentRequestSheetProps {
   caseId: string;

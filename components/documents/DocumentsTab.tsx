@@ -20,7 +20,7 @@ export function DocumentsTab({ caseView }: { caseView: CaseView }) {
   return (
     <ScreenBody
       onRefresh={load.retry}
-      footer={!isClosed && <AddDocumentButton caseView={caseView} />}
+      footer={documents && !isClosed && <AddDocumentButton caseView={caseView} />}
     >
       {caseView.pages.length > 0 && (
         <Section title={t('documents.letter')}>

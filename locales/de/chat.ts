@@ -14,7 +14,6 @@ export const chat = {
   messages: 'Nachrichten',
   loadOlder: 'Ältere Nachrichten laden',
   jumpToLatest: 'Zur neuesten Nachricht',
-  newMessageFrom: 'Neue Nachricht von {{name}}',
   input: 'Nachricht',
   send: 'Senden',
   attach: 'Anhängen',

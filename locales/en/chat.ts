@@ -15,7 +15,6 @@ export const chat: typeof de.chat = {
   messages: 'Messages',
   loadOlder: 'Load older messages',
   jumpToLatest: 'Go to the latest message',
-  newMessageFrom: 'New message from {{name}}',
   input: 'Message',
   send: 'Send',
   attach: 'Attach',

@@ -17,7 +17,11 @@ export function sendWithAcknowledgement(
 
   return new Promise<ChatMessage>((resolve, reject) => {
     const fail = () => reject(new ApiError('network', `Message ${frame.id} was not acknowledged`));
-    const timeout = setTimeout(fail, ACKNOWLEDGEMENT_TIMEOUT_MS);
+    const timeout = setTimeout(() => {
+      fail();
+      // After a change of network the connection can be dead without having closed.
+      socket.reconnect();
+    }, ACKNOWLEDGEMENT_TIMEOUT_MS);
     signal.addEventListener('abort', fail);
     cleanups.push(
       () => clearTimeout(timeout),
