@@ -7,6 +7,7 @@ const START_ROUTES: Record<Access, string> = {
   signedOut: '/welcome',
   onboarding: '/onboarding',
   employee: '/home',
+  verification: '/verification',
   lawyer: '/pool',
 };
 

@@ -6,6 +6,8 @@ import { createOutboxStore } from './chat/outbox';
 import { createDateConfirmationStore } from './dateConfirmations';
 import { createDocumentStore } from './documents';
 import { createDraftStore } from './drafts/store';
+import { createFirmCaseStore } from './firmCases';
+import { createPoolStore } from './pool';
 
 /** Creates the stores that hold one account's data. Add each such store here. */
 export function createAccountStores(scope: AccountScope) {
@@ -25,6 +27,8 @@ export function createAccountStores(scope: AccountScope) {
     documents,
     outbox,
     drafts,
+    pool: createPoolStore(scope),
+    firmCases: createFirmCaseStore(scope),
   };
 }
 

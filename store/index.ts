@@ -12,6 +12,8 @@ import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
 import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
+import type { FirmCaseState } from './firmCases';
+import type { PoolState } from './pool';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
 import type { TodayState } from './today';
@@ -45,6 +47,14 @@ export function useDateConfirmationStore<Value>(
   selector: (state: DateConfirmationState) => Value,
 ): Value {
   return useStore(useAccountStores().dateConfirmations, selector);
+}
+
+export function usePoolStore<Value>(selector: (state: PoolState) => Value): Value {
+  return useStore(useAccountStores().pool, selector);
+}
+
+export function useFirmCaseStore<Value>(selector: (state: FirmCaseState) => Value): Value {
+  return useStore(useAccountStores().firmCases, selector);
 }
 
 export function useCaseStore<Value>(selector: (state: CaseState) => Value): Value {

@@ -11,6 +11,7 @@ import { createAccountScope, type Credentials } from './accountScope';
 import { createAccountStores, type AccountStores } from './accountStores';
 import type { Environment } from './environment';
 import { clearAccountData } from './persistence';
+import { watchRevocation } from './revocation';
 
 export interface PendingSignIn {
   email: string;
@@ -55,6 +56,7 @@ export function createSessionStore(environment: Environment) {
       scope.socket.subscribeToResync(synchronize),
       scope.socket.subscribe('account:updated', refresh),
       settings.subscribe(synchronize),
+      watchRevocation(store),
     ]);
     await scope.load();
 

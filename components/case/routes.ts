@@ -2,6 +2,11 @@ import { router } from 'expo-router';
 
 export type CaseTab = 'result' | 'chat' | 'documents';
 
+/** Returns the tab that a route parameter names, or the first one. */
+export function parseCaseTab(parameter: string | undefined): CaseTab {
+  return parameter === 'chat' || parameter === 'documents' ? parameter : 'result';
+}
+
 export function openCase(caseId: string, tab: CaseTab = 'result'): void {
   router.push({ pathname: '/cases/[caseId]', params: { caseId, tab } });
 }

@@ -21,11 +21,16 @@ export function GuardedStack() {
       <Stack.Protected guard={access === 'employee'}>
         <Stack.Screen name="(employee)" options={{ animation: 'fade' }} />
       </Stack.Protected>
+      <Stack.Protected guard={access === 'verification'}>
+        <Stack.Screen name="verification" options={{ animation: 'fade' }} />
+      </Stack.Protected>
       <Stack.Protected guard={access === 'lawyer'}>
         <Stack.Screen name="(lawyer)" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={access === 'employee' || access === 'lawyer'}>
         <Stack.Screen name="cases" />
+      </Stack.Protected>
+      <Stack.Protected guard={access !== 'signedOut' && access !== 'onboarding'}>
         <Stack.Screen name="settings" />
       </Stack.Protected>
     </Stack>

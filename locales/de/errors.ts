@@ -1,7 +1,7 @@
 /** One sentence per error code. A key is a request code or a field code, as the server or a form spells it. */
 export const errors = {
   // Requests
-  already_taken: 'Schon vergeben. Eine andere Kanzlei hat den Fall angenommen.',
+  already_taken: 'Schon vergeben. Jemand war schneller, oder der Fall wurde zurückgezogen.',
   camera_denied:
     'Die Kamera ist gesperrt. Erlauben Sie sie in den Einstellungen Ihres Telefons, oder wählen Sie ein Foto.',
   case_deleted: 'Dieser Fall wurde gelöscht.',
@@ -66,8 +66,10 @@ export const errors = {
   date_too_old: 'Das Datum liegt zu weit zurück.',
   date_year_invalid: 'Bitte prüfen Sie das Jahr und geben Sie es mit vier Ziffern an.',
   employment_start_implausible: 'Das passt nicht zum Tag der Kündigung. Bitte prüfen Sie das Jahr.',
+  handover_consent_required: 'Ohne Ihre Einwilligung können wir den Fall nicht übergeben.',
   invalid: 'Bitte prüfen Sie diese Angabe.',
   invalid_email: 'Bitte geben Sie eine vollständige E-Mail-Adresse ein.',
+  invalid_phone: 'Bitte geben Sie eine Telefonnummer mit Vorwahl ein, zum Beispiel 040 123456.',
   invalid_postcode: 'Eine Postleitzahl hat fünf Ziffern.',
   out_of_range: 'Dieser Wert ist zu groß oder zu klein.',
   protection_consent_required: 'Bitte willigen Sie ein, oder entfernen Sie Ihre Auswahl.',

@@ -2,7 +2,7 @@ import type * as de from '../de';
 
 export const errors: typeof de.errors = {
   // Requests
-  already_taken: 'Already taken. Another firm has accepted the case.',
+  already_taken: 'Already taken. Someone else was first, or the case was withdrawn.',
   camera_denied: 'The camera is blocked. Allow it in your phone’s settings, or choose a photo.',
   case_deleted: 'This case was deleted.',
   chat_closed: 'This chat doesn’t take new messages.',
@@ -58,8 +58,10 @@ export const errors: typeof de.errors = {
   date_too_old: 'The date is too far in the past.',
   date_year_invalid: 'Please check the year and enter it with four digits.',
   employment_start_implausible: 'This doesn’t fit the day of the dismissal. Please check the year.',
+  handover_consent_required: 'We cannot hand the case over without your consent.',
   invalid: 'Please check this entry.',
   invalid_email: 'Please enter a complete e-mail address.',
+  invalid_phone: 'Please enter a phone number with its area code, such as 040 123456.',
   invalid_postcode: 'A postcode has five digits.',
   out_of_range: 'This value is too large or too small.',
   protection_consent_required: 'Please give your consent, or remove your selection.',

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,53 +6,41 @@ import type { CaseView } from '@/api/generated';
 import { AnalysisGate } from '@/components/analysing/AnalysisGate';
 import { CaseLoader } from '@/components/case/CaseLoader';
 import { CaseMenu } from '@/components/case/CaseMenu';
+import { CaseTabFrame } from '@/components/case/CaseTabFrame';
 import { DeleteCaseDialog } from '@/components/case/DeleteCaseDialog';
-import type { CaseTab } from '@/components/case/routes';
+import { type CaseTab, parseCaseTab } from '@/components/case/routes';
 import { ChatTab } from '@/components/chat/ChatTab';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { LawyerCase } from '@/components/lawyer/case/LawyerCase';
 import { ResultTab } from '@/components/result/ResultTab';
-import { Header, ScreenFrame, SegmentedControl, type SegmentOption } from '@/components/ui';
+import { useSessionStore } from '@/store';
 
 export default function CaseScreen() {
   const { caseId, tab } = useLocalSearchParams<{ caseId: string; tab?: string }>();
+  const isLawyer = useSessionStore((state) => state.account?.role === 'lawyer');
+  if (isLawyer) return <LawyerCase caseId={caseId} tab={parseCaseTab(tab)} />;
   return (
     <AnalysisGate caseId={caseId}>
       <CaseLoader caseId={caseId}>
-        {(caseView) => <CaseTabs caseView={caseView} requestedTab={tab} />}
+        {(caseView) => <CaseTabs caseView={caseView} tab={parseCaseTab(tab)} />}
       </CaseLoader>
     </AnalysisGate>
   );
 }
 
-function CaseTabs({ caseView, requestedTab }: { caseView: CaseView; requestedTab?: string }) {
+function CaseTabs({ caseView, tab }: { caseView: CaseView; tab: CaseTab }) {
   const { t } = useTranslation();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const openDeleteDialog = () => setIsDeleteOpen(true);
 
-  const tabs: SegmentOption<CaseTab>[] = [
-    { value: 'result', label: t('caseScreen.tabs.result') },
-    { value: 'chat', label: t('caseScreen.tabs.chat'), count: caseView.unreadCount },
-    { value: 'documents', label: t('caseScreen.tabs.documents') },
-  ];
-  const tab = tabs.find(({ value }) => value === requestedTab)?.value ?? 'result';
-
-  const header = (
-    <Header
-      title={caseView.employerName ?? t('caseScreen.untitled')}
-      action={<CaseMenu caseView={caseView} onDelete={openDeleteDialog} />}
-    >
-      <SegmentedControl
-        kind="tabs"
-        label={t('caseScreen.tabs.label')}
-        options={tabs}
-        value={tab}
-        onChange={(value) => router.setParams({ tab: value })}
-      />
-    </Header>
-  );
-
   return (
-    <ScreenFrame header={header}>
+    <CaseTabFrame
+      title={caseView.employerName ?? t('caseScreen.untitled')}
+      menu={<CaseMenu caseView={caseView} onDelete={openDeleteDialog} />}
+      resultLabel={t('caseScreen.tabs.result')}
+      unreadCount={caseView.unreadCount}
+      tab={tab}
+    >
       {tab === 'result' && <ResultTab caseView={caseView} onDelete={openDeleteDialog} />}
       {tab === 'chat' && caseView.handover?.acceptedAt && <ChatTab caseView={caseView} />}
       {tab === 'documents' && <DocumentsTab caseView={caseView} />}
@@ -61,6 +49,6 @@ function CaseTabs({ caseView, requestedTab }: { caseView: CaseView; requestedTab
         isOpen={isDeleteOpen}
         onClose={() => setIsDeleteOpen(false)}
       />
-    </ScreenFrame>
+    </CaseTabFrame>
   );
 }

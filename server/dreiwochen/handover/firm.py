@@ -48,6 +48,12 @@ def get_firm_case(session: Session, lawyer: Identity, case_id: UUID) -> FirmCase
     return FirmCase.model_validate(row)
 
 
+def count_unread_messages(session: Session, lawyer: Identity) -> int:
+    """Count the messages in the firm's open cases that this lawyer has not read."""
+    open_cases = _select_firm_cases(lawyer).where(firm_cases.c.status == "accepted").subquery()
+    return int(session.scalar(select(func.sum(open_cases.c.unread_count))) or 0)
+
+
 def list_deleted_cases(session: Session, cursor: str | None, limit: int) -> CursorPage[DeletedCase]:
     sort_keys = (DeletedCaseNotice.deleted_at, DeletedCaseNotice.id)
     rows, next_cursor = fetch_page(

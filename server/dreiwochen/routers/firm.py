@@ -17,6 +17,10 @@ class CaseClosing(ApiModel):
     outcome: Outcome
 
 
+class FirmUnreadCount(ApiModel):
+    unread_count: int
+
+
 @router.get("/pool")
 def list_pool(
     lawyer: CurrentLawyer,
@@ -70,6 +74,12 @@ def list_firm_cases(
 def get_firm_case(case_id: UUID, lawyer: CurrentLawyer, context: AppContext) -> FirmCase:
     with context.database.open_session(lawyer) as session:
         return firm.get_firm_case(session, lawyer, case_id)
+
+
+@router.get("/firm/unread-count")
+def get_firm_unread_count(lawyer: CurrentLawyer, context: AppContext) -> FirmUnreadCount:
+    with context.database.open_session(lawyer) as session:
+        return FirmUnreadCount(unread_count=firm.count_unread_messages(session, lawyer))
 
 
 @router.get("/firm/deleted-cases")

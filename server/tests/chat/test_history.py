@@ -64,6 +64,19 @@ def test_each_lawyer_has_an_own_unread_count(scenario, employee, lawyer, case_id
     ] == [1, 3]
 
 
+def test_firm_unread_count_sums_the_open_cases(scenario, employee, lawyer, case_id):
+    send_messages(scenario, employee, case_id, 2)
+    send_messages(scenario, employee, scenario.create_accepted_case(employee, lawyer), 1)
+
+    assert lawyer.get("/firm/unread-count").json() == {"unreadCount": 3}
+
+
+def test_firm_unread_count_omits_the_cases_of_another_firm(scenario, employee, case_id):
+    send_messages(scenario, employee, case_id, 2)
+
+    assert scenario.create_lawyer().get("/firm/unread-count").json() == {"unreadCount": 0}
+
+
 def test_read_marker_never_moves_back(scenario, employee, lawyer, case_id):
     send_messages(scenario, lawyer, case_id, 2)
     mark_read(employee, case_id, 2)

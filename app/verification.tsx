@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { PendingVerification } from '@/components/lawyer/verification/PendingVerification';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  LogoHeader,
+  Screen,
+  StatusView,
+  useAsyncAction,
+} from '@/components/ui';
+import { useSessionStore } from '@/store';
+
+export default function VerificationScreen() {
+  const { t } = useTranslation();
+  const firm = useSessionStore((state) => state.account?.firm);
+  const refresh = useAsyncAction(useSessionStore((state) => state.refreshAccount));
+  const signOut = useAsyncAction(useSessionStore((state) => state.signOut));
+  if (!firm) return null;
+
+  const settingsButton = (
+    <IconButton
+      icon="settings"
+      tone="neutral"
+      label={t('lawyer.tabs.settings')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+
+  return (
+    <Screen header={<LogoHeader action={settingsButton} />} onRefresh={refresh.run}>
+      <ErrorNotice error={refresh.error ?? signOut.error} />
+      {firm.verificationStatus === 'revoked' ? (
+        <StatusView
+          icon="slash"
+          tone="neutral"
+          title={t('lawyer.verification.revokedTitle')}
+          message={t('lawyer.verification.revokedMessage', { firmName: firm.name })}
+        />
+      ) : (
+        <PendingVerification firm={firm} />
+      )}
+      <Button
+        label={t('lawyer.verification.signOut')}
+        variant="text"
+        isLoading={signOut.isPending}
+        onPress={signOut.run}
+      />
+    </Screen>
+  );
+}

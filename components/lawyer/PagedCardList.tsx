@@ -1,0 +1,114 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  ErrorNotice,
+  ErrorState,
+  radius,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  spacing,
+  useAsyncAction,
+  useRefreshControl,
+} from '@/components/ui';
+import { useConnectionStore } from '@/store';
+import type { PagedList } from '@/store/pagedList';
+
+const CARD_SKELETON_HEIGHT = 150;
+// Kept in place, the first card would hide a more urgent case that is inserted above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+interface PagedCardListProps<Item> {
+  list: PagedList<Item>;
+  /** Replaces the list's items. */
+  rows?: Item[];
+  renderItem: ListRenderItem<Item>;
+  header: ReactNode;
+  emptyState: ReactNode;
+}
+
+const getKey = ({ id }: { id: string }) => id;
+
+function CardGap() {
+  return <View style={styles.gap} />;
+}
+
+function CardSkeletons({ count }: { count: number }) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <Skeleton key={index} height={CARD_SKELETON_HEIGHT} borderRadius={radius.card} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** A tab's screen: a virtualised list that loads itself, with its loading, error and empty states. */
+export function PagedCardList<Item extends { id: string }>(props: PagedCardListProps<Item>) {
+  const { list, renderItem, header, emptyState } = props;
+  const { items, nextCursor, status, error, refresh, loadMore } = useStore(list);
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const refreshControl = useRefreshControl(refresh);
+  const retry = useAsyncAction(refresh);
+  const rows = props.rows ?? items;
+  const isLoaded = status === 'loaded';
+
+  useEffect(() => {
+    void refresh();
+  }, [refresh]);
+
+  return (
+    <Screen isScrollable={false} hasBottomInset={false}>
+      <FlashList
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={getKey}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {isLoaded && isOnline && <ErrorNotice error={error} onRetry={retry.run} />}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={(isLoaded || error) && styles.status}>
+            {isLoaded && emptyState}
+            {!isLoaded && !error && <CardSkeletons count={3} />}
+            {!isLoaded && error && (
+              <ErrorState error={error} onRetry={retry.run} isRetrying={retry.isPending} />
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          nextCursor ? (
+            <View style={styles.footer}>
+              {error ? (
+                <ErrorNotice error={error} onRetry={loadMore} />
+              ) : (
+                <CardSkeletons count={1} />
+              )}
+            </View>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  status: { paddingTop: 56 },
+  gap: { height: spacing.md },
+  footer: { paddingTop: spacing.md },
+});

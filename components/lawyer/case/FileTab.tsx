@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CaseView } from '@/api/generated';
+import { CaseBanner } from '@/components/case/CaseBanner';
+import { openFacts } from '@/components/case/routes';
+import { AnswerCards } from '@/components/correction/AnswerCards';
+import { EstimateCard } from '@/components/result/EstimateCard';
+import { AttackPointSection, CheckSection } from '@/components/result/FindingSections';
+import { OtherDocumentCard } from '@/components/result/OtherDocumentCard';
+import {
+  Button,
+  ErrorNotice,
+  Footnote,
+  ListGroup,
+  ListRow,
+  Notice,
+  ScreenBody,
+  Section,
+} from '@/components/ui';
+import { useCaseStore, useConnectionStore } from '@/store';
+
+import { ClientSection } from './ClientSection';
+import { CloseCaseSheet } from './CloseCaseSheet';
+import { ClosingNotice } from './ClosingNotice';
+import { CorrectionNotice, CorrectionSection } from './CorrectionSection';
+
+export function FileTab({ caseView }: { caseView: CaseView }) {
+  const { t } = useTranslation();
+  const { id, analysis, handover, correctedAt, pages, omittedPageCount } = caseView;
+  const [isClosingOpen, setIsClosingOpen] = useState(false);
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const loadCase = useCaseStore((state) => state.loadCase);
+  const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
+  const isOpen = caseView.status === 'accepted';
+
+  const footer = isOpen && (
+    <Button label={t('lawyer.closing.title')} onPress={() => setIsClosingOpen(true)} />
+  );
+
+  return (
+    <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
+      {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
+      {isOpen ? <CaseBanner caseView={caseView} /> : <ClosingNotice caseView={caseView} />}
+      {correctedAt && <CorrectionNotice correctedAt={correctedAt} />}
+      {handover && <ClientSection handover={handover} />}
+      <Section title={t('facts.clientAnswers')}>
+        <AnswerCards caseView={caseView} canCorrect={false} />
+      </Section>
+      <Section title={t('lawyer.file.letter')}>
+        <ListGroup>
+          <ListRow
+            icon="file-text"
+            title={t('lawyer.file.pageCount', { count: pages.length })}
+            subtitle={t('lawyer.file.showPages')}
+            onPress={() => router.setParams({ tab: 'documents' })}
+          />
+          {analysis && (
+            <ListRow
+              icon="list"
+              title={t('lawyer.file.facts')}
+              subtitle={t('lawyer.file.factsHint')}
+              onPress={() => openFacts(id)}
+            />
+          )}
+        </ListGroup>
+        {omittedPageCount > 0 && (
+          <Notice
+            tone="unclear"
+            message={t('lawyer.file.omittedPages', { count: omittedPageCount })}
+          />
+        )}
+      </Section>
+      <CorrectionSection caseView={caseView} />
+      <OtherDocumentCard caseView={caseView} />
+      {analysis ? (
+        <>
+          <AttackPointSection caseId={id} analysis={analysis} />
+          <CheckSection caseId={id} analysis={analysis} />
+          <EstimateCard analysis={analysis} />
+          <Footnote>{t('lawyer.file.disclaimer')}</Footnote>
+        </>
+      ) : (
+        <Notice title={t('result.noAnalysisTitle')} message={t('lawyer.file.noAnalysis')} />
+      )}
+      <CloseCaseSheet
+        caseView={caseView}
+        isOpen={isOpen && isClosingOpen}
+        onClose={() => setIsClosingOpen(false)}
+      />
+    </ScreenBody>
+  );
+}

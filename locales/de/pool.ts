@@ -1,0 +1,37 @@
+export const pool = {
+  title: 'Offene Fälle',
+  regions_one: 'Region {{regions}}',
+  regions_other: 'Regionen {{regions}}',
+  order: { running: 'kürzeste Frist zuerst', expired: 'zuletzt abgelaufene zuerst' },
+  lists: { label: 'Stand der Klagefrist', running: 'Frist läuft', expired: 'Abgelaufen' },
+  lateAdmission:
+    'Hier ist die Klagefrist abgelaufen. Die nachträgliche Zulassung nach § 5 KSchG kann noch möglich sein.',
+  dateAndRegion: '{{date}} · Region {{region}}',
+  checks: {
+    notice_period: 'Kündigungsfrist',
+    authority: 'Vollmacht',
+    social_selection: 'Sozialauswahl',
+    works_council: 'Betriebsrat',
+    written_form: 'Schriftform',
+  },
+  noFindings: 'Kein Formfehler erkannt',
+  unreadable: 'Schreiben nicht lesbar',
+  otherDocument: 'Nicht als Kündigung erkannt',
+  estimates: {
+    high: 'Aussicht hoch',
+    medium: 'Aussicht mittel',
+    low: 'Aussicht gering',
+    none: 'Ohne Einschätzung',
+  },
+  noSeverance: 'Ohne Abfindungsspanne',
+  readAfterAccepting: 'Einsicht nach Annahme',
+  accept: 'Annehmen',
+  acceptCase: 'Annehmen: Frist {{date}}, Region {{region}}',
+  taken: 'Schon vergeben',
+  listChanged:
+    'Die Liste hat sich gerade geändert. Bitte prüfen Sie den Fall und tippen Sie erneut.',
+  unconfirmed:
+    'Keine Antwort vom Server. Falls die Annahme angekommen ist, steht der Fall unter „Mandate“.',
+  emptyTitles: { running: 'Gerade wartet kein Fall', expired: 'Keine abgelaufenen Fälle' },
+  emptyMessage: 'Neue Fälle aus Ihren Regionen erscheinen hier von selbst.',
+};

@@ -1,0 +1,103 @@
+import type * as de from '../de';
+
+export const lawyer: typeof de.lawyer = {
+  tabs: {
+    pool: 'Pool',
+    mandates: 'Mandates',
+    mandatesWithNews: 'Mandates, {{count}} new',
+    settings: 'Settings',
+    file: 'File',
+  },
+  labels: {
+    client: 'Client',
+    opponent: 'Opposing party',
+    reference: 'Case number',
+    deadline: 'Filing deadline',
+    acceptedOn: 'Accepted on',
+    deletedOn: 'Deleted on',
+  },
+  unknownEmployer: 'Employer not stated',
+  toMandates: 'Go to the mandates',
+  conflict: {
+    title: 'Is there a conflict of interest?',
+    message:
+      'Check both parties against your mandates (§ 43a(4) BRAO). The file opens only after that.',
+    unknownEmployer:
+      'You will see the employer only in the letter. If that reveals a conflict, close the case with “No mandate”.',
+    clear: 'No conflict, open the file',
+    report: 'There is a conflict',
+    confirmTitle: 'Close without a mandate?',
+    confirmMessage:
+      'The file stays closed to your firm. {{clientName}} learns only that there is no mandate, and can hand the case over again at once.',
+    confirm: 'Close without a mandate',
+  },
+  declined: {
+    title: 'Closed without a mandate',
+    message: 'Your firm has not seen the file. The case can be handed over to another firm.',
+  },
+  deleted: {
+    title: 'Client deleted case',
+    message:
+      'The file, chat and documents are deleted here. That does not end a mandate. Your own file copy is what counts.',
+  },
+  file: {
+    postcode: 'Postcode {{postcode}}',
+    postcodeWithoutPhone: 'Postcode {{postcode}} · no phone number',
+    call: 'Call',
+    cannotCall: 'This device cannot start a call.',
+    note: 'Handover note',
+    letter: 'The letter',
+    pageCount_one: '{{count}} page',
+    pageCount_other: '{{count}} pages',
+    showPages: 'View in Documents',
+    facts: 'Facts that were read',
+    factsHint: 'With their passages in the letter',
+    omittedPages_one: 'One page of the PDF is missing here. Request it in full if you need it.',
+    omittedPages_other:
+      '{{count}} pages of the PDF are missing here. Request it in full if you need it.',
+    corrections: 'Corrected by the client',
+    correctedBeforeAcceptance: 'Before you accepted, and unchanged since.',
+    correctedOn: 'Details changed on {{date}} at {{time}}',
+    correctedMessage: 'The deadline and checks were recomputed. Please check your deadline diary.',
+    noAnalysis: 'The letter was not machine-readable. The deadline rests on the day of receipt.',
+    disclaimer: 'Automated first assessment. Please verify receipt and deadline yourself.',
+    closedOn: 'Closed on {{date}}. Filing deadline: {{deadline}}.',
+  },
+  closing: {
+    title: 'Close case',
+    outcome: 'Outcome',
+    consequence:
+      'The client is told the outcome. The chat stays readable but takes no more messages. This cannot be undone.',
+    deadlineRunning:
+      'The filing deadline is still running, and no claim is recorded. The case can be handed over again only after “No mandate”.',
+    confirm: 'Close for good',
+    done: 'Case closed',
+  },
+  outcomes: {
+    settled: { label: 'Settled', description: 'Agreement with the employer' },
+    court: { label: 'Court', description: 'Pursued or decided in court' },
+    withdrawn: { label: 'Withdrawn', description: 'No longer pursued' },
+    no_mandate: { label: 'No mandate', description: 'The case can be handed over again' },
+  },
+  verification: {
+    title: 'Verification pending',
+    message:
+      'We verify your admission before you see any case. This page then switches to the pool by itself.',
+    nameMissing:
+      'We verify your admission before you see any case. We still need your name for that.',
+    name: 'Your name',
+    nameHint: 'As in the register of lawyers. Your clients see it too.',
+    saveName: 'Save name',
+    nameSaved: 'Name saved',
+    firm: 'Firm',
+    barAdmission: 'Bar admission',
+    specialistTitle: 'Specialist title',
+    specialistField: 'Employment law',
+    verified: 'Verified',
+    pending: 'Pending',
+    signOut: 'Sign out',
+    revokedTitle: 'Access revoked',
+    revokedMessage:
+      'You no longer have access to the cases of {{firmName}}. Files, chats and downloads have been deleted from this device. If this is a mistake, contact us. The address is in the legal notice.',
+  },
+};

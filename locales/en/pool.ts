@@ -1,0 +1,38 @@
+import type * as de from '../de';
+
+export const pool: typeof de.pool = {
+  title: 'Open cases',
+  regions_one: 'Region {{regions}}',
+  regions_other: 'Regions {{regions}}',
+  order: { running: 'nearest deadline first', expired: 'most recently expired first' },
+  lists: { label: 'State of the filing deadline', running: 'Running', expired: 'Expired' },
+  lateAdmission:
+    'The filing deadline of these cases has passed. Late admission under § 5 KSchG may still be possible.',
+  dateAndRegion: '{{date}} · Region {{region}}',
+  checks: {
+    notice_period: 'Notice period',
+    authority: 'Authority',
+    social_selection: 'Social selection',
+    works_council: 'Works council',
+    written_form: 'Written form',
+  },
+  noFindings: 'No formal flaw found',
+  unreadable: 'Letter not readable',
+  otherDocument: 'Not recognised as a dismissal',
+  estimates: {
+    high: 'High chances',
+    medium: 'Medium chances',
+    low: 'Low chances',
+    none: 'No assessment',
+  },
+  noSeverance: 'No severance range',
+  readAfterAccepting: 'Read it after accepting',
+  accept: 'Accept',
+  acceptCase: 'Accept: deadline {{date}}, region {{region}}',
+  taken: 'Already taken',
+  listChanged: 'The list has just changed. Please check the case and tap again.',
+  unconfirmed:
+    'No answer from the server. If your acceptance arrived, the case is under “Mandates”.',
+  emptyTitles: { running: 'No case is waiting', expired: 'No expired cases' },
+  emptyMessage: 'New cases from your regions appear here by themselves.',
+};

@@ -1,0 +1,168 @@
+import { ApiError, ignoreApiError, toApiError } from '@/api/errors';
+import * as sdk from '@/api/generated';
+import type { CaseClosing, DeletedCase, FirmCase } from '@/api/generated';
+
+import type { AccountScope } from './accountScope';
+import { createCoalescedTask } from './coalescedTask';
+import { createPagedList, type PagedList } from './pagedList';
+import { createPersistedStore } from './persistence';
+
+export interface FirmCaseFilter {
+  search: string;
+  mine: boolean;
+}
+
+interface FirmCaseEntry {
+  firmCase?: FirmCase;
+  /** Why the last load failed. Its code is `case_deleted` if the client has just deleted the case. */
+  error?: ApiError;
+}
+
+export interface FirmCaseState {
+  openList: PagedList<FirmCase>;
+  closedList: PagedList<FirmCase>;
+  deletedList: PagedList<DeletedCase>;
+  filter: FirmCaseFilter;
+  /** The cases that a screen has opened. */
+  entriesById: Record<string, FirmCaseEntry | undefined>;
+  /** This lawyer's unread messages in all open cases, whatever the filter. */
+  unreadCount: number;
+  /** The `deletedAt` of the latest deletion that this lawyer has seen. */
+  seenDeletionTime: string | null;
+  changeFilter(changes: Partial<FirmCaseFilter>): void;
+  /** Never rejects; a failure sets the entry's `error`. */
+  loadFirmCase(caseId: string): Promise<void>;
+  loadUnreadCount(): Promise<void>;
+  storeFirmCase(firmCase: FirmCase): void;
+  clearConflict(caseId: string): Promise<void>;
+  closeCase(caseId: string, outcome: CaseClosing['outcome']): Promise<void>;
+  markDeletionsSeen(): void;
+  reset(): void;
+}
+
+const EMPTY_FILTER: FirmCaseFilter = { search: '', mine: false };
+
+export function createFirmCaseStore(scope: AccountScope) {
+  const { client } = scope.api;
+  const createList = (status: FirmCase['status']): PagedList<FirmCase> =>
+    createPagedList((query) =>
+      sdk.listFirmCases({ client, query: { ...query, ...store.getState().filter, status } }),
+    );
+  const openList = createList('accepted');
+  const closedList = createList('closed');
+  const deletedList = createPagedList((query) => sdk.listDeletedCases({ client, query }));
+  const unreadCountTask = createCoalescedTask(() => store.getState().loadUnreadCount());
+  // A load applies its result only if no later load or write has begun for the same case.
+  const latestRequests = new Map<string, symbol>();
+
+  function setEntry(caseId: string, entry: FirmCaseEntry): void {
+    latestRequests.delete(caseId);
+    store.setState(({ entriesById }) => ({ entriesById: { ...entriesById, [caseId]: entry } }));
+  }
+
+  function invalidateLists(): void {
+    openList.getState().invalidate();
+    closedList.getState().invalidate();
+    unreadCountTask.schedule();
+  }
+
+  function reloadCase({ caseId }: { caseId: string }): void {
+    const { entriesById, loadFirmCase } = store.getState();
+    invalidateLists();
+    if (entriesById[caseId]) void loadFirmCase(caseId);
+  }
+
+  function handleDeletion({ caseId }: { caseId: string }): void {
+    const error = new ApiError('case_deleted', `Case ${caseId} was deleted`, { status: 404 });
+    setEntry(caseId, { error });
+    invalidateLists();
+    deletedList.getState().invalidate();
+  }
+
+  function handleResync(): void {
+    invalidateLists();
+    deletedList.getState().invalidate();
+    Object.keys(store.getState().entriesById).forEach((caseId) => reloadCase({ caseId }));
+  }
+
+  const store = createPersistedStore<FirmCaseState>(
+    scope,
+    { name: 'firmCases', version: 1, persistedKeys: ['seenDeletionTime'] },
+    (set, get) => ({
+      openList,
+      closedList,
+      deletedList,
+      filter: EMPTY_FILTER,
+      entriesById: {},
+      unreadCount: 0,
+      seenDeletionTime: null,
+
+      changeFilter(changes) {
+        set({ filter: { ...get().filter, ...changes } });
+        openList.getState().invalidate();
+        closedList.getState().invalidate();
+      },
+
+      async loadFirmCase(caseId) {
+        const request = Symbol(caseId);
+        latestRequests.set(caseId, request);
+        const entry = await sdk.getFirmCase({ client, path: { case_id: caseId } }).then(
+          ({ data }): FirmCaseEntry => ({ firmCase: data }),
+          (thrown: unknown): FirmCaseEntry => {
+            const error = toApiError(thrown);
+            return error.isTransient ? { ...get().entriesById[caseId], error } : { error };
+          },
+        );
+        if (latestRequests.get(caseId) === request) setEntry(caseId, entry);
+      },
+
+      loadUnreadCount: () =>
+        sdk
+          .getFirmUnreadCount({ client })
+          .then(({ data }) => void set({ unreadCount: data.unreadCount }), ignoreApiError),
+
+      storeFirmCase(firmCase) {
+        setEntry(firmCase.id, { firmCase });
+        invalidateLists();
+      },
+
+      async clearConflict(caseId) {
+        const { data } = await sdk.clearConflict({ client, path: { case_id: caseId } });
+        get().storeFirmCase(data);
+      },
+
+      async closeCase(caseId, outcome) {
+        const path = { case_id: caseId };
+        const { data } = await sdk.closeCase({ client, path, body: { outcome } });
+        get().storeFirmCase(data);
+      },
+
+      markDeletionsSeen() {
+        const [latestDeletion] = deletedList.getState().items;
+        if (latestDeletion) set({ seenDeletionTime: latestDeletion.deletedAt });
+      },
+
+      reset() {
+        [openList, closedList, deletedList].forEach((list) => list.getState().reset());
+        unreadCountTask.cancel();
+        latestRequests.clear();
+        set({ filter: EMPTY_FILTER, entriesById: {}, unreadCount: 0 });
+      },
+    }),
+  );
+
+  scope.onStart(() => {
+    const { role, socket } = scope;
+    if (role !== 'lawyer') return [];
+    return [
+      socket.subscribeToResync(handleResync),
+      socket.subscribe('case:accepted', reloadCase),
+      socket.subscribe('case:updated', reloadCase),
+      socket.subscribe('case:deleted', handleDeletion),
+      socket.subscribe('message:new', invalidateLists),
+      socket.subscribe('message:read', (frame) => frame.readerRole === role && invalidateLists()),
+      store.getState().reset,
+    ];
+  });
+  return store;
+}

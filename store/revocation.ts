@@ -1,0 +1,24 @@
+import type { StoreApi } from 'zustand';
+
+import { selectAccess } from './access';
+import type { SessionState } from './session';
+
+function dropClientData({ accountStores }: SessionState): void {
+  const { scope, cases, pool, firmCases } = accountStores;
+  const { casesById, removeCase } = cases.getState();
+  // The chat and document stores drop their data of each case that is removed.
+  Object.keys(casesById).forEach((caseId) => removeCase(caseId));
+  pool.getState().reset();
+  firmCases.getState().reset();
+  void scope.adapters.files.clearDownloads();
+}
+
+/** Deletes all client data from the phone of a lawyer who is not, or no longer, verified. */
+export function watchRevocation(session: StoreApi<SessionState>): () => void {
+  function handleSession(state: SessionState): void {
+    if (selectAccess(state) === 'verification') dropClientData(state);
+  }
+
+  handleSession(session.getState());
+  return session.subscribe(handleSession);
+}
