@@ -38,6 +38,7 @@ export function FactRow({ caseId, analysis, topic, canCorrect }: FactRowProps) {
           ? { label: t(isChanged ? 'facts.corrected' : 'facts.confirmed'), tone: 'unclear' }
           : undefined
       }
+      isBadgeBesideTitle
       onPress={canCorrect || hasEvidence ? () => openTopic(caseId, topic.code) : undefined}
     />
   );

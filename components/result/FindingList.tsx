@@ -27,6 +27,7 @@ export function FindingList({ caseId, analysis, findings }: FindingListProps) {
             tone={tone}
             title={finding.title}
             subtitle={finding.summary}
+            isBadgeBesideTitle
             badge={
               'verdict' in finding ? { label: t(`result.verdict.${verdict}`), tone } : undefined
             }

@@ -16,6 +16,8 @@ export interface ListRowProps {
   tone?: Tone;
   titleColor?: ColorName;
   badge?: BadgeProps;
+  /** Sets the badge on the title's line, which leaves a long subtitle the full width. */
+  isBadgeBesideTitle?: boolean;
   /** Shown at the end of the row. It must not be a control if the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -56,16 +58,19 @@ function ListRowContent(props: ListRowProps) {
       {icon && <IconTile icon={icon} tone={tone} isLoading={props.isLoading} />}
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <View style={!isLargeText && styles.inlineTexts}>
-          <Text variant="strong" color={titleColor}>
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text variant="strong" color={titleColor} style={styles.title}>
+              {title}
+            </Text>
+            {badge && props.isBadgeBesideTitle && <Badge {...badge} />}
+          </View>
           {subtitle ? (
             <Text variant="small" color="textMuted">
               {subtitle}
             </Text>
           ) : null}
         </View>
-        {badge && <Badge {...badge} />}
+        {badge && !props.isBadgeBesideTitle && <Badge {...badge} />}
       </View>
       {trailing}
       {props.hasChevron && <Icon name={getChevronIcon(props.isExpanded)} color="textMuted" />}
@@ -78,5 +83,13 @@ const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'flex-start', columnGap: spacing.sm, rowGap: spacing.xs },
   // The badge wraps below the texts when they would get less than `flexBasis`.
   inlineContent: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -39,7 +39,7 @@ def render_report(
         severance_basis=_render_severance_basis(answers, facts, assessment.service_months, locale),
         earliest_end_date=assessment.earliest_end_date,
         attack_points=attack_points,
-        notes=_render_notes(note_codes, assessment.deadline_date, attack_points, locale),
+        notes=_render_notes(note_codes, assessment, attack_points, locale),
         received_date_question=_render_received_date_question(
             answers.received_date, facts.notice_date, locale
         ),
@@ -107,17 +107,22 @@ def _list_overdue_notes(
 
 def _render_notes(
     note_codes: Sequence[NoteCode],
-    deadline_date: date,
+    assessment: Assessment,
     attack_points: Sequence[ReportAttackPoint],
     locale: Locale,
 ) -> list[ReportNote]:
     parameters = {
-        "late_admission_limit": format_long_date(compute_late_admission_limit(deadline_date), locale),
+        "late_admission_limit": format_long_date(
+            compute_late_admission_limit(assessment.deadline_date), locale
+        ),
         "further_points": ", ".join(
             point.title for point in attack_points if point.code in get_args(FurtherPointCode)
         ),
     }
-    return [ReportNote(code=code, text=notes.NOTES[code].render(locale, **parameters)) for code in note_codes]
+    texts = {code: notes.NOTES[code].render(locale, **parameters) for code in note_codes}
+    if assessment.success_estimate == "low" and "reason_not_checked" in texts:
+        texts["reason_not_checked"] += " " + notes.LOW_ESTIMATE_REMINDER.render(locale)
+    return [ReportNote(code=code, text=text) for code, text in texts.items()]
 
 
 def _render_received_date_question(

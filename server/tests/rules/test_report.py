@@ -124,6 +124,13 @@ def test_issue_becomes_an_attack_point_with_the_evidence_of_its_check():
     )
 
 
+@pytest.mark.parametrize(("effective_date", "is_expected"), [("2027-12-31", True), ("2027-02-28", False)])
+def test_only_a_low_estimate_is_called_no_reason_to_miss_the_deadline(effective_date, is_expected):
+    notes = build_report(effective_date=effective_date).notes
+
+    assert any("no reason to let the deadline pass" in note.text for note in notes) is is_expected
+
+
 def test_low_estimate_is_labelled_as_formal():
     assert build_report().estimate_label == "Low on formal points"
 

@@ -7,13 +7,13 @@ NOTES: dict[NoteCode, Text] = {
     "late_admission": Text(
         de="Die Klagefrist ist abgelaufen. Waren Sie ohne Schuld an der Klage gehindert, kann das Gericht "
         "sie nachträglich zulassen. Beantragen Sie das binnen zwei Wochen, nachdem das Hindernis "
-        "weggefallen ist, spätestens am {late_admission_limit} (§ 5 KSchG). Die Frist kann auch noch "
+        "weggefallen ist, spätestens am {late_admission_limit} (§ 5 KSchG).\n\nDie Frist kann auch noch "
         "laufen: nach einem Feiertag Ihres Bundeslandes, ohne unterschriebenes Original oder wenn Ihnen "
         "eine nötige Entscheidung einer Behörde nicht mitgeteilt wurde (§ 4 Satz 4 KSchG). Lassen Sie "
         "das sofort anwaltlich prüfen.",
         en="The filing deadline has passed. If you were kept from filing through no fault of your own, the "
         "court can admit a late claim. Request that within two weeks after the obstacle ends, and by "
-        "{late_admission_limit} at the latest (§ 5 KSchG). The period may also still be running: after "
+        "{late_admission_limit} at the latest (§ 5 KSchG).\n\nThe period may also still be running: after "
         "a holiday in your federal state, without a signed original, or if a required official decision "
         "was not notified to you (§ 4 Satz 4 KSchG). Have a lawyer check this at once.",
     ),
@@ -31,10 +31,9 @@ NOTES: dict[NoteCode, Text] = {
     ),
     "reason_not_checked": Text(
         de="Meist entscheidet der Kündigungsgrund den Fall. Ihr Arbeitgeber muss ihn beweisen. Wir haben "
-        "ihn nicht geprüft. Auch eine geringe Einschätzung ist kein Grund, die Frist verstreichen zu "
-        "lassen.",
+        "ihn nicht geprüft.",
         en="The reason for the dismissal usually decides the case. Your employer must prove it. We did not "
-        "test it. Even a low estimate is no reason to let the deadline pass.",
+        "test it.",
     ),
     "severance_not_guaranteed": Text(
         de="Die Abfindung ist eine Faustformel, brutto. Einen Anspruch gibt es nur in Sonderfällen, etwa "
@@ -58,6 +57,11 @@ NOTES: dict[NoteCode, Text] = {
     ),
 }
 
+# Follows the note reason_not_checked if the estimate is low.
+LOW_ESTIMATE_REMINDER = Text(
+    de="Auch eine geringe Einschätzung ist kein Grund, die Frist verstreichen zu lassen.",
+    en="Even a low estimate is no reason to let the deadline pass.",
+)
 RECEIVED_DATE_QUESTION = Text(
     de="Das Schreiben trägt das Datum {notice_date}. Haben Sie es wirklich am {received_date} erhalten? Es "
     "zählt der Tag der Übergabe oder der Tag, an dem es im Briefkasten lag, auch bei Urlaub oder "
