@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
-import { Badge, IconTile, spacing, Text, useTheme } from '@/components/ui';
+import { Badge, IconTile, spacing, Text, useIsShortScreen, useTheme } from '@/components/ui';
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
@@ -15,19 +15,20 @@ export function ChatHeader({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isClient = useOwnRole() === 'employee';
+  const isShortScreen = useIsShortScreen();
   const isOpen = caseView.status === 'accepted';
   return (
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
-      <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />
+      {!isShortScreen && <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />}
       <View style={styles.content}>
-          <Text variant="strong" numberOfLines={1}>
-            {getAuthorName(t, caseView, isClient ? 'lawyer' : 'employee', null)}
-          </Text>
+        <Text variant="strong" numberOfLines={1}>
+          {getAuthorName(t, caseView, isClient ? 'lawyer' : 'employee', null)}
+        </Text>
         <View style={styles.details}>
           <Text variant="small" color="textMuted" numberOfLines={1}>
             {isClient ? t(isOpen ? 'chat.verifiedFirm' : 'chat.firm') : t('chat.client')}
           </Text>
-        {isOpen && <CountdownChip caseView={caseView} />}
+          {isOpen && <CountdownChip caseView={caseView} />}
         </View>
       </View>
     </View>

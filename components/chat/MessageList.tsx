@@ -73,12 +73,17 @@ export function MessageList({ caseView, conversation }: MessageListProps) {
     );
   }
 
+  /** The keyboard and a growing composer shrink the list from below. */
+  function keepEndVisible(): void {
+    if (isEndVisible) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   function trackEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     setIsEndVisible(contentSize.height - contentOffset.y - layoutMeasurement.height < END_DISTANCE);
   }
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         aria-label={t('chat.messages')}

@@ -19,6 +19,7 @@ export function DocumentsTab({ caseView }: { caseView: CaseView }) {
 
   return (
     <ScreenBody
+      isFooterRaised
       onRefresh={load.retry}
       footer={documents && !isClosed && <AddDocumentButton caseView={caseView} />}
     >

@@ -19,13 +19,16 @@ export function PageGrid({ caseView }: { caseView: CaseView }) {
   const { colors } = useTheme();
   const language = useLanguage();
   const isOwner = useOwnRole() === 'employee';
-  const uploader = isOwner ? t('chat.you') : getAuthorName(t, caseView, 'employee', null);
+  // A name and a date do not fit on one line under a thumbnail.
+  const uploader = isOwner
+    ? `${t('chat.you')} · `
+    : `${getAuthorName(t, caseView, 'employee', null)}\n`;
 
   return (
     <View style={styles.grid}>
       {caseView.pages.map(({ id, rotation, createdAt }, index) => {
         const title = t('documents.page', { number: index + 1 });
-        const details = `${uploader} · ${formatDate(createdAt, language, 'short')}`;
+        const details = uploader + formatDate(createdAt, language, 'short');
         return (
           <Touchable
             key={id}

@@ -19,7 +19,7 @@ export const chat = {
   attach: 'Anhängen',
   removeFile: 'Anhang entfernen',
   tooLong: 'Zu lang. Bitte kürzen oder aufteilen.',
-  offline: 'Senden geht wieder, sobald Sie online sind. Ihr Text bleibt gespeichert.',
+  offline: 'Senden geht nur online. Ihr Text bleibt erhalten.',
   closed: 'Der Fall ist abgeschlossen. Sie können den Chat weiter lesen.',
   sending: 'Wird gesendet …',
   uploading: 'Wird hochgeladen … {{percent}} %',

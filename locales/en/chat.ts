@@ -20,7 +20,7 @@ export const chat: typeof de.chat = {
   attach: 'Attach',
   removeFile: 'Remove attachment',
   tooLong: 'Too long. Please shorten or split it.',
-  offline: 'You can send again once you are online. Your text is kept.',
+  offline: 'You can only send online. Your text is kept.',
   closed: 'The case is closed. You can still read the chat.',
   sending: 'Sending …',
   uploading: 'Uploading … {{percent}}%',
