@@ -1,9 +1,12 @@
 import { fitSize, type Point, rotateSize, type Size } from './zoom';
 
-/** The share of the viewport that a passage may fill. */
-const PASSAGE_FILL = 0.86;
-/** A short passage is shown with at least this share of the page's width, for context. */
-const MIN_VISIBLE_WIDTH = 0.6;
+/** x and y, as the API sends them. */
+type Corner = readonly [number, number];
+
+/** The share of the viewport's height that the passages may fill. */
+const MAX_HEIGHT_SHARE = 0.86;
+/** The text column, as fractions of the page's width. It stays in view, so that whole lines can be read. */
+const TEXT_COLUMN = [0.1, 0.9];
 
 function getExtent(values: number[]) {
   const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
@@ -11,21 +14,34 @@ function getExtent(values: number[]) {
 }
 
 /**
- * Returns the centre of `corners` and the zoom at which all of them are in view.
- * `corners` are fractions of the stored page before `rotation`; scale 1 fits the page into `viewport`.
+ * Returns the point and the zoom at which all `corners` are in view, with the lines around them.
+ * Positions are fractions of the stored page before `rotation`; scale 1 fits the page into `viewport`.
  */
 export function computePassageFocus(
-  corners: readonly (readonly [number, number])[],
+  corners: Corner[],
   page: Size & { rotation: number },
   viewport: Size,
 ): Point & { scale: number } {
-  const horizontal = getExtent(corners.map(([x]) => x));
-  const vertical = getExtent(corners.map(([, y]) => y));
-  const passage = rotateSize({ width: horizontal.length, height: vertical.length }, page.rotation);
+  const isSideways = page.rotation % 180 !== 0;
+  const horizontal = getExtent([...corners.map(([x]) => x), ...(isSideways ? [] : TEXT_COLUMN)]);
+  const vertical = getExtent([...corners.map(([, y]) => y), ...(isSideways ? TEXT_COLUMN : [])]);
+  const area = rotateSize({ width: horizontal.length, height: vertical.length }, page.rotation);
   const fittedPage = fitSize(rotateSize(page, page.rotation), viewport);
   const scale = Math.min(
-    viewport.width / (Math.max(passage.width / PASSAGE_FILL, MIN_VISIBLE_WIDTH) * fittedPage.width),
-    viewport.height / ((passage.height / PASSAGE_FILL) * fittedPage.height),
+    viewport.width / (area.width * fittedPage.width),
+    (viewport.height * MAX_HEIGHT_SHARE) / (area.height * fittedPage.height),
   );
   return { x: horizontal.centre, y: vertical.centre, scale: Math.max(1, scale) };
+}
+
+/** Returns a quadrilateral in the page's pixels, with each side moved outwards by `padding` pixels. */
+export function padQuadrilateral(corners: Corner[], page: Size, padding: number): Point[] {
+  const points = corners.map(([x, y]) => ({ x: x * page.width, y: y * page.height }));
+  return points.map((point, index) => {
+    const neighbours = points.filter((_, otherIndex) => (otherIndex + index) % 2 === 1);
+    return neighbours.reduce((padded, neighbour) => {
+      const angle = Math.atan2(point.y - neighbour.y, point.x - neighbour.x);
+      return { x: padded.x + padding * Math.cos(angle), y: padded.y + padding * Math.sin(angle) };
+    }, point);
+  });
 }

@@ -43,7 +43,10 @@ export function ZoomableImage({ path, size, children, ...props }: ZoomableImageP
     );
   }
   return (
-    <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+    <View
+      style={styles.viewport}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewport(layout)}
+    >
       {viewport && (
         <ZoomArea {...props} size={size ?? loadedSize ?? DEFAULT_SIZE} viewport={viewport}>
           <AuthenticatedImage

@@ -58,6 +58,8 @@ export function ComparisonPanel({
 const styles = StyleSheet.create({
   panel: {
     maxHeight: '50%',
+    // The page continues behind the rounded corners.
+    marginTop: -spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.floating,

@@ -7,12 +7,13 @@ import { getPagePath } from '@/api/filePaths';
 import type { CasePage, Evidence } from '@/api/generated';
 import { ZoomableImage } from '@/components/documents/ZoomableImage';
 import { useTheme } from '@/components/ui';
-import { computePassageFocus } from '@/lib/passages';
+import { computePassageFocus, padQuadrilateral } from '@/lib/passages';
 import type { Size } from '@/lib/zoom';
 
-const HIGHLIGHT_OPACITY = 0.42;
-/** The stroke that pads a highlight, as a fraction of the page's longer side. */
-const HIGHLIGHT_STROKE = 0.005;
+const HIGHLIGHT_OPACITY = 0.3;
+// Fractions of the page's longer side.
+const HIGHLIGHT_PADDING = 0.003;
+const HIGHLIGHT_BORDER_WIDTH = 0.0018;
 
 interface PassageViewerProps {
   caseId: string;
@@ -30,9 +31,14 @@ export function PassageViewer({ caseId, page, evidence }: PassageViewerProps) {
   const polygons = evidence
     .filter(({ pageId }) => pageId === page.id)
     .map(({ corners }) => corners);
-  // Two facts can share a line.
+  const longerSide = Math.max(width, height);
+  // Two facts can share a passage.
   const pointLists = new Set(
-    polygons.map((corners) => corners.map(([x, y]) => `${x * width},${y * height}`).join(' ')),
+    polygons.map((corners) =>
+      padQuadrilateral(corners, page, HIGHLIGHT_PADDING * longerSide)
+        .map(({ x, y }) => `${x},${y}`)
+        .join(' '),
+    ),
   );
 
   return (
@@ -51,10 +57,10 @@ export function PassageViewer({ caseId, page, evidence }: PassageViewerProps) {
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           <G
-            opacity={HIGHLIGHT_OPACITY}
+            fillOpacity={HIGHLIGHT_OPACITY}
             fill={colors.accent}
-            stroke={colors.accent}
-            strokeWidth={HIGHLIGHT_STROKE * Math.max(width, height)}
+            stroke={colors.highlightBorder}
+            strokeWidth={HIGHLIGHT_BORDER_WIDTH * longerSide}
             strokeLinejoin="round"
           >
             {[...pointLists].map((points) => (

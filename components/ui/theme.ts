@@ -25,6 +25,7 @@ const lightColors = {
   bannerUrgent: '#9E241C',
   onBannerUrgentMuted: '#FBD9D4',
   accent: '#F6CD5B',
+  highlightBorder: '#C98500',
   onAccent: '#15211E',
   issue: '#7A4A00',
   issueMuted: '#FCEEC4',
