@@ -15,7 +15,7 @@ import type { TestUser } from './signIn';
 import { expect } from './test';
 
 /** A signed dismissal by a team lead, dated 4 March 2025 and effective 30 April 2025. */
-export const DISMISSAL_PATH = path.join(__dirname, '../fixtures/dismissal.png');
+export const DISMISSAL_PATH = path.join(__dirname, '../fixtures/dismissal.jpg');
 
 /** Uploads the pages and waits for the analysis. By default the deadline is 26 March 2025, with two issues. */
 export async function createAnalysedCase(

@@ -16,10 +16,10 @@ export async function capturePages(page: Page, pageCount: number): Promise<void>
   await page.getByRole('button', { name: `Done (${pageCount})` }).click();
 }
 
-export async function pickLetterFromGallery(page: Page): Promise<void> {
+export async function pickLetterFromGallery(page: Page, imagePath = LETTER_PHOTO): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from gallery' }).click();
-  const buffer = readFileSync(LETTER_PHOTO);
+  const buffer = readFileSync(imagePath);
   await (await fileChooser).setFiles({ name: 'letter.jpg', mimeType: 'image/jpeg', buffer });
 }
 
