@@ -16,7 +16,7 @@ POWER_OF_ATTORNEY = compile_phrases(
 AUTHORISED = compile_phrases(r"bevollmächtigt\b")
 ENCLOSED = compile_phrases(
     r"bei(?:ge)?(?:fügt|legt|liegend|heftet|geschlossen)|anbei",
-    r"anlagen?\b|anliegend|angefügt|angeheftet|anl\b",
+    r"anlagen?\b|anliegend|angefügt|angeheftet|angeschlossen|anl\b",
     r"(?:liegt|liegen|fügen?|legen?) … (?:bei\b(?! (?:uns|der|ihnen))|an\W*$)",
     r"überreiche|übergebe|(?:mit|zu) diesem schreiben|(?:unter )?(?:vorlage|beifügung)",
     r"enclos|attach",

@@ -30,8 +30,9 @@ _MONTH_NAME = rf"(?P<month>{'|'.join(MONTH_BY_NAME)})(?![a-z])\.?"
 _OPTIONAL_YEAR = r"(?:,? ?(?P<year>(?:19|20)\d\d))?"
 _ORDINAL = r"(?:st|nd|rd|th)?"
 _SEPARATOR = r" ?[.,:]{1,2} ?"
-# A date that is attached to other digits or to a slash is part of a file number.
-_START = r"(?<![\d/])(?<!\d[.,-])"
+# A date that is attached to other digits or to a slash is part of a file number. After a lone
+# "l" or "O", its first digit was misread.
+_START = r"(?<!\b[ilo])(?<![\d/])(?<!\d[.,-])"
 _END = r"(?![\d/]|[.,-]\d)"
 
 DATE_FORMATS = tuple(

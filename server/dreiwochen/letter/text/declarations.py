@@ -25,7 +25,7 @@ DECLARATION = compile_phrases(
     r"(?:we|i|hereby) (?:\w+ ){0,5}terminat(?:e|ing)\b",
     r"(?:is|are|will be) (?:\w+ ){0,2}(?:terminated|dismissed)",
     r"(?:give|giving|serve|serves as|constitutes) (?:\w+ ){0,3}notice",
-    r"decided to end your",
+    r"decided to end your|will terminate on",
 )
 # These words make a conditional sentence a declaration all the same.
 PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich|unwirksam|nicht bereits|precaution")
@@ -36,7 +36,7 @@ DATED_NOTICE = compile_phrases(
 PRESENT_NOTICE = compile_phrases(
     r"^(?:wir|ich) kündigen?\b|(?:daher|deshalb|nun|nunmehr|zugleich|außerdem) kündigen?\b"
 )
-SUBJUNCTIVE = compile_phrases(r"(?:würden?|müssten?|hätten?|wären?|werden wir|werde ich)\b")
+SUBJUNCTIVE = compile_phrases(r"(?:wuerden?|muessten?|haetten?|waeren?|werden wir|werde ich)\b")
 # Mutual, planned, possible, past or denied: no declaration by this letter.
 NO_DECLARATION = compile_phrases(
     r"einvernehm|mutual|beabsichtig|erwägen|um\b … zu vermeiden",

@@ -5,7 +5,7 @@ import re
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Flags, Passage
 from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
-from dreiwochen.letter.text.patterns import POSTCODE, Pattern, compile_phrases
+from dreiwochen.letter.text.patterns import Pattern, compile_phrases
 from dreiwochen.letter.text.sentences import join_segments
 
 _CHANNEL = r"(?:e ?mail|mail|(?:tele)?fax|whats ?app|sms)\b"
@@ -84,9 +84,7 @@ def _find_interface(document: Document) -> list[Passage]:
         or MESSENGER_LABEL.fullmatch(segment.text)
         or TIME_STAMP.search(segment.line.text)
     ]
-    # A page with neither greeting nor postal address is no letter, so one sign is enough.
-    is_letter = document.greeting or any(POSTCODE.search(segment.text) for segment in document.segments)
-    if len(signs) < (MIN_INTERFACE_SIGNS_IN_LETTER if is_letter else 1):
+    if len(signs) < (MIN_INTERFACE_SIGNS_IN_LETTER if document.is_letter else 1):
         signs = [segment for segment in document.head if FAX_HEADER.match(segment.text)]
     return [Passage(segment.page_index, segment.line) for segment in signs]
 

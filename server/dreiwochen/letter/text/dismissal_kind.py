@@ -21,12 +21,14 @@ IMMEDIATE_EFFECT = compile_phrases(
 RELEASE = compile_phrases(r"frei(?:gestellt|stell|\b)|released|leave")
 ORDINARY = compile_phrases(
     r"ordentlich|fristgerecht|fristgemäß|nächst(?:en)? ?(?:möglich|zulässig|termin)",
+    r"frühest(?:en)? ?(?:möglich|zulässig)",
     r"unter (?:einhaltung|wahrung)|mit (?:der )?(?:gesetzliche|vertragliche|tarifliche)\w \w*frist",
-    r"ordinar|with (?:due )?notice|next possible|notice period",
+    r"ordinar|with (?:due )?notice|(?:next|earliest) (?:possible|permissible)|notice period",
 )
 FALLBACK = compile_phrases(
     r"hilfsweise|vorsorglich|ersatzweise|für den fall|sollte|falls|umgedeutet|zugleich|zusätzlich|jedenfalls",
-    r"sicherheitshalber|gleichzeitig|spätestens|alternativ|precaution|in the event|should",
+    r"sicherheitshalber|zur sicherheit|und auch|sowie|gleichzeitig",
+    r"spätestens|alternativ|precaution|in the event|should",
 )
 FALLBACK_DATE = compile_phrases(r".{0,80}?\b(?:zum|mit ablauf des) (?:\d|ende)")
 PHASE_OUT = compile_phrases(r"auslauffrist")

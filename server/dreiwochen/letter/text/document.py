@@ -57,6 +57,11 @@ class Document:
     enclosure_sentences: list[Sentence]
 
     @property
+    def is_letter(self) -> bool:
+        """A text message has neither a greeting nor a postal address."""
+        return self.greeting is not None or any(POSTCODE.search(segment.text) for segment in self.segments)
+
+    @property
     def message_sentences(self) -> list[Sentence]:
         """What the sender says. Names in the letterhead ("Wohnungsbau", "Insolvenzverwalter") say nothing."""
         return self.body_sentences + self.subject_sentences

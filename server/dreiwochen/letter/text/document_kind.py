@@ -66,6 +66,13 @@ def _find_other_kind(sentences: Sequence[Sentence], kinds: KindPatterns) -> Find
 def _resolve_doubt(document: Document) -> Finding[DocumentKind]:
     if hint := find_mention(patterns.DISMISSAL_HINT, document.sentences + document.enclosure_sentences):
         return Finding("dismissal", hint.passages)
+    if _is_personal_message(document):
+        return Finding("dismissal", [])
     confidences = [word.confidence for segment in document.segments for word in segment.line.words]
     is_read_clearly = bool(confidences) and fmean(confidences) >= MIN_CONFIDENCE_FOR_OTHER
     return Finding("other" if is_read_clearly else "dismissal", [])
+
+
+def _is_personal_message(document: Document) -> bool:
+    """A text message can dismiss in any words, so their absence proves nothing."""
+    return not document.is_letter and find_mention(patterns.ADDRESSEE, document.sentences) is not None

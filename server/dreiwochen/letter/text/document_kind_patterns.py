@@ -8,15 +8,16 @@ DISMISSAL_TITLE = compile_phrases(
 )
 # Any wording that a dismissal could use.
 DISMISSAL_HINT = compile_phrases(
-    r"(?!an|ver|er|un)\w*kündig(?!ungsfristen)|entlass|gefeuert|rausgeworfen|beendigung|ausscheiden",
+    r"(?!an|ver|er|un)\w*kündig(?!ungsfristen)|entlass|gefeuert|rausgeworfen|beend|ausscheiden",
     r"arbeits?suchend|arbeitslos|arbeitsamt|agentur für arbeit|letzte[rn] (?:arbeits)?tag|deine papiere",
     r"trennen|trennung|nicht (?:mehr|weiter|länger) (?:\w+ ){0,3}\w*(?:kommen|beschäftigen|erscheinen)",
-    rf"(?:{CONTRACT}|job|stelle) … (?:endet|ende\b|beend|aufgelöst|auflös|vorbei|end\b|ends\b)",
-    rf"(?:endet|beenden?)\b … {CONTRACT}",
+    rf"(?:{CONTRACT}|stelle) … (?:endet|ende\b|beend|aufgelöst|auflös|vorbei|end\b|ends\b)",
+    rf"endet\b … {CONTRACT}",
     r"brauch\w+ … nicht|ist (?:\w+ )?schluss|das war ?s|bist (?:du )?raus",
     r"jemand anderen|neuen job|andere stelle",
     r"terminat|dismiss|let you go|fired|last (?:working )?day",
 )
+ADDRESSEE = compile_phrases(r"(?:du|dich|dir|dein\w*|sie|ihnen|ihr\w*|your?)\b")
 
 EMPLOYMENT_CONTEXT = compile_phrases(
     EMPLOYMENT_CONTRACT,
@@ -75,7 +76,7 @@ RESIGNATION = compile_phrases(
 FIXED_TERM_END = compile_phrases(
     r"\w*(?<!un)(?:befristet|befristung) … (?:endet|enden|läuft|ausl[aä]uf|ablauf|nicht verlänger)",
     r"(?:endet|läuft|ende|ablauf|auslaufen|beendigung) … (?:befristet|befristung|fristablauf|zeitablauf)",
-    r"nichtverlängerung|zweckerreichung|ohne dass es einer kündigung bedarf",
+    r"zeitvertrag\w* … (?:endet|läuft)|nichtverlängerung|zweckerreichung|ohne dass es einer kündigung bedarf",
     r"(?:\w*vertrag|ihn)\b … nicht (?:\w+ )?verlänger",
     r"\w*vertrag … endet (?:wie vereinbart|vereinbarungsgemäß|vertragsgemäß|automatisch)",
     r"fixed term … (?:end|expire|not be)",

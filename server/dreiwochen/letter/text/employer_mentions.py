@@ -24,6 +24,7 @@ CLOSING_WEIGHT = 4
 HEAD_WEIGHT = 3
 LOW_WEIGHT = 1
 MAX_LINES_IN_CLOSING = 10
+LINES_IN_CHAT_HEADER = 3
 
 # A law firm or an insolvency administrator names the employer after these words.
 CLIENT_INTRODUCTION = compile_phrases(
@@ -32,6 +33,7 @@ CLIENT_INTRODUCTION = compile_phrases(
     r"(?:wir sind|ich bin|sind wir) von (?:der )?(?:firma )?$|(?:wir|ich) für die $",
     r"(?:vertreten?|wir|ich|uns) (?:\w+ )?die (?:firma )?$",
 )
+LAWYER = compile_phrases(r"rechtsanw[aä]lt|fachanw[aä]lt|insolvenzverwalt")
 # A bank, a general partner or a parent company.
 OTHER_COMPANY = compile_phrases(
     r"\w*bank\b|bankverbindung|sparkasse|iban|komplementär|haftende|phg\b|unternehmen der|mitglied der"
@@ -92,16 +94,19 @@ def _weigh_position(segment: Segment, document: Document) -> int:
 
 
 def _find_clients(document: Document) -> Iterator[NameMention]:
+    is_from_lawyer = any(LAWYER.search(segment.text) for segment in document.head + document.trailer)
     for sentence in document.message_sentences:
         for name in find_company_names([token.printed_word for token in sentence.tokens]):
-            if CLIENT_INTRODUCTION.search(_normalize_words(name.words_before)):
+            is_other_company = is_from_lawyer and not LAWYER.search(_normalize_words(name.words))
+            if is_other_company or CLIENT_INTRODUCTION.search(_normalize_words(name.words_before)):
                 last_token = sentence.tokens[len(name.words_before) + len(name.words) - 1]
                 yield NameMention(name, last_token.sources[-1][0], CLIENT_WEIGHT)
 
 
 def _find_names_without_legal_form(document: Document) -> Iterator[NameMention]:
     """A sole trader, a practice or a public body: the name before the sender's address, or a trade."""
-    for segment in document.segments:
+    # The top of a chat shows the name under which the employee saved the contact.
+    for segment in document.segments[0 if document.is_letter else LINES_IN_CHAT_HEADER :]:
         for name in split_at_separators(segment.line.words):
             if not _is_proper_name(name):
                 continue

@@ -36,7 +36,7 @@ NOTICE_TOPIC = compile_phrases(
     r"\w*kündig|ordentlich|fristgerecht|fristgemäß|auslauffrist|terminat|notice", NOTICE_VERB
 )
 END_STATEMENT = compile_phrases(
-    rf"{CONTRACT} … (?:endet|enden|beendet|ende\b|läuft|aufgelöst|ends?\b|expires?\b|cease)",
+    rf"{CONTRACT} … (?:endet|enden|beendet|ende\b|läuft|aufgelöst|ends?\b|expires?\b|cease|terminat)",
     rf"(?:endet|beenden?|läuft|ende des|beendigung des) … {CONTRACT}",
     r"(?:e[rs]|sie|dieses?) (?:endet|läuft)",
     r"(?:kündigungs|auslauf)?frist\b … (?:endet|läuft)",
@@ -49,7 +49,7 @@ FIXED_TERM_PARTICIPLE = compile_phrases(r"befristete")
 # The end that the contract itself sets, which a dismissal may bring forward.
 AGREED_END = compile_phrases(
     r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)",
-    r"ohnehin|eigentlich|regulär|würde",
+    r"ohnehin|eigentlich|regulär|wuerde",
 )
 # Spells out the date of the sentence before it: "Das ist nach unserer Berechnung der ...".
 CALCULATION = compile_phrases(
@@ -91,5 +91,7 @@ OTHER_DISMISSAL = compile_phrases(
     r"kündigung vom \d … (?:zurück|unwirksam|gegenstandslos)",
 )
 OPEN_DATE = compile_phrases(r"nächst|frühest|next possible")
-IMMEDIATE_END = compile_phrases(r"fristlos|sofortiger wirkung|mit (?:dem )?zugang|without notice")
+IMMEDIATE_END = compile_phrases(
+    r"fristlos|außerordentlich|sofortiger wirkung|mit (?:dem )?zugang|without notice"
+)
 LATER_END = compile_phrases(FALLBACK, ORDINARY, PHASE_OUT, r"spätestens")

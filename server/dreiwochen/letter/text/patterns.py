@@ -49,12 +49,16 @@ EMPLOYMENT_CONTRACT = (
     r"(?:\w*arbeits|anstellungs|dienst|beschäftigungs|\w*ausbildungs|angestellten|aushilfs)"
     r"(?:verhältnis|vertrag)\w*|employment|minijob"
 )
-CONTRACT = rf"(?:{EMPLOYMENT_CONTRACT}|\w*vertrag|beschäftigung|anstellung|zusammenarbeit|contract)"
+CONTRACT = (
+    rf"(?:{EMPLOYMENT_CONTRACT}|(?:jahres|zeit|saison|teilzeit)?vertrag"
+    r"|job\b|beschäftigung|anstellung|zusammenarbeit|contract)"
+)
 POSTCODE = re.compile(r"\b\d{5} [a-z]")
 NEGATION = compile_phrases(r"(?:nicht|kein\w{0,2}|ohne|weder|nie|not|no|without|never)\b", r"\w+n't")
 # A condition, threat or reservation: the sentence declares nothing yet.
 CONDITION = compile_phrases(
-    r"(?:sollte\w{0,2}|falls|wenn|sofern|andernfalls|anderenfalls|ansonsten|sonst|würden?|müssten?|wären?)\b",
+    r"(?:sollte\w{0,2}|falls|wenn|sofern|andernfalls|anderenfalls"
+    r"|ansonsten|sonst|wuerden?|muessten?|waeren?)\b",
     r"wiederholung",
     r"(?:im|für den) falle?\b",
     r"beim? (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste|fortsetzung|fortgesetzt)",

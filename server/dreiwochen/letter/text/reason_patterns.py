@@ -21,7 +21,7 @@ NAMED_PERSONAL = compile_phrases(
 _UNIT = (
     r"\w*(?:betrieb|filiale|standort|abteilung|werk|werkstatt|laden|praxis|geschäft|niederlassung|produktion"
     r"|fertigung|lager|restaurant|café|salon|hotel|büro|bereich"
-    r"|sparte|firma|einrichtung|station|pflege|küche)"
+    r"|sparte|firma|einrichtung|station|pflege|küche|stelle)"
 )
 _JOB = r"(?:arbeitsplatz|arbeitsplätze|stelle\b|position|aufgaben|tätigkeit|funktion|beschäftigungsbedarf)"
 _BUSINESS = r"\w*(?:auftrag|aufträge|umsatz|umsätze|kunde|nachfrage|förder|finanzierung|auslastung|projekt)"
@@ -33,15 +33,17 @@ CLOSURE = (
     rf"{_UNIT}\b … (?:aufge(?:ben|geben)|aufzugeben|verlager|aufgelöst|aufzulösen|zusammengelegt|verkleiner)",
     r"(?:schließen?|schließt|geben?|einstellung|aufgabe"
     rf"|auflösung) (?:wir |ich )?(?:unser|mein|d)\w+ {_UNIT}",
-    rf"geben? (?:wir |ich )?(?:unser|mein|d)\w* {_UNIT}|zusammenlegung|aus altersgründen",
-    r"closure|clos(?:e|ing) (?:down )?(?:our|the)",
+    rf"geben? (?:wir |ich )?(?:unser|mein|d)\w* {_UNIT}|zusammenlegung"
+    r"|stellen? (?:wir |ich )?(?:den|unseren|meinen) betrieb|aus altersgründen",
+    r"closure|clos(?:e|ing) (?:down )?(?:our|the)|is closing",
 )
 JOB_LOSS = (
     rf"{_JOB} … (?:entfällt|entfallen|weg(?:ge)?fall|wegfällt"
     r"|gestrichen|fällt|abgebaut|nicht mehr (?:be|gibt))",
     rf"{_JOB} … (?:gibt es nicht|übernommen|übertragen|automatisiert|extern|vergeben|verteilt|eingespart)",
-    rf"(?:entfällt|entfallen|fällt) … {_JOB}|wegfall",
-    r"keine? (?:\w+ ){0,2}(?:\w*beschäftigungs|einsatz)(?:möglichkeit|bedarf)|keine (?:\w+ )?freie stelle",
+    rf"(?:entfällt|entfallen|fällt|fallen\b) … {_JOB}|wegfall",
+    r"(?:keine?|mangels) (?:\w+ ){0,2}(?:\w*beschäftigungs|einsatz)(?:möglichkeit|bedarf)"
+    r"|keine (?:\w+ )?freie stelle",
     r"(?:um|re)strukturier|(?:neu|re|um)organisation|neuausrichtung|neuordnung|rationalisier|automatisierung",
     r"(?:personal|stellen)(?:abbau|reduzier|streichung)"
     r"|(?:personal|stellen) … (?:abbauen|abzubauen|reduzier)",
@@ -102,7 +104,8 @@ SUGGESTED_OPERATIONAL = compile_phrases(
 )
 SUGGESTED_PERSONAL = compile_phrases(
     r"\w*(?:ärztlich|arzt\b|allergie|eignung|tauglich)|attest|gesundheit|krankheit",
-    r"krankgeschrieben|erkrankt|arbeitsunfähig|erwerbsminder",
+    r"krankgeschrieben|erkrankt\b|arbeitsunfähig|erwerbsminder",
+    r"(?:können sie|kannst du|sie können) … nicht mehr … (?:arbeiten|ausüben|heben|fahren)",
     r"zuverlässigkeit|\w*prüfung … nicht bestanden|dürfen (?:wir )?sie nicht",
     r"nicht (?:mehr )?(?:einsetzen dürfen|in der lage)|illness|health",
 )
@@ -114,9 +117,11 @@ SUGGESTED_CONDUCT = compile_phrases(
 )
 # Before an immediate dismissal, any account of what the employee did is an accusation.
 ACCUSATION = compile_phrases(
-    r"(?:haben sie|sie haben|hast du|du hast|weil sie|da sie|weil du|da du|you \w+ed)\b",
-    r"(?:sind sie|sie sind|du bist) am \d|am \d\S* (?:\w+ ){0,2}(?:sind sie|bist du)",
-    r"(?:wegen|nach|aufgrund) (?:ihre|deine)(?!r anhörung)|(?:anlass|grund) (?:\w+ )?(?:ist|sind|war)\b",
+    r"(?:haben sie|sie haben|hast du|du hast|(?:weil|da|dass) (?:sie|du)|you \w+ed)\b",
+    r"(?:sind sie|sie sind|sie wurden|du bist) (?:am \d|heute|gestern)",
+    r"am \d\S* (?:\w+ ){0,2}(?:sind sie|bist du)",
+    r"wegen\b(?! (?:eines )?wichtige)|(?:nach|aufgrund) (?:ihre|deine)(?!r anhörung)",
+    r"(?:anlass|grund) (?:\w+ )?(?:ist|sind|war)\b",
 )
 EXPLANATION = compile_phrases(r"(?<!wichtigem\s)grund\b|gründe\b|anlass|hintergrund|begründ|ursache|reason")
 

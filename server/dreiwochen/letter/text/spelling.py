@@ -30,6 +30,9 @@ MISREAD_LETTERS = (
 )
 # Quotes, rules and specks at either end of a word. Punctuation, brackets and a final hyphen carry meaning.
 STRAY_MARKS = re.compile(r"^(?:[^\w(&+]|_)+|(?:[^\w\s().,:;!?&+=¬-]|_)+(?=[.,:;-]?$)")
+# Without its umlaut a subjunctive reads as a past tense ("würde", "wurde"), so it keeps it as a digraph.
+SUBJUNCTIVE_STEMS = {"würde": "wuerde", "wäre": "waere", "hätte": "haette", "müsste": "muesste"}
+SUBJUNCTIVE_STEM = re.compile(f"^(?:{'|'.join(SUBJUNCTIVE_STEMS)})")
 LETTER_RUN = re.compile(r"[a-z0-9]*[a-z][a-z0-9]*")
 
 
@@ -58,6 +61,7 @@ def normalize_word(text: str) -> str:
     word = repair_digits(clean_printed_word(text))
     if word != "&" and not any(character.isalnum() for character in word):
         return ""
+    word = SUBJUNCTIVE_STEM.sub(lambda match: SUBJUNCTIVE_STEMS[match.group()], word.lower())
     # Decomposition can produce a space, which would split the word.
     word = remove_diacritics(word).lower().replace(" ", "")
     return LETTER_RUN.sub(lambda match: _repair_keyword(match.group()), word)

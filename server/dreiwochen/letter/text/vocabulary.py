@@ -61,6 +61,6 @@ _LOOKALIKES = """
     vorn mal mali mall blenden gründet grünen gründer gründern runden bereit bereite gewendet gespendet
     anlegen ablagen ansagen gelehrte gelehrter soliden sollen wollten verhalten herhalten betätigen
     betätigung verlagert verlagern verlangen verlange großen größen russen erwähnung beerdigung betriebsart
-    widersprechen bestätigten mandanten freundlich
+    widersprechen bestätigten mandanten freundlich wuerde
 """
 LOOKALIKES = _LOOKALIKES.split()

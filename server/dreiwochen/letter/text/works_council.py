@@ -18,7 +18,7 @@ NO_COUNCIL = compile_phrases(
     r"kein\w{0,2} (?:\w+ )?(?:betriebsrat|personalrat|\w+vertretung)",
     r"mangels (?:\w+ )?betriebsrat|betriebsratslos",
     r"(?:\w+rat|\w+vertretung) (?:besteht|existiert|gibt es) (?:\w+ ){0,5}nicht",
-    r"(?:\w+rat|\w+vertretung) haben wir nicht",
+    r"(?:\w+rat|\w+vertretung) haben wir nicht|nicht (?:eingerichtet|errichtet)",
     r"nicht (?:besteht|existiert|vorhanden|gebildet|gewählt)",
     r"keiner (?:\w+ )?(?:gewählt|besteht|existiert|vorhanden|gebildet)",
     r"no works council|not have a works council",
@@ -27,6 +27,7 @@ HEARING = compile_phrases(
     r"angehört|gehört\b|\w*anhörung|anzuhören|anhören|beteiligt|\w*beteiligung|einbezogen|mitgewirkt",
     r"mitbestimmung|mitwirkung|mitberatung|erörter|eingebunden|gewahrt|einvernehmen|benehmen|abgestimmt",
     r"beraten|befasst|vorgelegt|kenntnis (?:ge)?setz|mitgeteilt|102 (?:abs \d )?betrvg",
+    r"verfahren … (?:durchgeführt|abgeschlossen|eingehalten)",
     r"unterricht|informier|information|heard|consult|hearing|informed",
 )
 # Any answer, silence included, shows that the council was asked.
@@ -38,7 +39,7 @@ RESPONSE = compile_phrases(
 OBJECTION = compile_phrases(r"widersproch|widerspr[ua]ch|object(?:ed|ion)")
 STILL_TO_COME = compile_phrases(
     r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus",
-    r"unterblieb|verzichtet|entbehrlich|entfällt",
+    r"unterblieb|verzichtet|entbehrlich|entfällt|abgesehen|versäumt",
     r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+"
     r"|informier\w+|unterricht\w+|erfolgen|eingeholt|setzen)"
     r"\b(?! worden)",

@@ -1,7 +1,7 @@
 import pytest
 
 from dreiwochen.letter.text.extraction import extract_facts
-from tests.letter.text.letters import HEAD, read_facts
+from tests.letter.text.letters import HEAD, read_facts, read_texts
 
 
 @pytest.mark.parametrize(
@@ -27,10 +27,20 @@ def test_threat_without_a_full_stop_before_it_does_not_cancel_the_dismissal():
     assert facts.dismissal_kind == "extraordinary"
 
 
+def test_past_tense_is_no_subjunctive():
+    facts = read_facts("da Sie schon verwarnt wurden, kündigen wir mit sofortiger Wirkung.")
+
+    assert facts.dismissal_kind == "extraordinary"
+
+
 def test_words_in_the_letterhead_are_no_statements():
     facts = read_facts("wir kündigen zum 31.03.2027.", head=f"Insolvenzverwaltung Wohnung und Pacht\n{HEAD}")
 
     assert (facts.document_kind, facts.reason) == ("dismissal", "none")
+
+
+def test_text_message_without_dismissal_wording_is_a_dismissal_in_doubt():
+    assert read_texts("Deinen Spind habe ich ausgeräumt. 16:44").facts.document_kind == "dismissal"
 
 
 def test_no_text_is_no_proof_of_another_kind():
