@@ -1,5 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 
 import type { ErrorCode } from '@/locales/translateError';
 
@@ -7,7 +11,14 @@ import { type JpegImage, reencodeImage } from './images';
 
 const MAX_FILE_BYTES = 20 * 2 ** 20;
 const PDF_TYPE = 'application/pdf';
-const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif', 'image/webp'];
+const IMAGE_TYPES = [
+  'image/jpeg',
+  'image/jpg',
+  'image/png',
+  'image/heic',
+  'image/heif',
+  'image/webp',
+];
 
 /** A file as the camera or a picker delivers it. */
 export interface PickedFile {
@@ -32,20 +43,25 @@ export class RefusedFileError extends Error {
   }
 }
 
+function toPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, mimeType, fileSize }) => ({ uri, mimeType, size: fileSize }));
+}
+
 /** Opens the gallery, which needs no permission. Returns nothing if the user cancels. */
 export async function pickImages(selectionLimit: number): Promise<PickedFile[]> {
-  // Android can destroy the activity while the gallery is open, and then keeps the selection.
-  const pendingResult = await getPendingResultAsync();
-  const { assets } =
-    pendingResult && 'assets' in pendingResult && pendingResult.assets
-      ? pendingResult
-      : await launchImageLibraryAsync({
-          mediaTypes: 'images',
-          allowsMultipleSelection: selectionLimit > 1,
-          orderedSelection: true,
-          selectionLimit,
-        });
-  return (assets ?? []).map(({ uri, mimeType, fileSize }) => ({ uri, mimeType, size: fileSize }));
+  const result = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: selectionLimit > 1,
+    orderedSelection: true,
+    selectionLimit,
+  });
+  return toPickedFiles(result);
+}
+
+/** Returns, once, what was picked while Android had destroyed the app's activity. */
+export async function takePendingImages(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? toPickedFiles(result) : [];
 }
 
 /** Opens the file browser for a PDF or an image. Returns nothing if the user cancels. */

@@ -65,7 +65,7 @@ export function DetailsForm({ draft, initialValues, onSubmitted }: DetailsFormPr
 
   return (
     <ScreenFrame header={header}>
-      <ScreenBody key={topic} footer={footer}>
+      <ScreenBody key={topic} footer={footer} isFooterRaised={stepIndex > 0}>
         <Heading variant="headline">{t(`details.${topic}.title`)}</Heading>
         <Fields control={form.control} />
       </ScreenBody>

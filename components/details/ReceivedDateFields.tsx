@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { DeadlineBanner } from '@/components/case/DeadlineBanner';
 import { DateField, SegmentedControl, Text } from '@/components/ui';
@@ -32,6 +32,12 @@ export function ReceivedDateFields({ control, savedReceivedDate }: ReceivedDateF
   const options = getReceivedDateOptions(today, savedReceivedDate);
   const { date } = parseDateInput(value, options);
   const shortcutDates = { today, yesterday: addCalendarDays(today, -1) };
+
+  // The keyboard would cover the deadline. A two-digit year may be the start of a longer one.
+  const isTypedInFull = date !== undefined && value === formatDateInput(date);
+  useEffect(() => {
+    if (isTypedInFull) Keyboard.dismiss();
+  }, [isTypedInFull]);
 
   function getDayChoice(): DayChoice | null {
     if (date === shortcutDates.today) return 'today';

@@ -17,7 +17,7 @@ import { PageTile } from './PageTile';
 
 export function PageGrid({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isSingleColumn = useIsLargeText() || draft.pages.length === 1;
   const setPages = useDraftStore((state) => state.setPages);
   const saving = useAsyncAction((pages: DraftPage[]) => setPages(draft.id, pages));
   const [menuPage, setMenuPage] = useState<DraftPage | null>(null);
@@ -34,7 +34,7 @@ export function PageGrid({ draft }: { draft: Draft }) {
       <ErrorNotice error={saving.error} />
       <Sortable.Grid
         data={draft.pages}
-        columns={isLargeText ? 1 : 2}
+        columns={isSingleColumn ? 1 : 2}
         rowGap={spacing.md}
         columnGap={spacing.md}
         customHandle
@@ -45,6 +45,7 @@ export function PageGrid({ draft }: { draft: Draft }) {
             draftId={draft.id}
             page={item}
             pageNumber={index + 1}
+            aspectRatio={isSingleColumn ? 1.1 : 0.82}
             isRefused={item.id === refusedPageId}
             onOpenMenu={() => setMenuPage(item)}
           />

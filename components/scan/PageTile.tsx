@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Badge, Card, IconButton, spacing, Text, useTheme } from '@/components/ui';
@@ -8,17 +8,23 @@ import type { DraftPage } from '@/store/drafts/draft';
 import { PageThumbnail } from './PageThumbnail';
 import { openPageEditor } from './routes';
 
+const MIN_WIDTH_FOR_TWO_BUTTONS = 360;
+
 interface PageTileProps {
   draftId: string;
   page: DraftPage;
   pageNumber: number;
+  /** Of the picture's area. */
+  aspectRatio: number;
   isRefused: boolean;
   onOpenMenu: () => void;
 }
 
-export function PageTile({ draftId, page, pageNumber, isRefused, onOpenMenu }: PageTileProps) {
+export function PageTile(props: PageTileProps) {
+  const { draftId, page, pageNumber, aspectRatio, isRefused, onOpenMenu } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasRoomForCrop = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_BUTTONS;
   const problem = page.kind === 'stored' ? page.problem : null;
   const openEditor = () => openPageEditor(draftId, page.id);
 
@@ -28,7 +34,7 @@ export function PageTile({ draftId, page, pageNumber, isRefused, onOpenMenu }: P
         <Sortable.Touchable onTap={page.kind === 'image' ? openEditor : onOpenMenu}>
           <View
             testID={`page-picture-${pageNumber}`}
-            style={[styles.picture, { backgroundColor: colors.surfaceMuted }]}
+            style={[styles.picture, { aspectRatio, backgroundColor: colors.surfaceMuted }]}
           >
             <PageThumbnail draftId={draftId} page={page} />
             <View style={styles.badge}>
@@ -47,10 +53,10 @@ export function PageTile({ draftId, page, pageNumber, isRefused, onOpenMenu }: P
         </Sortable.Touchable>
       </Sortable.Handle>
       <View style={styles.toolbar}>
-        <Text variant="label" style={styles.label}>
+        <Text variant="label" numberOfLines={1} style={styles.label}>
           {t('scan.page', { pageNumber })}
         </Text>
-        {page.kind === 'image' && (
+        {page.kind === 'image' && hasRoomForCrop && (
           <IconButton
             icon="crop"
             label={t('scan.pages.cropPage', { pageNumber })}
@@ -69,7 +75,7 @@ export function PageTile({ draftId, page, pageNumber, isRefused, onOpenMenu }: P
 
 const styles = StyleSheet.create({
   tile: { padding: 0, gap: 0, overflow: 'hidden' },
-  picture: { aspectRatio: 0.82, padding: 10 },
+  picture: { padding: 10 },
   badge: {
     position: 'absolute',
     insetInline: spacing.sm,

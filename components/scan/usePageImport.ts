@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction, useToast } from '@/components/ui';
-import { pickDocuments, type PickedFile, pickImages, prepareFile } from '@/lib/filePicking';
+import {
+  pickDocuments,
+  type PickedFile,
+  pickImages,
+  prepareFile,
+  takePendingImages,
+} from '@/lib/filePicking';
 import { translateError } from '@/locales/translateError';
 import { useDraftStore } from '@/store';
 import { type Draft, MAX_PAGE_COUNT } from '@/store/drafts/draft';
@@ -48,9 +54,14 @@ export function usePageImport(
     },
   );
 
+  async function pickFromGallery(): Promise<PickedFile[]> {
+    const pendingImages = await takePendingImages();
+    return pendingImages.length > 0 ? pendingImages : pickImages(freePageCount);
+  }
+
   return {
     importFiles: run,
-    importFromGallery: () => run(() => pickImages(freePageCount), onPicked),
+    importFromGallery: () => run(pickFromGallery, onPicked),
     importDocument: () => run(pickDocuments, onPicked),
     isPending,
   };

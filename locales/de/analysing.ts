@@ -11,15 +11,14 @@ export const analysing = {
   offline: 'Die Prüfung läuft weiter. Das Ergebnis erscheint, sobald Sie wieder online sind.',
   delayed: {
     title: 'Die Prüfung dauert länger – wir benachrichtigen Sie',
-    message:
-      'Sie können die App schließen. Wir senden Ihnen eine E-Mail, sobald die Prüfung fertig ist.',
+    message: 'Sie können die App schließen. Zum Ergebnis erhalten Sie eine E-Mail.',
   },
   delayedWithoutEmail: {
     title: 'Die Prüfung dauert länger',
     message: 'Sie haben E-Mails abgeschaltet. Schauen Sie später wieder hier vorbei.',
   },
   unreadable: {
-    title: 'Das Schreiben war nicht lesbar',
+    title: 'Schreiben nicht lesbar',
     message: 'Ein neues Foto hilft meist. Ihre Angaben bleiben erhalten.',
   },
   failed: {

@@ -13,7 +13,7 @@ export const details = {
     age: 'Alter',
     specialProtections: 'Besonderer Schutz',
     hasSpecialProtectionConsent: 'Einwilligung',
-    hasLegalInsurance: 'Haben Sie eine Rechtsschutzversicherung?',
+    hasLegalInsurance: 'Rechtsschutzversicherung',
   },
   received: {
     title: 'Wann haben Sie das Schreiben erhalten?',
@@ -29,7 +29,7 @@ export const details = {
     startHint:
       'Eine Ausbildung direkt davor und die Zeit vor einem Betriebsübergang zählen mit. Ohne Datum bleibt die Kündigungsfrist ungeprüft.',
     sizeHint:
-      'Teilzeit bis 20 Wochenstunden zählt halb, bis 30 Stunden zu drei Vierteln. Auszubildende zählen nicht.',
+      'Bis 20 Wochenstunden zählt jemand als 0,5, bis 30 als 0,75. Auszubildende zählen nicht.',
     signerHint: 'Steht „i. A.“, „i. V.“ oder „ppa.“ beim Namen, war es jemand anderes.',
     salaryHint: 'Daraus berechnen wir eine mögliche Abfindung.',
     ageUnit: 'Jahre',

@@ -13,9 +13,8 @@ export const drafts = {
   waiting: {
     status: 'Wartet auf Upload',
     action: 'Stand ansehen',
-    title: 'Gespeichert, wartet auf Upload',
-    message:
-      'Wir laden Ihr Schreiben hoch und prüfen es, sobald die App wieder Verbindung hat. Nichts geht verloren.',
+    title: 'Ihr Entwurf ist gespeichert',
+    message: 'Wir laden Ihr Schreiben hoch und prüfen es, sobald die App wieder Verbindung hat.',
   },
   refused: {
     status: 'Nicht gesendet',

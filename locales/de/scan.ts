@@ -5,8 +5,7 @@ export const scan = {
   choosePdf: 'PDF wählen',
   useCamera: 'Mit der Kamera aufnehmen',
   openSettings: 'Einstellungen öffnen',
-  secondDismissal:
-    'Noch eine Kündigung erhalten? Sie hat ihre eigene Frist. Legen Sie dafür einen eigenen Fall an.',
+  secondDismissal: 'Eine zweite Kündigung hat ihre eigene Frist und braucht einen eigenen Fall.',
   sources: { camera: 'Kamera', gallery: 'Galerie', pdf: 'PDF' },
   camera: {
     title: 'Seite {{pageNumber}} von {{maxPageCount}}',
@@ -32,7 +31,7 @@ export const scan = {
   },
   pages: {
     title: 'Ihre Seiten',
-    explanation_one: 'Ist alles gut lesbar und die Unterschrift im Bild?',
+    explanation_one: 'Ist alles lesbar, auch die Unterschrift?',
     explanation_other:
       'Ist alles gut lesbar und die Unterschrift dabei? Zum Sortieren eine Seite halten und ziehen.',
     add: 'Seite hinzufügen',
@@ -49,7 +48,7 @@ export const scan = {
   },
   crop: {
     title: 'Zuschneiden und drehen',
-    hint: 'Ziehen Sie die Ecken. Text und Unterschrift bleiben im Rahmen.',
+    hint: 'Text und Unterschrift müssen im Rahmen bleiben.',
     rotate: 'Drehen',
     apply: 'Übernehmen',
     corners: {

@@ -15,7 +15,7 @@ export const details: typeof de.details = {
     age: 'Age',
     specialProtections: 'Special protection',
     hasSpecialProtectionConsent: 'Consent',
-    hasLegalInsurance: 'Do you have legal expense insurance?',
+    hasLegalInsurance: 'Legal expense insurance',
   },
   received: {
     title: 'When did you receive the letter?',
@@ -31,7 +31,7 @@ export const details: typeof de.details = {
     startHint:
       'Include an apprenticeship directly before, and time before a business transfer. Without a date we can’t check the notice period.',
     sizeHint:
-      'Part-time staff count as half up to 20 hours a week, and as three quarters up to 30. Apprentices don’t count.',
+      'Staff count as 0.5 up to 20 hours a week, and as 0.75 up to 30. Apprentices don’t count.',
     signerHint: 'If “i. A.”, “i. V.” or “ppa.” stands by the name, it was someone else.',
     salaryHint: 'We use it to work out a possible severance payment.',
     ageUnit: 'years',

@@ -16,8 +16,7 @@ export const drafts: typeof de.drafts = {
     status: 'Waiting to upload',
     action: 'View progress',
     title: 'Saved, waiting to upload',
-    message:
-      'We’ll upload and check your letter as soon as the app is connected again. Nothing is lost.',
+    message: 'We’ll upload and check your letter as soon as the app is connected again.',
   },
   refused: {
     status: 'Not sent',

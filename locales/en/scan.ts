@@ -7,8 +7,7 @@ export const scan: typeof de.scan = {
   choosePdf: 'Choose a PDF',
   useCamera: 'Use the camera',
   openSettings: 'Open settings',
-  secondDismissal:
-    'Received another dismissal? It has its own deadline. Start a separate case for it.',
+  secondDismissal: 'A second dismissal has its own deadline and needs its own case.',
   sources: { camera: 'Camera', gallery: 'Gallery', pdf: 'PDF' },
   camera: {
     title: 'Page {{pageNumber}} of {{maxPageCount}}',
@@ -32,7 +31,7 @@ export const scan: typeof de.scan = {
   },
   pages: {
     title: 'Your pages',
-    explanation_one: 'Is everything easy to read, with the signature in the picture?',
+    explanation_one: 'Is it all readable, including the signature?',
     explanation_other:
       'Is everything easy to read, with the signature included? Hold and drag a page to reorder.',
     add: 'Add a page',
@@ -49,7 +48,7 @@ export const scan: typeof de.scan = {
   },
   crop: {
     title: 'Crop and rotate',
-    hint: 'Drag the corners. Keep the text and signature inside.',
+    hint: 'Keep the text and the signature inside the frame.',
     rotate: 'Rotate',
     apply: 'Apply',
     corners: {

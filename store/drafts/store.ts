@@ -59,7 +59,7 @@ function toLocalPage(file: PreparedFile): LocalPage {
 }
 
 export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>) {
-  const { api, directory, today } = scope;
+  const { api, directory, socket, today } = scope;
   const { files } = scope.adapters;
 
   function getDraft(draftId: string): Draft {
@@ -141,6 +141,18 @@ export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>
     }),
   );
 
-  scope.onStart(() => startUploadQueue(scope, store, cases));
+  /** A rescan ends with its case, also if the socket missed the deletion. */
+  function removeOrphanedRescans({ casesById }: CaseState): void {
+    const { draftsById, removeDraft } = store.getState();
+    for (const { id, values } of Object.values(draftsById)) {
+      if (!values && !casesById[id]) void removeDraft(id);
+    }
+  }
+
+  scope.onStart(() => [
+    ...startUploadQueue(scope, store, cases),
+    cases.subscribe(removeOrphanedRescans),
+    socket.subscribe('case:deleted', ({ caseId }) => void store.getState().removeDraft(caseId)),
+  ]);
   return store;
 }

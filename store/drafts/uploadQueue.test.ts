@@ -250,10 +250,11 @@ describe('a rescan', () => {
     expect(backend.listPageIds()).toEqual(['blurred', 'sharp']);
   });
 
-  test('leaves the phone when its case is deleted', async () => {
+  test('leaves the phone when its case is no longer listed', async () => {
     await getDrafts().addPage('case-1', PHOTO);
+    backend.storedCase = undefined;
 
-    app.server.emit({ event: 'case:deleted', caseId: 'case-1' });
+    app.server.emit({ event: 'resync' });
 
     await waitFor(() => expect(getDraft()).toBeUndefined());
     expect(app.device.files.size).toBe(0);

@@ -96,7 +96,6 @@ export function startUploadQueue(
       if (hasReturned || state.isOnline !== previous.isOnline) skipRetryDelays();
     }),
     socket.subscribeToResync(skipRetryDelays),
-    socket.subscribe('case:deleted', ({ caseId }) => void removeDraft(caseId)),
     () => [...jobs.keys()].forEach(stopJob),
   ];
 }

@@ -1,0 +1,48 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+
+import { FULL_AREA } from './cropArea';
+import { reencodeImage, transformImage } from './images';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+function mockManipulator(width: number, height: number) {
+  const image = { width, height, saveAsync: jest.fn(), release: jest.fn() };
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    rotate: jest.fn().mockReturnThis(),
+    crop: jest.fn().mockReturnThis(),
+    renderAsync: async () => image,
+    release: jest.fn(),
+  };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as any);
+  return { context, image };
+}
+
+test('reduces the long side to 2400 pixels', async () => {
+  const { context } = mockManipulator(3024, 4032);
+
+  await reencodeImage('file:///photo.heic');
+
+  expect(context.resize).toHaveBeenCalledWith({ width: 1800, height: 2400 });
+});
+
+test('re-encodes a small image as JPEG without enlarging it', async () => {
+  const { context, image } = mockManipulator(1200, 1600);
+
+  await reencodeImage('file:///screenshot.png');
+
+  expect(context.resize).not.toHaveBeenCalled();
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('crops in the coordinates of the rotated image', async () => {
+  const { context } = mockManipulator(1200, 1600);
+  const image = { uri: 'file:///page.jpg', width: 1200, height: 1600 };
+
+  await transformImage(image, 90, { ...FULL_AREA, left: 0.5 });
+
+  expect(context.crop).toHaveBeenCalledWith({ originX: 800, originY: 0, width: 800, height: 1200 });
+});
