@@ -25,6 +25,12 @@ def create_dev_settings(database_url: str, storage_directory: Path) -> Settings:
         secret_key=SecretStr("development-secret-key-never-for-production"),
         storage_key=SecretStr("de" * 32),
         storage_directory=storage_directory,
+        operator_name="Beispiel gGmbH",
+        operator_address="Beispielstraße 1, 20095 Hamburg",
+        operator_email="kontakt@example.com",
+        operator_phone="+49 40 66969000",
+        operator_processors="Beispiel Hosting GmbH, Frankfurt am Main",
+        operator_supervisory_authority="Datenschutzaufsicht des Landes, Hamburg",
     )
 
 

@@ -20,9 +20,11 @@ from dreiwochen.routers import (
     cases,
     chat,
     events,
+    export,
     firm,
     handover,
     health,
+    legal,
     pages,
     reports,
 )
@@ -41,6 +43,8 @@ ROUTERS = (
     firm.router,
     chat.router,
     reports.router,
+    export.router,
+    legal.router,
     events.router,
 )
 

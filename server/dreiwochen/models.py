@@ -5,6 +5,7 @@ from dreiwochen.analysis import models as analysis_models
 from dreiwochen.cases import models as case_models
 from dreiwochen.chat import models as chat_models
 from dreiwochen.core.database import Base
+from dreiwochen.deletion import models as deletion_models
 from dreiwochen.documents import models as document_models
 from dreiwochen.firms import models as firm_models
 from dreiwochen.handover import models as handover_models
@@ -17,6 +18,7 @@ __all__ = [
     "analysis_models",
     "case_models",
     "chat_models",
+    "deletion_models",
     "document_models",
     "firm_models",
     "handover_models",

@@ -1,13 +1,15 @@
 """The background worker. Production runs `python -m dreiwochen.worker`; any number may run."""
 
 import signal
-from datetime import UTC
+from datetime import UTC, datetime
 
 from apscheduler.schedulers.blocking import BlockingScheduler
 
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.core.context import Context, create_production_context
 from dreiwochen.core.logs import configure_logging
+from dreiwochen.deletion.files import purge_orphaned_files
+from dreiwochen.deletion.rows import purge_expired_rows
 from dreiwochen.letter.reader import read_letter
 from dreiwochen.notifications.delivery import purge_sent_notifications, send_notifications
 from dreiwochen.notifications.reminders import queue_reminders
@@ -29,6 +31,9 @@ def run_worker(context: Context) -> None:
     scheduler.add_job(send_notifications, "interval", args=[context], seconds=MAIL_POLL_SECONDS)
     scheduler.add_job(queue_reminders, "interval", args=[context], minutes=1)
     scheduler.add_job(purge_sent_notifications, "interval", args=[context], hours=1)
+    # These also run at the start, so that frequent restarts cannot postpone them.
+    for purge, hours in ((purge_expired_rows, 1), (purge_orphaned_files, 6)):
+        scheduler.add_job(purge, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     try:
         scheduler.start()

@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -37,6 +37,7 @@ def send_code(
     locale: Locale,
     client_address: str,
     invite_id: UUID | None = None,
+    user_id: UUID | None = None,
 ) -> None:
     """Mail a new code. It replaces the previous one only once the mail is out."""
     email_digest = compute_digest(context.settings, email)
@@ -52,6 +53,7 @@ def send_code(
         "attempt_count": 0,
         "expires_at": context.clock() + CODE_LIFETIME,
         "invite_id": invite_id,
+        "user_id": user_id,
     }
     with context.database.open_service_session("app_auth") as session:
         session.execute(
@@ -61,19 +63,33 @@ def send_code(
         )
 
 
-def consume_code(context: Context, email: str, purpose: CodePurpose, code: str) -> EmailCode:
+def consume_code(
+    context: Context, email: str, purpose: CodePurpose, code: str, user_id: UUID | None = None
+) -> EmailCode:
     """Use up the code, or count a failed attempt and raise InvalidCodeError."""
     with context.database.open_service_session("app_auth") as session:
         stored = session.get(
             EmailCode, (compute_digest(context.settings, email), purpose), with_for_update=True
         )
-        if stored and stored.expires_at > context.clock() and stored.attempt_count < MAX_ATTEMPT_COUNT:
+        if (
+            stored
+            and stored.user_id == user_id
+            and stored.expires_at > context.clock()
+            and stored.attempt_count < MAX_ATTEMPT_COUNT
+        ):
             if hmac.compare_digest(stored.code_digest, compute_digest(context.settings, email, code)):
                 session.delete(stored)
                 return stored
             stored.attempt_count += 1
     # Raised after the commit, so that the failed attempt stays counted.
     raise InvalidCodeError("the code is wrong or has expired")
+
+
+def delete_codes(session: Session, context: Context, email: str) -> None:
+    """Delete the pending codes of the address and the record of its requests."""
+    email_digest = compute_digest(context.settings, email)
+    session.execute(delete(EmailCode).where(EmailCode.email_digest == email_digest))
+    session.execute(delete(CodeRequest).where(CodeRequest.email_digest == email_digest))
 
 
 def _record_request(session: Session, context: Context, email_digest: str, client_digest: str) -> None:

@@ -66,6 +66,8 @@ class EmailCode(Base):
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
     invite_id: Mapped[UUID | None]
+    # The only user who may redeem an email_change code.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
 
 
 class CodeRequest(Base):

@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from dreiwochen.core.clock import Clock
+from dreiwochen.core.errors import UnauthorizedError
 from dreiwochen.core.identity import Identity, UserRole
 
 ServiceRole = Literal["app_auth", "app_worker", "app_maintenance"]
@@ -24,7 +25,7 @@ DATABASE_ROLES: dict[UserRole, str] = {
 
 SET_TRANSACTION_CONTEXT = text(
     "SELECT set_config('role', :role, true), set_config('app.user_id', :user_id, true),"
-    " set_config('app.now', :now, true)"
+    " set_config('app.now', :now, true), share_account_lock(nullif(:user_id, '')::uuid) AS is_account_active"
 )
 
 
@@ -48,7 +49,7 @@ class Database:
             max_overflow=0,
             pool_pre_ping=True,
             hide_parameters=True,
-            # app_none has no grants, so a connection without a transaction context can read nothing.
+            # app_none may read no table, so a connection without a transaction context can read nothing.
             connect_args={"options": "-c role=app_none -c jit=off -c timezone=UTC", "connect_timeout": 5},
         )
 
@@ -63,7 +64,9 @@ class Database:
     def _open_session(self, role: str, user_id: str) -> Iterator[Session]:
         with Session(self.engine, expire_on_commit=False) as session, session.begin():
             context = {"role": role, "user_id": user_id, "now": self._clock().isoformat()}
-            session.execute(SET_TRANSACTION_CONTEXT, context)
+            # NULL for a service role, which has no account.
+            if session.execute(SET_TRANSACTION_CONTEXT, context).one().is_account_active is False:
+                raise UnauthorizedError("the account was deleted")
             yield session
 
 

@@ -19,7 +19,22 @@ class DatabaseSettings(BaseSettings):
         return database_url.replace("postgres://", "postgresql://", 1)
 
 
-class Settings(DatabaseSettings):
+class OperatorSettings(BaseSettings):
+    """Who runs the service, as the legal texts name them."""
+
+    operator_name: str = Field(min_length=1)
+    operator_address: str = Field(min_length=1)
+    operator_email: str = Field(min_length=1)
+    operator_phone: str = Field(min_length=1)
+    operator_processors: str = Field(min_length=1)
+    operator_supervisory_authority: str = Field(min_length=1)
+    operator_representative: str = ""
+    operator_register_entry: str = ""
+    operator_vat_id: str = ""
+    operator_data_protection_officer: str = ""
+
+
+class Settings(DatabaseSettings, OperatorSettings):
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
     storage_key: SecretStr = Field(min_length=64, max_length=64)

@@ -16,6 +16,7 @@ from dreiwochen.core.errors import NotFoundError, UnavailableError
 
 FORMAT_VERSION = b"\x01"
 NONCE_LENGTH = 12
+CASE_DIRECTORY_PATTERN = "-".join("[0-9a-f]" * length for length in (8, 4, 4, 4, 12))
 
 
 class StorageUnavailableError(UnavailableError):
@@ -27,11 +28,17 @@ class FileStorage:
         self.directory = directory
         self._cipher = AESGCM(key)
 
+    def get_case_directory(self, case_id: UUID) -> Path:
+        return self.directory / str(case_id)
+
+    def list_case_ids(self) -> list[UUID]:
+        return [UUID(path.name) for path in self.directory.glob(CASE_DIRECTORY_PATTERN)]
+
     def write_file(self, case_id: UUID, name: str, content: bytes) -> None:
         """Store the file durably; a reader sees all of it or none."""
         nonce = os.urandom(NONCE_LENGTH)
         ciphertext = self._cipher.encrypt(nonce, content, f"{case_id}/{name}".encode())
-        case_directory = self.directory / str(case_id)
+        case_directory = self.get_case_directory(case_id)
         temporary_path = case_directory / f"{uuid4()}.partial"
         try:
             case_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
@@ -46,18 +53,18 @@ class FileStorage:
 
     def read_file(self, case_id: UUID, name: str) -> bytes:
         try:
-            stored = memoryview((self.directory / str(case_id) / name).read_bytes())
+            stored = memoryview((self.get_case_directory(case_id) / name).read_bytes())
         except FileNotFoundError as error:
             raise NotFoundError(f"file {name} of case {case_id} does not exist") from error
         nonce, ciphertext = stored[1 : 1 + NONCE_LENGTH], stored[1 + NONCE_LENGTH :]
         return self._cipher.decrypt(nonce, ciphertext, f"{case_id}/{name}".encode())
 
     def delete_file(self, case_id: UUID, name: str) -> None:
-        (self.directory / str(case_id) / name).unlink(missing_ok=True)
+        (self.get_case_directory(case_id) / name).unlink(missing_ok=True)
 
     def delete_case_files(self, case_id: UUID) -> None:
         with suppress(FileNotFoundError):
-            shutil.rmtree(self.directory / str(case_id))
+            shutil.rmtree(self.get_case_directory(case_id))
 
 
 def _sync_directory(directory: Path) -> None:

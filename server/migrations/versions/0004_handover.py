@@ -35,7 +35,8 @@ END $$;
 CREATE FUNCTION withdraw_handover(target_case_id uuid) RETURNS boolean
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    UPDATE cases SET status = status_before_handover, handed_over_at = NULL
+    UPDATE cases SET status = status_before_handover, handed_over_at = NULL,
+        client_name = NULL, client_postcode = NULL, client_phone = NULL, handover_note = NULL
     WHERE id = target_case_id AND owner_id = get_user_id() AND status = 'handed_over';
     RETURN FOUND;
 END $$;

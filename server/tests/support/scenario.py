@@ -5,7 +5,7 @@ from functools import cached_property, partialmethod
 from uuid import uuid4
 
 from dev import accounts
-from dreiwochen.accounts.sessions import encode_token
+from dreiwochen.accounts.sessions import authenticate_token, encode_token
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.chat.messages import send_message
 from dreiwochen.chat.schemas import NewMessage
@@ -78,6 +78,13 @@ class Scenario:
         identity = accounts.create_lawyer(context, operator, firm_id, email, name, is_verified=is_verified)
         return ApiUser(self._client, context, identity, email, firm_id)
 
+    def sign_in(self, email):
+        """Start a further session, or the first one of a new employee, with a mailed code."""
+        self._client.post("/auth/code", json={"email": email}).raise_for_status()
+        body = {"email": email, "code": self._context.mail_sender.get_last_code()}
+        token = self._client.post("/auth/verify", json=body).json()["token"]
+        return ApiUser(self._client, self._context, authenticate_token(self._context, token), email)
+
     def revoke_lawyer(self, lawyer):
         with self._context.database.open_session(self.operator.identity) as session:
             session.get(LawyerProfile, lawyer.identity.user_id).revoked_at = self._context.clock()
@@ -118,6 +125,10 @@ class Scenario:
         case_id = self.create_accepted_case(owner, lawyer, **answers)
         lawyer.post(f"/cases/{case_id}/close", json={"outcome": outcome}).raise_for_status()
         return case_id
+
+    def send_attachment(self, sender, case_id, file_name="Vertrag.jpg", content=None):
+        response = sender.upload(f"/cases/{case_id}/attachments", content or create_image(), file_name)
+        return self.send_message(sender, case_id, "", attachment_id=response.raise_for_status().json()["id"])
 
     def hand_over_case(self, owner, case_id, **fields):
         return owner.post(f"/cases/{case_id}/handover", json=DEFAULT_HANDOVER | fields)

@@ -20,5 +20,7 @@ INTRODUCTION = ParagraphStyle("introduction", BODY, spaceBefore=4, keepWithNext=
 SUBJECT = ParagraphStyle("subject", BOLD_LINE, spaceAfter=2 * LINE.leading)
 HEADING = ParagraphStyle("heading", BOLD_LINE, spaceBefore=12, spaceAfter=6, keepWithNext=True)
 CENTERED_HEADING = ParagraphStyle("centered_heading", HEADING, alignment=TA_CENTER)
+SECTION = ParagraphStyle("section", HEADING, fontSize=12, leading=16, spaceBefore=16)
+FINDING = ParagraphStyle("finding", HEADING, spaceBefore=4, spaceAfter=2)
 LIST_ITEM = ParagraphStyle("list_item", BODY, leftIndent=INDENT, bulletFontName=REGULAR_FONT)
 BOLD_LIST_ITEM = ParagraphStyle("bold_list_item", LIST_ITEM, fontName=BOLD_FONT, bulletFontName=BOLD_FONT)
