@@ -1,6 +1,6 @@
 import { create as createAxios, type AxiosAdapter } from 'axios';
 
-import type { FileStore } from '@/lib/adapters/types';
+import type { DownloadOptions, FileStore } from '@/lib/adapters/types';
 
 import { ApiError, createStatusError, toApiError } from './errors';
 import { createClient, type Client } from './generated/client';
@@ -30,7 +30,7 @@ export interface Api {
   /** Returns the `source` of an image that the server serves at `path`. */
   getFileSource(path: string): FileSource;
   /** Saves the response of `path` as a temporary file and returns its URI. */
-  downloadFile(path: string, fileName: string): Promise<string>;
+  downloadFile(path: string, fileName: string, options?: DownloadOptions): Promise<string>;
 }
 
 function toDownloadError(error: unknown): ApiError {
@@ -65,9 +65,9 @@ export function createApi(options: ApiOptions): Api {
   return {
     client: createClient({ axios: instance, baseURL: baseUrl, throwOnError: true }),
     getFileSource: (path) => ({ uri: baseUrl + path, headers: getHeaders() }),
-    downloadFile: (path, fileName) =>
+    downloadFile: (path, fileName, downloadOptions) =>
       files
-        .downloadFile({ url: baseUrl + path, headers: getHeaders(), fileName })
+        .downloadFile({ url: baseUrl + path, headers: getHeaders(), fileName, ...downloadOptions })
         .catch((error) => rejectWith(toDownloadError(error))),
   };
 }

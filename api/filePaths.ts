@@ -11,3 +11,13 @@ export function getAttachmentPath(
 ): string {
   return `/cases/${caseId}/attachments/${attachmentId}?variant=${variant}`;
 }
+
+export const ACCOUNT_EXPORT_PATH = '/account/export';
+
+export function getCaseSummaryPath(caseId: string): string {
+  return `/cases/${caseId}/summary`;
+}
+
+export function getCaseExportPath(caseId: string): string {
+  return `/cases/${caseId}/export`;
+}

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { GuardedStack } from '@/components/shell/GuardedStack';
 import { NavigationTheme } from '@/components/shell/NavigationTheme';
 import { fontAssets, UiProvider } from '@/components/ui';
@@ -24,9 +25,11 @@ export default function RootLayout() {
   if (!isReady) return null;
   return (
     <NavigationTheme>
-      <UiProvider>
-        <GuardedStack />
-      </UiProvider>
+      <AppLockGate>
+        <UiProvider>
+          <GuardedStack />
+        </UiProvider>
+      </AppLockGate>
     </NavigationTheme>
   );
 }

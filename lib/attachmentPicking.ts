@@ -8,6 +8,7 @@ import {
   prepareFile,
   RefusedFileError,
 } from './filePicking';
+import { trackSystemActivity } from './systemActivity';
 
 export type AttachmentSource = 'camera' | 'gallery' | 'files';
 
@@ -15,7 +16,7 @@ async function takePhoto(): Promise<PickedFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) {
     throw new RefusedFileError('camera_denied', 'The camera permission was not granted');
   }
-  const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+  const { assets } = await trackSystemActivity(launchCameraAsync({ mediaTypes: 'images' }));
   return (assets ?? []).map(({ uri }) => ({ uri }));
 }
 

@@ -8,6 +8,7 @@ import {
 import type { ErrorCode } from '@/locales/translateError';
 
 import { type JpegImage, reencodeImage } from './images';
+import { trackSystemActivity } from './systemActivity';
 
 const MAX_FILE_BYTES = 20 * 2 ** 20;
 const PDF_TYPE = 'application/pdf';
@@ -49,12 +50,14 @@ function toPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
 
 /** Opens the gallery, which needs no permission. Returns nothing if the user cancels. */
 export async function pickImages(selectionLimit: number): Promise<PickedFile[]> {
-  const result = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: selectionLimit > 1,
-    orderedSelection: true,
-    selectionLimit,
-  });
+  const result = await trackSystemActivity(
+    launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: selectionLimit > 1,
+      orderedSelection: true,
+      selectionLimit,
+    }),
+  );
   return toPickedFiles(result);
 }
 
@@ -66,7 +69,9 @@ export async function takePendingImages(): Promise<PickedFile[]> {
 
 /** Opens the file browser for a PDF or an image. Returns nothing if the user cancels. */
 export async function pickDocuments(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type: [PDF_TYPE, ...IMAGE_TYPES] });
+  const { assets } = await trackSystemActivity(
+    getDocumentAsync({ type: [PDF_TYPE, ...IMAGE_TYPES] }),
+  );
   return assets ?? [];
 }
 

@@ -1,4 +1,5 @@
 import type { AccountScope } from './accountScope';
+import { createAppLockStore } from './appLock';
 import { createCaseStore } from './cases';
 import { createComposerStore } from './chat/composer';
 import { createChatHistoryStore } from './chat/history';
@@ -20,6 +21,7 @@ export function createAccountStores(scope: AccountScope) {
 
   return {
     scope,
+    appLock: createAppLockStore(scope),
     cases,
     dateConfirmations: createDateConfirmationStore(scope, cases),
     chatHistory,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/lib/adapters/types';
 
 import { createConnectionStore, watchConnection } from './connection';
 import type { Transport } from './environment';
+import { createLegalStore } from './legal';
 import { createSessionStore } from './session';
 import { createSettingsStore } from './settings';
 import { createTodayStore, watchToday } from './today';
@@ -18,10 +19,12 @@ export function createStores(adapters: Adapters, transport: Transport = {}) {
     connection,
     today,
     session,
+    legal: createLegalStore(),
 
     /** Begins to follow the device, and restores the settings and the session. */
     async start(): Promise<void> {
       cleanups = [watchConnection(connection), watchToday(today)];
+      void adapters.files.deleteAllDownloads();
       await settings.persist.rehydrate();
       await session.getState().restoreSession();
     },

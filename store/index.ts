@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Api } from '@/api/client';
 
 import type { AccountStores } from './accountStores';
+import type { AppLockState } from './appLock';
 import type { CaseState } from './cases';
 import type { ComposerState } from './chat/composer';
 import type { ChatHistoryState } from './chat/history';
@@ -13,6 +14,7 @@ import type { DateConfirmationState } from './dateConfirmations';
 import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
 import type { FirmCaseState } from './firmCases';
+import type { LegalState } from './legal';
 import type { PoolState } from './pool';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
@@ -30,6 +32,10 @@ export function useTodayStore<Value>(selector: (state: TodayState) => Value): Va
   return useStore(useStores().today, selector);
 }
 
+export function useLegalStore<Value>(selector: (state: LegalState) => Value): Value {
+  return useStore(useStores().legal, selector);
+}
+
 export function useSessionStore<Value>(selector: (state: SessionState) => Value): Value {
   return useStore(useStores().session, selector);
 }
@@ -41,6 +47,10 @@ export function useAccountStores(): AccountStores {
 /** The current session's API, for files and for requests whose result no store keeps. */
 export function useApi(): Api {
   return useAccountStores().scope.api;
+}
+
+export function useAppLockStore<Value>(selector: (state: AppLockState) => Value): Value {
+  return useStore(useAccountStores().appLock, selector);
 }
 
 export function useDateConfirmationStore<Value>(

@@ -3,11 +3,11 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { createApi } from '@/api/client';
-import { ApiError, ignoreApiError } from '@/api/errors';
+import { ApiError, ignoreApiError, toApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { Account, AccountChanges } from '@/api/generated';
 
-import { createAccountScope, type Credentials } from './accountScope';
+import { type AccountScope, createAccountScope, type Credentials } from './accountScope';
 import { createAccountStores, type AccountStores } from './accountStores';
 import type { Environment } from './environment';
 import { clearAccountData } from './persistence';
@@ -33,6 +33,10 @@ export interface SessionState {
   acceptConsents(): Promise<void>;
   refreshAccount(): Promise<void>;
   updateAccount(changes: AccountChanges): Promise<void>;
+  /** Takes the code that was sent to the new address. */
+  confirmEmailChange(email: string, code: string): Promise<void>;
+  /** Deletes the account on the server, then signs out. */
+  deleteAccount(): Promise<void>;
   /** Works offline, and deletes the account's data from the phone. */
   signOut(): Promise<void>;
 }
@@ -40,6 +44,8 @@ export interface SessionState {
 export function createSessionStore(environment: Environment) {
   const { adapters, settings, transport } = environment;
   const { tokenStore } = adapters;
+  // The scope whose deletion request has no answer yet, or never got one.
+  let possiblyDeletedScope: AccountScope | null = null;
 
   const createStoresFor = (credentials: Credentials | null): AccountStores =>
     createAccountStores(createAccountScope(environment, credentials, () => void expireSession()));
@@ -83,8 +89,11 @@ export function createSessionStore(environment: Environment) {
   }
 
   async function expireSession(): Promise<void> {
+    const scope = getScope();
     await endSession(true);
-    await adapters.files.clearDownloads();
+    await (scope === possiblyDeletedScope
+      ? clearAccountData(scope)
+      : adapters.files.clearDownloads());
   }
 
   /** The server writes e-mails in the account's `locale`, so that follows the app's language. */
@@ -99,16 +108,19 @@ export function createSessionStore(environment: Environment) {
     if (account.id === store.getState().account?.id) store.setState({ account });
   }
 
-  async function revokeToken(token: string | null): Promise<void> {
-    // The scope's own client is cancelled when the session ends.
-    const { client } = createApi({
+  /** Unlike the scope's own client, this one is not cancelled when the session ends. */
+  function createDetachedClient(token: string | null) {
+    return createApi({
       baseUrl: adapters.apiUrl,
       token,
       files: adapters.files,
       httpAdapter: transport.httpAdapter,
       getLanguage: () => settings.getState().language,
-    });
-    await sdk.signOut({ client });
+    }).client;
+  }
+
+  async function revokeToken(token: string | null): Promise<void> {
+    await sdk.signOut({ client: createDetachedClient(token) });
   }
 
   const store = createStore<SessionState>()(
@@ -156,6 +168,25 @@ export function createSessionStore(environment: Environment) {
         refreshAccount: () => storeAccount(sdk.getAccount({ client: getClient() })),
 
         updateAccount: (body) => storeAccount(sdk.updateAccount({ client: getClient(), body })),
+
+        confirmEmailChange: (email, code) =>
+          storeAccount(sdk.confirmEmailChange({ client: getClient(), body: { email, code } })),
+
+        async deleteAccount() {
+          const scope = getScope();
+          possiblyDeletedScope = scope;
+          try {
+            // The server closes the socket, which ends the session, possibly before it responds.
+            await sdk.deleteAccount({ client: createDetachedClient(await tokenStore.readToken()) });
+          } catch (error) {
+            const { code, isTransient } = toApiError(error);
+            if (code === 'unauthorized') await expireSession();
+            if (!isTransient) possiblyDeletedScope = null;
+            throw error;
+          }
+          await endSession(false);
+          await clearAccountData(scope);
+        },
 
         async signOut() {
           const scope = getScope();

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LEGAL_PAGES } from '@/components/legal/pages';
 import { fonts, spacing, Text, Touchable } from '@/components/ui';
-
-const LEGAL_PAGES = ['terms', 'privacy', 'imprint'] as const;
 
 export function LegalLinks() {
   const { t } = useTranslation();

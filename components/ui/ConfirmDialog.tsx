@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useAppLockStore } from '@/store';
+import { selectIsLocked } from '@/store/appLock';
+
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Heading, Text } from './Text';
@@ -28,9 +31,11 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // A modal has its own window, which the lock screen cannot cover.
+  const isLocked = useAppLockStore(selectIsLocked);
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && !isLocked}
       aria-label={title}
       transparent
       statusBarTranslucent

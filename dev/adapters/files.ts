@@ -5,10 +5,15 @@ const downloadUrls = new Set<string>();
 
 const openStorage = () => caches.open('persisted-files');
 
-async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await fetch(url, { headers });
+async function fetchBlob(url: string, options?: RequestInit): Promise<Blob> {
+  const response = await fetch(url, options);
   if (!response.ok) throw new Error(`Download failed with status ${response.status}`);
   return response.blob();
+}
+
+async function deleteAllDownloads(): Promise<void> {
+  downloadUrls.forEach((objectUrl) => URL.revokeObjectURL(objectUrl));
+  downloadUrls.clear();
 }
 
 /** Keeps the bytes in the browser's Cache Storage, because `blob:` URIs end with the page. */
@@ -43,14 +48,15 @@ export const files: FileStore = {
   createFilePart: async ({ uri, name, mimeType }) =>
     new File([await fetchBlob(uri)], name, { type: mimeType }),
 
-  async downloadFile({ url, headers }) {
-    const objectUrl = URL.createObjectURL(await fetchBlob(url, headers));
+  async downloadFile({ url, headers, signal, onProgress }) {
+    const blob = await fetchBlob(url, { headers, signal });
+    onProgress?.(blob.size);
+    const objectUrl = URL.createObjectURL(blob);
     downloadUrls.add(objectUrl);
     return objectUrl;
   },
 
-  async clearDownloads() {
-    downloadUrls.forEach((objectUrl) => URL.revokeObjectURL(objectUrl));
-    downloadUrls.clear();
-  },
+  deleteDownload: async (uri) => URL.revokeObjectURL(uri),
+  deleteAllDownloads,
+  clearDownloads: deleteAllDownloads,
 };

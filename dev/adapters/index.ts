@@ -1,7 +1,6 @@
 import type { Adapters } from '@/lib/adapters/types';
 import { TextInput } from 'react-native';
 
-
 import { DatePicker } from './DatePicker';
 import { readDeviceState, updateDeviceState } from './deviceState';
 import { files } from './files';
@@ -26,6 +25,8 @@ export const browserAdapters: Adapters = {
     isAvailable: async () => true,
     authenticate: async () => readDeviceState().isAuthenticationSuccessful,
   },
+  // A browser has no app switcher.
+  appSwitcher: { setContentHidden: async () => {} },
   calendar: {
     async openEventDialog(event) {
       await updateDeviceState({ calendarEvents: [...readDeviceState().calendarEvents, event] });

@@ -15,7 +15,12 @@ export interface LocalFile {
   mimeType: string;
 }
 
-export interface DownloadRequest {
+export interface DownloadOptions {
+  onProgress?(receivedBytes: number): void;
+  signal?: AbortSignal;
+}
+
+export interface DownloadRequest extends DownloadOptions {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -36,6 +41,9 @@ export interface FileStore {
   createFilePart(file: LocalFile): Promise<Blob>;
   /** Streams a response to a temporary file and returns its URI. Rejects unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
+  deleteDownload(uri: string): Promise<void>;
+  /** Deletes all downloads, such as those that a killed app left behind. */
+  deleteAllDownloads(): Promise<void>;
   /** Deletes downloads, cached images and the copies left by the camera and the pickers. */
   clearDownloads(): Promise<void>;
 }
@@ -76,6 +84,11 @@ export interface LocalAuthentication {
   authenticate(promptMessage: string): Promise<boolean>;
 }
 
+export interface AppSwitcher {
+  /** Keeps the app's screens out of the system's overview of open apps. */
+  setContentHidden(isHidden: boolean): Promise<void>;
+}
+
 export interface AllDayEvent {
   title: string;
   notes: string;
@@ -109,6 +122,7 @@ export interface Adapters {
   sharing: Sharing;
   notifications: LocalNotifications;
   localAuthentication: LocalAuthentication;
+  appSwitcher: AppSwitcher;
   calendar: Calendar;
   openSystemSettings(): Promise<void>;
   /** Mount it to open it: an inline calendar on iOS, a dialog on Android. */

@@ -12,6 +12,8 @@ export const errors = {
   damaged_file: 'Diese Datei ist beschädigt. Bitte wählen Sie eine andere.',
   email_in_use: 'Diese E-Mail-Adresse gehört schon zu einem anderen Konto.',
   file_too_large: 'Die Datei ist größer als 20 MB. Bitte wählen Sie eine kleinere.',
+  firm_has_open_cases:
+    'Sie sind das letzte geprüfte Mitglied Ihrer Kanzlei. Bitte schließen Sie zuerst deren offene Fälle.',
   forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
   image_too_large: 'Das Bild ist zu groß. Bitte wählen Sie eine kleinere Auflösung.',
   invalid_code:
@@ -56,6 +58,7 @@ export const errors = {
   before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
   choice_required: 'Bitte wählen Sie eine Antwort.',
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
+  confirmation_mismatch: 'Bitte geben Sie genau das Wort ein, das über dem Feld steht.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',
@@ -65,6 +68,7 @@ export const errors = {
   date_too_late: 'Das Datum liegt zu spät.',
   date_too_old: 'Das Datum liegt zu weit zurück.',
   date_year_invalid: 'Bitte prüfen Sie das Jahr und geben Sie es mit vier Ziffern an.',
+  email_unchanged: 'Das ist schon Ihre Adresse.',
   employment_start_implausible: 'Das passt nicht zum Tag der Kündigung. Bitte prüfen Sie das Jahr.',
   handover_consent_required: 'Ohne Ihre Einwilligung können wir den Fall nicht übergeben.',
   invalid: 'Bitte prüfen Sie diese Angabe.',

@@ -18,3 +18,4 @@ export { pool } from './pool';
 export { report } from './report';
 export { result } from './result';
 export { scan } from './scan';
+export { settings } from './settings';

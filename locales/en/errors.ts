@@ -12,6 +12,8 @@ export const errors: typeof de.errors = {
   damaged_file: 'This file is damaged. Please choose another one.',
   email_in_use: 'This e-mail address already belongs to another account.',
   file_too_large: 'The file is larger than 20 MB. Please choose a smaller one.',
+  firm_has_open_cases:
+    'You are the last verified member of your firm. Please close its open cases first.',
   forbidden: 'Your account isn’t allowed to do that.',
   image_too_large: 'The picture is too large. Please choose a lower resolution.',
   invalid_code: 'The code is wrong or has expired. Check it, or ask for a new one.',
@@ -48,6 +50,7 @@ export const errors: typeof de.errors = {
   before_receipt: 'The date can’t be before the day you received the dismissal.',
   choice_required: 'Please choose an answer.',
   code_incomplete: 'Please enter all six digits.',
+  confirmation_mismatch: 'Please type exactly the word shown above the field.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
   date_does_not_exist: 'That month doesn’t have this day.',
@@ -57,6 +60,7 @@ export const errors: typeof de.errors = {
   date_too_late: 'The date is too late.',
   date_too_old: 'The date is too far in the past.',
   date_year_invalid: 'Please check the year and enter it with four digits.',
+  email_unchanged: 'That is already your address.',
   employment_start_implausible: 'This doesn’t fit the day of the dismissal. Please check the year.',
   handover_consent_required: 'We cannot hand the case over without your consent.',
   invalid: 'Please check this entry.',

@@ -49,13 +49,31 @@ export const files: FileStore = {
   createFilePart: async ({ uri, name, mimeType }) =>
     ({ uri, name, type: mimeType }) as unknown as Blob,
 
-  async downloadFile({ url, headers, fileName }) {
+  async downloadFile({ url, headers, fileName, onProgress, signal }) {
     // A directory for each download lets files of the same name coexist.
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY, randomUUID());
     directory.create({ intermediates: true });
     const destination = new File(directory, sanitizeFileName(fileName));
-    const file = await File.downloadFileAsync(url, destination, { headers });
-    return file.uri;
+    try {
+      const file = await File.downloadFileAsync(url, destination, {
+        headers,
+        signal,
+        onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
+      });
+      return file.uri;
+    } catch (error) {
+      // Android keeps the part that has arrived.
+      deleteIfPresent(directory);
+      throw error;
+    }
+  },
+
+  async deleteDownload(uri) {
+    deleteIfPresent(new File(uri).parentDirectory);
+  },
+
+  async deleteAllDownloads() {
+    deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY));
   },
 
   async clearDownloads() {

@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 
 import type { Adapters } from '../types';
 import { resolveApiUrl } from './apiUrl';
+import { appSwitcher } from './appSwitcher';
 import { calendar } from './calendar';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
@@ -24,6 +25,7 @@ export const deviceAdapters: Adapters = {
   sharing,
   notifications,
   localAuthentication,
+  appSwitcher,
   calendar,
   openSystemSettings: openSettings,
   DatePicker,

@@ -1,0 +1,3 @@
+export const LEGAL_PAGES = ['terms', 'privacy', 'imprint'] as const;
+
+export type LegalPage = (typeof LEGAL_PAGES)[number];

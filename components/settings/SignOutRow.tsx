@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, ListRow, useToast } from '@/components/ui';
+import { translateError } from '@/locales/translateError';
+import { useDraftStore, useSessionStore } from '@/store';
+import { selectHasUnsentDrafts } from '@/store/drafts/selectors';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const signOut = useSessionStore((state) => state.signOut);
+  const hasUnsentDrafts = useDraftStore(selectHasUnsentDrafts);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function endSession() {
+    setIsDialogOpen(false);
+    signOut().catch((error) => showToast(translateError(t, error), 'error'));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="log-out"
+        title={t('settings.signOut.action')}
+        hasChevron={false}
+        onPress={hasUnsentDrafts ? () => setIsDialogOpen(true) : endSession}
+      />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        isDestructive
+        title={t('settings.signOut.title')}
+        message={t('settings.signOut.message')}
+        confirmLabel={t('settings.signOut.confirm')}
+        onConfirm={endSession}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import type * as de from '../de';
+
+export const settings: typeof de.settings = {
+  title: 'Settings',
+  mail: {
+    title: 'E-mail notifications',
+    employee: 'Deadline warnings always come',
+    lawyer: 'New cases and messages',
+  },
+  lock: {
+    title: 'App lock',
+    prompt: 'Unlock Dreiwochen',
+    changePrompt: 'Confirm that it’s you',
+    unavailable: 'Set up a passcode or screen lock on your phone first.',
+    lockedTitle: 'Dreiwochen is locked',
+    lockedMessage: 'Unlock the app the way you unlock your phone.',
+    unlock: 'Unlock',
+  },
+  legal: {
+    title: 'Privacy and imprint',
+    terms: 'What the app does and doesn’t do',
+    privacy: 'What we store and who sees it',
+    imprint: 'Provider and contact',
+    updatedOn: 'Last updated {{date}}',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Your draft will be lost',
+    message:
+      'A letter hasn’t been uploaded yet. Signing out deletes its pages and details from this phone. Your deadline keeps running.',
+    confirm: 'Sign out anyway',
+  },
+  profile: {
+    title: 'Profile',
+    unnamed: 'Your profile',
+    name: 'Name',
+    postcode: 'Postcode',
+    employeeHint:
+      'We fill in both for you in a handover and in templates. Cases already handed over don’t change.',
+    lawyerHint: 'This is how clients see you in the chat.',
+    firm: 'Law firm',
+    saved: 'Profile saved',
+  },
+  email: {
+    title: 'E-mail address',
+    heading: 'Set a new address',
+    message:
+      'You currently sign in with <strong>{{email}}</strong>. We’ll send a code to the new address.',
+    label: 'New e-mail address',
+    otherSessions: 'Afterwards you’re signed out on other devices.',
+    confirm: 'Change address',
+    changed: 'E-mail address changed',
+  },
+  export: {
+    title: 'Export data',
+    subtitle: 'Everything as a ZIP file',
+    heading: 'Take your data with you',
+    message: 'You get one ZIP file: PDF and text for reading, JSON for other programs.',
+    profile: 'Profile and consents',
+    profileDetail: 'Your reports too',
+    cases_one: '{{count}} case',
+    cases_other: '{{count}} cases',
+    casesDetail: 'Details, result and chat',
+    files_one: '{{count}} file',
+    files_other: '{{count}} files',
+    filesDetail: 'Pages and documents, {{size}}',
+    firmCases: 'Cases belong to the firm and aren’t included. You export each from its own screen.',
+    warning: 'The file has no password. Don’t save it on a device of your employer.',
+    start: 'Export and share',
+    progress: 'Downloading the export',
+    received: '{{size}} downloaded',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'This can’t be undone',
+    employeeLosses:
+      'We immediately delete all cases, letters, documents and chats, your profile and the reminders on this phone.',
+    lawyerLosses:
+      'We immediately delete your profile and your access to the firm. The cases stay with the firm, and your messages and documents stay in the chat without your name.',
+    deadlineTitle: 'Your filing deadline keeps running',
+    deadlineMessage: 'It ends on {{date}}. We won’t be able to remind you any more.',
+    firmTitle: 'A firm is working on your case',
+    firmMessage: 'It loses access and keeps only its own file. This doesn’t end a mandate.',
+    exportFirst: 'Export your data first',
+    word: 'DELETE',
+    label: 'Type {{word}} to confirm',
+    confirm: 'Delete account for good',
+    deleted: 'Your account was deleted',
+  },
+  caseExport: {
+    summary: 'File as PDF',
+    archive: 'File as ZIP',
+    archiveDetail: 'With all documents and the chat',
+    fileName: 'Case {{reference}}',
+  },
+};

@@ -1,0 +1,28 @@
+import type { DownloadOptions } from '@/lib/adapters/types';
+import { trackSystemActivity } from '@/lib/systemActivity';
+
+import type { AccountScope } from './accountScope';
+
+// On Android the sheet can close before the receiving app has opened the file.
+const DELETION_DELAY_MS = 60_000;
+
+interface ServerFile {
+  path: string;
+  name: string;
+  mimeType: string;
+}
+
+/** Downloads the file, hands it to the share sheet, and then deletes the phone's copy. */
+export async function shareServerFile(
+  scope: AccountScope,
+  { path, name, mimeType }: ServerFile,
+  options?: DownloadOptions,
+): Promise<void> {
+  const { files, sharing } = scope.adapters;
+  const uri = await scope.api.downloadFile(path, name, options);
+  try {
+    if (scope.isActive()) await trackSystemActivity(sharing.shareFile({ uri, name, mimeType }));
+  } finally {
+    setTimeout(() => void files.deleteDownload(uri), DELETION_DELAY_MS);
+  }
+}
