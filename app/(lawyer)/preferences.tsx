@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TabTitle } from '@/components/lawyer/TabTitle';
+import { SettingsContent } from '@/components/settings/SettingsContent';
 import { Screen } from '@/components/ui';
 
 export default function PreferencesScreen() {
@@ -8,6 +9,7 @@ export default function PreferencesScreen() {
   return (
     <Screen hasBottomInset={false}>
       <TabTitle title={t('lawyer.tabs.settings')} />
+      <SettingsContent />
     </Screen>
   );
 }

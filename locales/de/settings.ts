@@ -89,6 +89,7 @@ export const settings = {
     deleted: 'Ihr Konto wurde gelöscht',
   },
   caseExport: {
+    title: 'Für Ihre eigene Akte',
     summary: 'Akte als PDF',
     archive: 'Akte als ZIP',
     archiveDetail: 'Mit allen Dokumenten und dem Chat',

@@ -88,8 +88,9 @@ export const settings: typeof de.settings = {
     deleted: 'Your account was deleted',
   },
   caseExport: {
-    summary: 'File as PDF',
-    archive: 'File as ZIP',
+    title: 'For your own records',
+    summary: 'Case as PDF',
+    archive: 'Case as ZIP',
     archiveDetail: 'With all documents and the chat',
     fileName: 'Case {{reference}}',
   },

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
@@ -18,9 +19,11 @@ import {
   Notice,
   ScreenBody,
   Section,
+  spacing,
 } from '@/components/ui';
 import { useCaseStore, useConnectionStore } from '@/store';
 
+import { CaseArchiveSection, CaseSummaryButton } from './CaseExport';
 import { ClientSection } from './ClientSection';
 import { CloseCaseSheet } from './CloseCaseSheet';
 import { ClosingNotice } from './ClosingNotice';
@@ -35,8 +38,17 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
   const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
   const isOpen = caseView.status === 'accepted';
 
-  const footer = isOpen && (
-    <Button label={t('lawyer.closing.title')} onPress={() => setIsClosingOpen(true)} />
+  const footer = (
+    <View style={styles.buttons}>
+      <CaseSummaryButton caseView={caseView} style={styles.button} />
+      {isOpen && (
+        <Button
+          label={t('lawyer.closing.title')}
+          onPress={() => setIsClosingOpen(true)}
+          style={styles.button}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -84,6 +96,7 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
       ) : (
         <Notice title={t('result.noAnalysisTitle')} message={t('lawyer.file.noAnalysis')} />
       )}
+      <CaseArchiveSection caseView={caseView} />
       <CloseCaseSheet
         caseView={caseView}
         isOpen={isOpen && isClosingOpen}
@@ -92,3 +105,8 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

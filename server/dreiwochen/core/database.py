@@ -49,7 +49,7 @@ class Database:
             max_overflow=0,
             pool_pre_ping=True,
             hide_parameters=True,
-            # app_none may read no table, so a connection without a transaction context can read nothing.
+            # app_none has no grants, so a connection without a transaction context can read nothing.
             connect_args={"options": "-c role=app_none -c jit=off -c timezone=UTC", "connect_timeout": 5},
         )
 

@@ -16,14 +16,13 @@ ACCOUNT_LOCK = """
 CREATE FUNCTION get_account_lock_key(target_user_id uuid) RETURNS bigint LANGUAGE sql IMMUTABLE
     RETURN hashtextextended('account ' || target_user_id::text, 0);
 
--- Returns false if the account is deleted.
-CREATE FUNCTION share_account_lock(target_user_id uuid) RETURNS boolean
-LANGUAGE plpgsql STRICT SECURITY DEFINER SET search_path = public, pg_temp AS $$
+-- Returns false if the account is deleted. Runs after the transaction has taken the user's role.
+CREATE FUNCTION share_account_lock(target_user_id uuid) RETURNS boolean LANGUAGE plpgsql STRICT AS $$
 BEGIN
     PERFORM pg_advisory_xact_lock_shared(get_account_lock_key(target_user_id));
     RETURN NOT EXISTS (SELECT FROM users WHERE id = target_user_id AND deleted_at IS NOT NULL);
 END $$;
-GRANT EXECUTE ON FUNCTION share_account_lock TO app_none;
+GRANT EXECUTE ON FUNCTION get_account_lock_key, share_account_lock TO PUBLIC;
 """
 
 ACCOUNT_DELETION = """
