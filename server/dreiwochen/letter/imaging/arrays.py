@@ -37,5 +37,5 @@ def transform_points(points: FloatArray, homography: FloatArray) -> FloatArray:
 
 def sample_image(image: ByteImage, points: FloatArray, homography: FloatArray) -> FloatArray:
     """Return the image's values at a 2-D grid of points, which homography maps to the image's pixels."""
-    pixels = cv2.perspectiveTransform(points.astype(np.float32), homography)
+    pixels = cv2.perspectiveTransform(points.astype(np.float32, copy=False), homography)
     return cv2.remap(image, pixels[..., 0], pixels[..., 1], cv2.INTER_CUBIC).astype(np.float32)

@@ -6,7 +6,9 @@ import cv2
 import numpy as np
 
 from dreiwochen.letter.imaging.arrays import ByteImage, FloatArray, IndexArray, create_kernel
-from dreiwochen.letter.imaging.perspective import PAGE_GLYPH_SIZE
+from dreiwochen.letter.imaging.geometry import PAGE_GLYPH_SIZE, PageGeometry
+
+MIN_CAP_HEIGHT = 7
 
 
 @dataclass(frozen=True)
@@ -25,6 +27,16 @@ class LineTrack:
     def width(self) -> float:
         return float(self.xs[-1] - self.xs[0])
 
+    @property
+    def is_long(self) -> bool:
+        return self.width > 8 * self.cap_height
+
+    def find_cut_ends(self, geometry: PageGeometry) -> tuple[bool, bool]:
+        """Return whether the line's start and its end touch the border of the source image."""
+        margin = 0.5 * self.cap_height
+        start, end = (self.xs[0] - margin, self.ys[0] - margin), (self.xs[-1] + margin, self.ys[-1] - margin)
+        return not geometry.is_inside_source(start), not geometry.is_inside_source(end)
+
 
 def find_line_tracks(mask: ByteImage) -> list[LineTrack]:
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(_remove_rules(mask))
@@ -39,7 +51,9 @@ def _remove_rules(mask: ByteImage) -> ByteImage:
     long_runs = cv2.morphologyEx(mask, cv2.MORPH_OPEN, create_kernel(5 * PAGE_GLYPH_SIZE, 1))
     # The characters of blurred text also merge into long runs, but into thick ones.
     thick_runs = cv2.morphologyEx(mask, cv2.MORPH_OPEN, create_kernel(5, 0.4 * PAGE_GLYPH_SIZE))
-    return cv2.subtract(mask, cv2.subtract(long_runs, thick_runs))
+    remains = cv2.subtract(mask, cv2.subtract(long_runs, thick_runs))
+    # Strokes that cross a rule are joined again.
+    return cv2.bitwise_and(mask, cv2.morphologyEx(remains, cv2.MORPH_CLOSE, create_kernel(1, 5)))
 
 
 def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> list[IndexArray]:
@@ -52,12 +66,14 @@ def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> list[In
     is_character[0] = False
     members = np.flatnonzero(is_character)
     middles = tops + heights // 2
+    reaches = np.minimum(1.1 * heights, 0.4 * heights + 1.2 * size)
+    half_bands = np.maximum(1, 0.17 * heights).astype(int)
+    corners = np.column_stack(
+        [lefts - reaches, middles - half_bands, lefts + widths + reaches, middles + half_bands]
+    )
     bands = np.zeros(shape, np.uint8)
-    for label in members:
-        reach = int(min(1.1 * heights[label], 0.4 * heights[label] + 1.2 * size))
-        half_band = max(1, int(0.17 * heights[label]))
-        columns = slice(max(0, lefts[label] - reach), lefts[label] + widths[label] + reach)
-        bands[middles[label] - half_band : middles[label] + half_band + 1, columns] = 1
+    for left, top, right, bottom in corners[members].astype(int).tolist():
+        cv2.rectangle(bands, (left, top), (right, bottom), 1, cv2.FILLED)
     line_labels = cv2.connectedComponents(bands)[1][middles[members], lefts[members]]
     return [members[line_labels == line_label] for line_label in np.unique(line_labels)]
 
@@ -66,7 +82,7 @@ def _fit_track(labels: IndexArray, statistics: IndexArray, members: IndexArray) 
     lefts, tops, widths, heights, _ = statistics[members].T
     left, top, right, bottom = lefts.min(), tops.min(), (lefts + widths).max(), (tops + heights).max()
     glyph_height = float(np.median(heights))
-    if right - left < 1.5 * glyph_height:
+    if right - left < 1.5 * glyph_height or heights.max() < MIN_CAP_HEIGHT:
         return None
     rows, columns = np.nonzero(np.isin(labels[top:bottom, left:right], members, kind="table"))
     xs = np.linspace(0, right - left, int((right - left) / glyph_height) + 2)

@@ -4,53 +4,16 @@ The lines give one vanishing point and the stems of the characters the other, so
 out of frame, covered, or invisible on a white table.
 """
 
-import math
-from collections.abc import Sequence
-from dataclasses import dataclass, replace
-
 import cv2
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage, FloatArray, resize_by, sample_image, transform_points
+from dreiwochen.letter.imaging.arrays import FloatArray, resize_by, sample_image, transform_points
+from dreiwochen.letter.imaging.geometry import PAGE_GLYPH_SIZE, PageGeometry
 from dreiwochen.letter.imaging.glyphs import Glyphs
-from dreiwochen.letter.reading import Point
 
-# Glyph size in pixels on the rectified page.
-PAGE_GLYPH_SIZE = 13
 MAX_PAGE_SIDE = 3600
 # Largest change of scale between the centre of the text and a point of the rectified page.
 MAX_SCALE_CHANGE = 0.5
-
-
-@dataclass(frozen=True)
-class PageGeometry:
-    """Relates the rectified page, of width by height pixels, to the source image."""
-
-    page_to_source: FloatArray
-    width: int
-    height: int
-    source_width: int
-    source_height: int
-
-    def map_to_source(self, points: Sequence[Point]) -> list[Point]:
-        """Return points of the rectified page as fractions of the source image's width and height."""
-        pixels = transform_points(np.array(points), self.page_to_source)
-        fractions = np.clip(pixels / (self.source_width, self.source_height), 0, 1).round(4)
-        return [(x, y) for x, y in fractions.tolist()]
-
-    def warp_image(self, image: ByteImage) -> ByteImage:
-        flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
-        return cv2.warpPerspective(image, self.page_to_source, (self.width, self.height), flags=flags)
-
-    def rotate_half_turn(self) -> "PageGeometry":
-        half_turn = np.array([[-1, 0, self.width - 1], [0, -1, self.height - 1], [0, 0, 1]])
-        return replace(self, page_to_source=self.page_to_source @ half_turn)
-
-    def compute_rotation(self) -> int:
-        """Return the clockwise degrees (0, 90, 180 or 270) that turn the source image upright."""
-        middle_row = np.array([[0, self.height / 2], [self.width, self.height / 2]])
-        start, end = transform_points(middle_row, self.page_to_source)
-        return round(-math.degrees(math.atan2(end[1] - start[1], end[0] - start[0])) / 90) % 4 * 90
 
 
 def estimate_geometry(glyphs: Glyphs) -> PageGeometry:
@@ -114,7 +77,9 @@ def _fit_stem_slants(glyphs: Glyphs, homography: FloatArray) -> tuple[float, flo
     candidates = [(slant, change / half_width) for slant in slants[5:-5] for change in slants[13:-13]]
     predicted = np.array(candidates) @ np.stack([np.ones(len(centers)), centers[:, 0]])
     indexes = np.rint(np.interp(predicted, slants, np.arange(len(slants)))).astype(int)
-    slant, convergence = candidates[scores[np.arange(len(centers)), indexes].sum(axis=1).argmax()]
+    # Blurred stems score much the same at any slant, and then the mildest perspective wins.
+    priors = 1 - np.square(candidates) @ (0.1, 0.5 * half_width**2)
+    slant, convergence = candidates[(scores[np.arange(len(centers)), indexes].sum(axis=1) * priors).argmax()]
     return float(slant), float(convergence)
 
 

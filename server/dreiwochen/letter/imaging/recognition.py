@@ -1,63 +1,114 @@
 """Turns one page image into lines of words."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage
-from dreiwochen.letter.imaging.glyphs import find_glyphs
-from dreiwochen.letter.imaging.ink import (
-    MIN_LIGHT_INK_CONTRAST,
-    binarize_ink,
-    extract_dark_ink,
-    extract_light_ink,
-)
+from dreiwochen.core.pdf import PdfWord
+from dreiwochen.letter.imaging.arrays import ByteImage, resize_by
+from dreiwochen.letter.imaging.date_check import verify_dates
+from dreiwochen.letter.imaging.deblur import deblur_ink
+from dreiwochen.letter.imaging.geometry import PageGeometry
+from dreiwochen.letter.imaging.glyphs import Glyphs, find_glyphs
+from dreiwochen.letter.imaging.ink import binarize_ink, extract_ink
+from dreiwochen.letter.imaging.legibility import find_page_problem
 from dreiwochen.letter.imaging.lines import find_line_tracks
-from dreiwochen.letter.imaging.perspective import PageGeometry, estimate_geometry
+from dreiwochen.letter.imaging.paper import find_paper
+from dreiwochen.letter.imaging.perspective import estimate_geometry
 from dreiwochen.letter.imaging.reading_order import sort_lines
 from dreiwochen.letter.imaging.strips import Strip, cut_strip, select_printed_strips
-from dreiwochen.letter.imaging.tesseract import recognize_lines
+from dreiwochen.letter.imaging.text_layer import read_strips_with_text_layer
+from dreiwochen.letter.imaging.transcript import LineReading, Transcript, read_strips
 from dreiwochen.letter.layout import Line, TextPage
 from dreiwochen.letter.reading import PageProblem
+
+# Larger print, as in a close-up, is reduced first.
+MAX_GLYPH_SIZE = 26
+# Marks with less than this share of the text's ink level are no part of a line.
+MIN_INK_SHARE = 0.22
+# Sure shares below which a page is read again, turned over or deblurred.
+MIN_SHARE_FOR_UPRIGHT = 0.3
+MIN_SHARE_FOR_SHARP = 0.85
 
 
 @dataclass(frozen=True)
 class RecognizedPage:
     text: TextPage
     geometry: PageGeometry
-    # The rectified page's ink image.
+    # The source's ink image.
     ink: ByteImage
     problem: PageProblem | None
 
 
-def recognize_page(gray: ByteImage) -> RecognizedPage:
-    height, width = gray.shape
-    dark_ink, light_ink = extract_dark_ink(gray), extract_light_ink(gray)
-    glyphs = find_glyphs(dark_ink, binarize_ink(dark_ink))
+def recognize_page(gray: ByteImage, pdf_words: Sequence[PdfWord] = ()) -> RecognizedPage:
+    transcript = _transcribe_page(gray, pdf_words)
+    problem = find_page_problem(gray, transcript)
+    if problem is None:
+        transcript = verify_dates(transcript)
+    geometry = transcript.geometry
+    lines = [_convert_line(line, geometry) for line in transcript.lines if _holds_text(line)]
+    text = TextPage(sort_lines(lines), geometry.width, geometry.height)
+    return RecognizedPage(text, geometry, transcript.ink, problem)
+
+
+def _transcribe_page(gray: ByteImage, pdf_words: Sequence[PdfWord]) -> Transcript:
+    ink = extract_ink(gray)
+    paper = find_paper(gray, ink)
+    ink = cv2.bitwise_and(ink, paper.possible)
+    glyphs = find_glyphs(ink, paper.likely)
     if glyphs is None:
-        return RecognizedPage(
-            TextPage((), width, height),
-            PageGeometry(np.eye(3), width, height, width, height),
-            dark_ink,
-            "no_text",
-        )
+        height, width = gray.shape
+        return Transcript(ink, PageGeometry(np.eye(3), width, height, width, height), [])
+    if glyphs.size > MAX_GLYPH_SIZE:
+        return _transcribe_page(resize_by(gray, 0.7 * MAX_GLYPH_SIZE / glyphs.size), pdf_words)
+
     geometry = estimate_geometry(glyphs)
-    mask = binarize_ink(geometry.warp_image(dark_ink))
-    tracks = find_line_tracks(mask)
-    if sum(track.ascender_excess for track in tracks) < 0:
+    strips = _cut_strips(ink, glyphs, geometry)
+    if sum(strip.track.ascender_excess * strip.contrast**2 for strip in strips) < 0:
         geometry = geometry.rotate_half_turn()
-        tracks = find_line_tracks(cv2.flip(mask, -1))
-    light_tracks = find_line_tracks(binarize_ink(geometry.warp_image(light_ink), MIN_LIGHT_INK_CONTRAST))
-    strips = [cut_strip(dark_ink, geometry, track) for track in tracks]
-    strips += [cut_strip(light_ink, geometry, track) for track in light_tracks]
-    text = TextPage(sort_lines(_read_strips(select_printed_strips(strips))), geometry.width, geometry.height)
-    return RecognizedPage(
-        text, geometry, geometry.warp_image(dark_ink), None if len(text.text) > 40 else "blurred"
+        strips = _cut_strips(ink, glyphs, geometry)
+    transcript = Transcript(ink, geometry, read_strips_with_text_layer(strips, geometry, pdf_words))
+    if transcript.sure_share < MIN_SHARE_FOR_UPRIGHT:
+        geometry = geometry.rotate_half_turn()
+        turned = Transcript(ink, geometry, read_strips(_cut_strips(ink, glyphs, geometry)))
+        transcript = max(transcript, turned, key=lambda each: each.sure_character_count)
+    if transcript.sure_share < MIN_SHARE_FOR_SHARP:
+        return _reread_doubtful_lines(transcript, deblur_ink(ink, glyphs))
+    return transcript
+
+
+def _reread_doubtful_lines(transcript: Transcript, ink: ByteImage) -> Transcript:
+    doubtful = [line for line in transcript.lines if line.sure_share < MIN_SHARE_FOR_SHARP]
+    readings = read_strips([cut_strip(ink, transcript.geometry, line.track) for line in doubtful])
+    return transcript.replace_lines(
+        {
+            line: reading
+            for line, reading in zip(doubtful, readings, strict=True)
+            if reading.score > line.score
+        }
     )
 
 
-def _read_strips(strips: list[Strip]) -> list[Line]:
-    readings = recognize_lines([strip.image for strip in strips])
-    lines = [strip.locate_words(words) for strip, words in zip(strips, readings, strict=True) if words]
-    return [line for line in lines if any(w.confidence > 50 and len(w.text) > 2 for w in line.words)]
+def _cut_strips(ink: ByteImage, glyphs: Glyphs, geometry: PageGeometry) -> list[Strip]:
+    mask = binarize_ink(geometry.warp_image(ink), min_threshold=MIN_INK_SHARE * glyphs.ink_level)
+    return select_printed_strips([cut_strip(ink, geometry, track) for track in find_line_tracks(mask)])
+
+
+def _holds_text(line: LineReading) -> bool:
+    """Tesseract reads any mark as something, but without confidence and rarely with digits."""
+    return any(
+        (word.confidence > 40 and sum(map(str.isalnum, word.text)) >= 2)
+        or sum(map(str.isdigit, word.text)) >= 4
+        for word in line.words
+    )
+
+
+def _convert_line(line: LineReading, geometry: PageGeometry) -> Line:
+    """Distrust a word at the image's border, where 31.03.2027 may have become 1.03.2027."""
+    words = list(line.words)
+    for index, is_cut in zip((0, -1), line.track.find_cut_ends(geometry), strict=True):
+        if is_cut:
+            words[index] = replace(words[index], confidence=0)
+    return Line(tuple(words))

@@ -2,42 +2,61 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage, compute_weighted_median, sample_image
-from dreiwochen.letter.imaging.lines import LineTrack
-from dreiwochen.letter.imaging.perspective import PageGeometry
-from dreiwochen.letter.layout import Box, Line, Word
+from dreiwochen.letter.imaging.arrays import (
+    ByteImage,
+    FloatArray,
+    compute_weighted_median,
+    create_kernel,
+    sample_image,
+)
+from dreiwochen.letter.imaging.geometry import PageGeometry
+from dreiwochen.letter.imaging.lines import MIN_CAP_HEIGHT, LineTrack
+from dreiwochen.letter.layout import Box, Word
 
 STRIP_HEIGHT = 48
 # Extents of a strip, in cap heights.
 ABOVE_BASELINE = 1.5
 BELOW_BASELINE = 0.6
 SIDE_MARGIN = 0.25
-MIN_CAP_HEIGHT = 7
-MAX_PAPER_SHARE = 0.2
+MAX_GROUND_SHARE = 0.45
+MIN_RELATIVE_CONTRAST = 0.25
+# Bounds the recognition time; a page of small print has about 100 strips.
+MAX_STRIP_COUNT = 160
 MIN_STEM_RATIO = 0.5
 
 
 @dataclass(frozen=True)
 class Strip:
     track: LineTrack
+    # The source's ink image that the strip was cut from.
+    ink: ByteImage
     # Dark text on white.
     image: ByteImage
-    # Ink values of the ground and of the strokes.
-    paper_level: float
-    ink_level: float
+    # Mean ink values beside the line and between its baseline and x-height. Blur hardly changes them.
+    ground_level: float
+    body_level: float
+
+    @property
+    def contrast(self) -> float:
+        return self.body_level - self.ground_level
+
+    @property
+    def prominence(self) -> float:
+        return self.contrast**2 * self.track.width
 
     def resembles_print(self) -> bool:
         """Tell print from wood grain, fabric and edges, which have a rough ground or no upright strokes."""
-        if self.track.cap_height < MIN_CAP_HEIGHT or self.paper_level > MAX_PAPER_SHARE * self.ink_level:
+        if self.track.cap_height < MIN_CAP_HEIGHT or self.ground_level >= MAX_GROUND_SHARE * self.body_level:
             return False
         rows = self.image[STRIP_HEIGHT // 5 : -STRIP_HEIGHT // 6].astype(np.int16)
         return bool(
             np.abs(np.diff(rows, axis=1)).sum() > MIN_STEM_RATIO * np.abs(np.diff(rows, axis=0)).sum()
         )
 
-    def locate_words(self, words: list[Word]) -> Line:
+    def locate_words(self, words: list[Word]) -> tuple[Word, ...]:
         """Return the words with their boxes moved from the strip to the rectified page."""
         start, end = _get_column_range(self.track)
         step = (end - start) / self.image.shape[1]
@@ -49,7 +68,7 @@ class Strip:
             top, bottom = baseline - self.track.cap_height, baseline + 0.25 * self.track.cap_height
             box = Box(round(left), round(top), round(right), round(bottom))
             located.append(Word(word.text, box, word.confidence))
-        return Line(tuple(located))
+        return tuple(located)
 
 
 def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch: float = 1.1) -> Strip:
@@ -57,10 +76,22 @@ def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch:
     offsets = np.linspace(-ABOVE_BASELINE, BELOW_BASELINE, STRIP_HEIGHT) * track.cap_height
     xs = np.arange(*_get_column_range(track), (offsets[1] - offsets[0]) / stretch)
     ys = np.interp(xs, track.xs, track.ys) + offsets[:, None]
-    samples = sample_image(ink, np.stack(np.broadcast_arrays(xs, ys), axis=-1), geometry.page_to_source)
-    paper, full_ink = np.percentile(samples[:, ::3], [50, 98])
-    darkness = np.clip((samples - paper) / max(full_ink - paper, 1), 0, 1)
-    return Strip(track, (255 - 255 * darkness).astype(np.uint8), paper, full_ink)
+    points = np.stack(np.broadcast_arrays(xs, ys), axis=-1, dtype=np.float32)
+    samples = sample_image(ink, points, geometry.page_to_source)
+    row_levels = samples.mean(axis=1)
+    body_level = float(row_levels[(offsets < 0) & (offsets > -0.7 * track.cap_height)].mean())
+    ground_level = float(np.percentile(row_levels, 20))
+    return Strip(track, ink, _enhance_samples(samples), ground_level, body_level)
+
+
+def _enhance_samples(samples: FloatArray) -> ByteImage:
+    """Remove folds and underlines, suppress noise, sharpen, and stretch the contrast to black on white."""
+    samples = cv2.morphologyEx(samples, cv2.MORPH_TOPHAT, create_kernel(2 * STRIP_HEIGHT, 1))
+    filtered = 2.2 * cv2.GaussianBlur(samples, (7, 7), 1.2) - 1.2 * cv2.GaussianBlur(samples, (15, 15), 3.5)
+    paper, full_ink = np.percentile(filtered[::2, ::3], [55, 97]).tolist()
+    darkness = np.clip((filtered - paper) / max(full_ink - paper, 1), 0, 1)
+    image: ByteImage = (255 - 255 * darkness).astype(np.uint8)
+    return image
 
 
 def _get_column_range(track: LineTrack) -> tuple[float, float]:
@@ -73,6 +104,7 @@ def select_printed_strips(strips: list[Strip]) -> list[Strip]:
     strips = [strip for strip in strips if strip.resembles_print()]
     if not strips:
         return []
-    levels = np.array([strip.ink_level for strip in strips])
-    typical_level = compute_weighted_median(levels, levels**2 * [strip.track.width for strip in strips])
-    return [strip for strip in strips if strip.ink_level > 0.25 * typical_level]
+    contrasts, prominences = np.array([(strip.contrast, strip.prominence) for strip in strips]).T
+    min_contrast = MIN_RELATIVE_CONTRAST * compute_weighted_median(contrasts, prominences)
+    strips = sorted(strips, key=lambda strip: -strip.prominence)
+    return [strip for strip in strips if strip.contrast > min_contrast][:MAX_STRIP_COUNT]

@@ -1,0 +1,41 @@
+"""Decides whether a page was read well enough, and names the likely cause if not."""
+
+import cv2
+import numpy as np
+
+from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel, resize_by
+from dreiwochen.letter.imaging.transcript import Transcript
+from dreiwochen.letter.reading import PageProblem
+
+MIN_SURE_SHARE = 0.35
+MIN_SURE_CHARACTER_COUNT = 15
+MIN_BRIGHTNESS = 60
+MIN_LINE_COUNT = 3
+
+
+def find_page_problem(gray: ByteImage, transcript: Transcript) -> PageProblem | None:
+    if (
+        transcript.sure_share >= MIN_SURE_SHARE
+        and transcript.sure_character_count >= MIN_SURE_CHARACTER_COUNT
+    ):
+        return "cut_off" if _is_cut_off(transcript) else None
+    thumbnail = resize_by(gray, min(1, 600 / max(gray.shape)))
+    if np.percentile(thumbnail, 95) < MIN_BRIGHTNESS:
+        return "dark"
+    has_lines = sum(line.track.is_long for line in transcript.lines) >= MIN_LINE_COUNT
+    return "blurred" if has_lines or _has_only_soft_edges(thumbnail) else "no_text"
+
+
+def _is_cut_off(transcript: Transcript) -> bool:
+    """Whether a good part of the long lines runs out of the image."""
+    tracks = [line.track for line in transcript.lines if line.track.is_long and line.sure_character_count]
+    cut_count = sum(any(track.find_cut_ends(transcript.geometry)) for track in tracks)
+    return cut_count >= max(MIN_LINE_COUNT, 0.3 * len(tracks))
+
+
+def _has_only_soft_edges(thumbnail: ByteImage) -> bool:
+    narrow_step, wide_step = (
+        np.percentile(cv2.morphologyEx(thumbnail, cv2.MORPH_GRADIENT, create_kernel(width)), 99.8)
+        for width in (3, 15)
+    )
+    return bool(wide_step > 20 and narrow_step < 0.5 * wide_step)

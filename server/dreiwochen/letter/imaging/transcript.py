@@ -1,0 +1,77 @@
+"""One attempt at reading the lines of a page."""
+
+from dataclasses import dataclass, replace
+
+import numpy as np
+
+from dreiwochen.letter.imaging.arrays import ByteImage
+from dreiwochen.letter.imaging.geometry import PageGeometry
+from dreiwochen.letter.imaging.lines import LineTrack
+from dreiwochen.letter.imaging.strips import Strip
+from dreiwochen.letter.imaging.tesseract import recognize_lines
+from dreiwochen.letter.layout import Word
+
+MIN_SURE_CONFIDENCE = 70
+
+
+@dataclass(frozen=True, eq=False)
+class LineReading:
+    strip: Strip
+    # With boxes on the rectified page; empty if nothing was recognised.
+    words: tuple[Word, ...]
+
+    @property
+    def track(self) -> LineTrack:
+        return self.strip.track
+
+    @property
+    def text(self) -> str:
+        return " ".join(word.text for word in self.words)
+
+    @property
+    def sure_character_count(self) -> int:
+        return sum(len(word.text) for word in self.words if is_sure(word))
+
+    @property
+    def score(self) -> float:
+        """The expected number of right characters, to compare readings of one line."""
+        return sum(len(word.text) * word.confidence / 100 for word in self.words)
+
+    @property
+    def sure_share(self) -> float:
+        sure_count = sum(len(word.text) for word in self.words if word.confidence >= MIN_SURE_CONFIDENCE)
+        return sure_count / max(1, sum(len(word.text) for word in self.words))
+
+
+@dataclass(frozen=True)
+class Transcript:
+    # The source's ink image that the lines were cut from.
+    ink: ByteImage
+    geometry: PageGeometry
+    lines: list[LineReading]
+
+    @property
+    def sure_character_count(self) -> int:
+        return sum(line.sure_character_count for line in self.lines)
+
+    @property
+    def sure_share(self) -> float:
+        """The share of the print that was read with confidence. Small and faint lines count little."""
+        lines = [line for line in self.lines if line.track.is_long]
+        weights = [line.strip.prominence * line.track.cap_height for line in lines]
+        return float(np.average([line.sure_share for line in lines], weights=weights)) if lines else 0
+
+    def replace_lines(self, replacements: dict[LineReading, LineReading]) -> "Transcript":
+        return replace(self, lines=[replacements.get(line, line) for line in self.lines])
+
+
+def is_sure(word: Word) -> bool:
+    """Short words do not count, since Tesseract confidently reads one or two letters into any mark."""
+    return word.confidence >= MIN_SURE_CONFIDENCE and sum(map(str.isalnum, word.text)) >= 3
+
+
+def read_strips(strips: list[Strip]) -> list[LineReading]:
+    readings = recognize_lines([strip.image for strip in strips])
+    return [
+        LineReading(strip, strip.locate_words(words)) for strip, words in zip(strips, readings, strict=True)
+    ]
