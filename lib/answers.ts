@@ -6,6 +6,7 @@ import type { ErrorCode } from '@/locales/translateError';
 import { formatAmountInput, parseAmountInput } from './amountInput';
 import { addCalendarYears } from './calendarDate';
 import { type DateInputOptions, formatDateInput, parseDateInput } from './dateInput';
+import { countCharacters } from './textLength';
 
 export const EMPLOYER_SIZES = ['up_to_10', '11_to_20', 'over_20'] as const;
 export const YES_NO_UNKNOWN = ['yes', 'no', 'unknown'] as const;
@@ -55,7 +56,7 @@ function parseAge(text: string, context: z.RefinementCtx): number {
 }
 
 function parseEmployerName(text: string, context: z.RefinementCtx): string {
-  return [...text].length > MAX_EMPLOYER_NAME_LENGTH ? addIssue(context, 'too_long') : text;
+  return countCharacters(text) > MAX_EMPLOYER_NAME_LENGTH ? addIssue(context, 'too_long') : text;
 }
 
 function createOptionalText<Value>(parse: (text: string, context: z.RefinementCtx) => Value) {

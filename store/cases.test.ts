@@ -130,4 +130,14 @@ describe('for a lawyer', () => {
     expect(getCaseIds()).toHaveLength(20);
     expect(getCaseIds()).not.toContain('case-0');
   });
+
+  test('a restart keeps an old case that was opened again', async () => {
+    for (let index = 0; index < 21; index++)
+      getCases().storeCase(buildCase({ id: `case-${index}` }));
+    getCases().storeCase(buildCase({ id: 'case-0' }));
+
+    await app.restart();
+
+    expect(getCaseIds()).toContain('case-0');
+  });
 });

@@ -2,6 +2,7 @@ import { toApiError, type ApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { CaseChanges, CaseView } from '@/api/generated';
 import { fetchAllPages } from '@/api/pagination';
+import { omitKey } from '@/lib/records';
 
 import type { AccountScope } from './accountScope';
 import { subscribeToCaseEvents } from './caseEvents';
@@ -96,15 +97,18 @@ export function createCaseStore(scope: AccountScope) {
       storeCase(dismissalCase) {
         writeLog.push(dismissalCase.id);
         set(({ casesById, errorsByCaseId }) => ({
-          casesById: { ...casesById, [dismissalCase.id]: dismissalCase },
+          // The key order decides which of a lawyer's cases, with their typed text, a restart keeps.
+          casesById: {
+            ...(scope.role === 'lawyer' ? omitKey(casesById, dismissalCase.id) : casesById),
+            [dismissalCase.id]: dismissalCase,
+          },
           errorsByCaseId: { ...errorsByCaseId, [dismissalCase.id]: undefined },
         }));
       },
 
       removeCase(caseId) {
         writeLog.push(caseId);
-        const { [caseId]: _removedCase, ...casesById } = get().casesById;
-        set({ casesById });
+        set({ casesById: omitKey(get().casesById, caseId) });
       },
     }),
   );
