@@ -1,6 +1,6 @@
 import { computePassageFocus, padQuadrilateral } from './passages';
 
-const VIEWPORT = { width: 400, height: 400 };
+const VIEW = { viewport: { width: 430, height: 420 }, margin: 10, contextWidth: 0.86 };
 const UPRIGHT_PAGE = { width: 1000, height: 2000, rotation: 0 };
 
 test('a single word is shown within its whole line', () => {
@@ -10,7 +10,7 @@ test('a single word is shown within its whole line', () => {
       [0.25, 0.32],
     ],
     UPRIGHT_PAGE,
-    VIEWPORT,
+    VIEW,
   );
 
   expect(focus).toEqual({
@@ -29,7 +29,7 @@ test('the lines of a page that lies on its side run along the stored y axis', ()
       [0.32, 0.25],
     ],
     page,
-    VIEWPORT,
+    VIEW,
   );
 
   expect(focus).toEqual({
@@ -39,6 +39,19 @@ test('the lines of a page that lies on its side run along the stored y axis', ()
   });
 });
 
+test('a close-up follows the passage up to the margin', () => {
+  const focus = computePassageFocus(
+    [
+      [0.2, 0.3],
+      [0.25, 0.32],
+    ],
+    UPRIGHT_PAGE,
+    { ...VIEW, contextWidth: 0.5 },
+  );
+
+  expect(focus).toMatchObject({ x: expect.closeTo(0.32), scale: expect.closeTo(4.3) });
+});
+
 test('a passage in the margin widens the view', () => {
   const focus = computePassageFocus(
     [
@@ -46,10 +59,10 @@ test('a passage in the margin widens the view', () => {
       [0.2, 0.32],
     ],
     UPRIGHT_PAGE,
-    VIEWPORT,
+    VIEW,
   );
 
-  expect(focus).toMatchObject({ x: expect.closeTo(0.45), scale: expect.closeTo(2.22) });
+  expect(focus).toMatchObject({ x: expect.closeTo(0.465), scale: expect.closeTo(2.31) });
 });
 
 test('passages at both ends of the page show the whole page', () => {
@@ -60,7 +73,7 @@ test('passages at both ends of the page show the whole page', () => {
         [0.5, 0.98],
       ],
       UPRIGHT_PAGE,
-      VIEWPORT,
+      VIEW,
     ).scale,
   ).toBe(1);
 });

@@ -5,28 +5,48 @@ type Corner = readonly [number, number];
 
 /** The share of the viewport's height that the passages may fill. */
 const MAX_HEIGHT_SHARE = 0.86;
-/** The text column, as fractions of the page's width. It stays in view, so that whole lines can be read. */
-const TEXT_COLUMN = [0.1, 0.9];
+/** The share of a page's width that its text takes at most. */
+export const TEXT_WIDTH = 0.86;
+
+interface PassageView {
+  viewport: Size;
+  /** The space around the page at scale 1. */
+  margin: number;
+  /** The share of the page's width that is shown around a shorter passage; at most `TEXT_WIDTH`. */
+  contextWidth: number;
+}
 
 function getExtent(values: number[]) {
   const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
   return { centre: (minimum + maximum) / 2, length: maximum - minimum };
 }
 
+/** Returns `positions` and the ends of a span of `contextWidth` around them that avoids the page's margins. */
+function addContext(positions: number[], contextWidth: number): number[] {
+  const maxOffset = (TEXT_WIDTH - contextWidth) / 2;
+  const centre = Math.min(0.5 + maxOffset, Math.max(0.5 - maxOffset, getExtent(positions).centre));
+  return [...positions, centre - contextWidth / 2, centre + contextWidth / 2];
+}
+
 /**
- * Returns the point and the zoom at which all `corners` are in view, with the lines around them.
- * Positions are fractions of the stored page before `rotation`; scale 1 fits the page into `viewport`.
+ * Returns the point and the zoom at which all `corners` are in view, with the text around them.
+ * Positions are fractions of the stored page before `rotation`.
  */
 export function computePassageFocus(
   corners: Corner[],
   page: Size & { rotation: number },
-  viewport: Size,
+  { viewport, margin, contextWidth }: PassageView,
 ): Point & { scale: number } {
   const isSideways = page.rotation % 180 !== 0;
-  const horizontal = getExtent([...corners.map(([x]) => x), ...(isSideways ? [] : TEXT_COLUMN)]);
-  const vertical = getExtent([...corners.map(([, y]) => y), ...(isSideways ? TEXT_COLUMN : [])]);
+  const xValues = corners.map(([x]) => x);
+  const yValues = corners.map(([, y]) => y);
+  const horizontal = getExtent(isSideways ? xValues : addContext(xValues, contextWidth));
+  const vertical = getExtent(isSideways ? addContext(yValues, contextWidth) : yValues);
   const area = rotateSize({ width: horizontal.length, height: vertical.length }, page.rotation);
-  const fittedPage = fitSize(rotateSize(page, page.rotation), viewport);
+  const fittedPage = fitSize(rotateSize(page, page.rotation), {
+    width: viewport.width - 2 * margin,
+    height: viewport.height - 2 * margin,
+  });
   const scale = Math.min(
     viewport.width / (area.width * fittedPage.width),
     (viewport.height * MAX_HEIGHT_SHARE) / (area.height * fittedPage.height),

@@ -10,6 +10,8 @@ import { fitSize, NO_ZOOM, type Point, rotatePoint, rotateSize, type Size } from
 import { AuthenticatedImage } from './AuthenticatedImage';
 import { useZoom } from './useZoom';
 
+/** The space around the image before it is zoomed. */
+export const IMAGE_MARGIN = spacing.lg;
 const DEFAULT_FOCUS_SCALE = 1.6;
 const DEFAULT_SIZE = { width: 210, height: 297 };
 
@@ -79,8 +81,8 @@ interface ZoomAreaProps extends Omit<ZoomableImageProps, 'path'> {
 
 function ZoomArea({ label, size, viewport, rotation = 0, focus, children }: ZoomAreaProps) {
   const uprightSize = fitSize(rotateSize(size, rotation), {
-    width: viewport.width - 2 * spacing.lg,
-    height: viewport.height - 2 * spacing.lg,
+    width: viewport.width - 2 * IMAGE_MARGIN,
+    height: viewport.height - 2 * IMAGE_MARGIN,
   });
   const imageSize = rotateSize(uprightSize, rotation);
   const target = focus ? getFocusZoom(focus, imageSize, rotation) : NO_ZOOM;

@@ -24,7 +24,7 @@ export function ComparisonPanel({
   const topic = subject.finding?.correctionTopic;
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     maxHeight: '50%',
     // The page continues behind the rounded corners.
     marginTop: -spacing.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.floating,

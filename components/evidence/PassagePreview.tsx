@@ -7,6 +7,8 @@ import { IconTile, radius, spacing, Touchable, useTheme } from '@/components/ui'
 
 import { PassageViewer } from './PassageViewer';
 
+const CLOSE_UP_WIDTH = 0.62;
+
 interface PassagePreviewProps {
   caseView: CaseView;
   /** As in `openEvidence`. */
@@ -27,7 +29,12 @@ export function PassagePreview({ caseView, subject, evidence }: PassagePreviewPr
       style={[styles.preview, { backgroundColor: colors.surfaceMuted, borderColor: colors.border }]}
     >
       <View aria-hidden style={styles.page}>
-        <PassageViewer caseId={caseView.id} page={page} evidence={evidence} />
+        <PassageViewer
+          caseId={caseView.id}
+          page={page}
+          evidence={evidence}
+          contextWidth={CLOSE_UP_WIDTH}
+        />
       </View>
       <View style={styles.icon}>
         <IconTile icon="maximize-2" />

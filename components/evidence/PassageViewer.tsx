@@ -5,9 +5,9 @@ import Svg, { G, Polygon } from 'react-native-svg';
 
 import { getPagePath } from '@/api/filePaths';
 import type { CasePage, Evidence } from '@/api/generated';
-import { ZoomableImage } from '@/components/documents/ZoomableImage';
+import { IMAGE_MARGIN, ZoomableImage } from '@/components/documents/ZoomableImage';
 import { useTheme } from '@/components/ui';
-import { computePassageFocus, padQuadrilateral } from '@/lib/passages';
+import { computePassageFocus, padQuadrilateral, TEXT_WIDTH } from '@/lib/passages';
 import type { Size } from '@/lib/zoom';
 
 const HIGHLIGHT_OPACITY = 0.3;
@@ -20,10 +20,17 @@ interface PassageViewerProps {
   page: CasePage;
   /** Entries of other pages are ignored. At least one must be on `page`. */
   evidence: Evidence[];
+  /** The share of the page's width to show. By default whole lines are in view. */
+  contextWidth?: number;
 }
 
 /** Fills its parent with the upright page, zoomed to its highlighted passages. */
-export function PassageViewer({ caseId, page, evidence }: PassageViewerProps) {
+export function PassageViewer({
+  caseId,
+  page,
+  evidence,
+  contextWidth = TEXT_WIDTH,
+}: PassageViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Size | null>(null);
@@ -53,7 +60,15 @@ export function PassageViewer({ caseId, page, evidence }: PassageViewerProps) {
         label={t('evidence.pageLabel')}
         size={page}
         rotation={page.rotation}
-        focus={viewport ? computePassageFocus(polygons.flat(), page, viewport) : undefined}
+        focus={
+          viewport
+            ? computePassageFocus(polygons.flat(), page, {
+                viewport,
+                margin: IMAGE_MARGIN,
+                contextWidth,
+              })
+            : undefined
+        }
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           <G

@@ -73,7 +73,11 @@ function ListRowContent(props: ListRowProps) {
         {badge && !props.isBadgeBesideTitle && <Badge {...badge} />}
       </View>
       {trailing}
-      {props.hasChevron && <Icon name={getChevronIcon(props.isExpanded)} color="textMuted" />}
+      {props.hasChevron && (
+        <View style={badge && props.isBadgeBesideTitle && styles.titleChevron}>
+          <Icon name={getChevronIcon(props.isExpanded)} color="textMuted" />
+        </View>
+      )}
     </View>
   );
 }
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
+  titleChevron: { alignSelf: 'flex-start', marginTop: 3 },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -81,7 +81,7 @@ FINDINGS: dict[ReasonCode, FindingText] = {
     ),
     "power_of_attorney_missing": FindingText(
         title=Text(de="Vollmacht fehlt", en="Power of attorney missing"),
-        summary=Text(de="Keine erwähnt", en="None mentioned"),
+        summary=Text(de="Keine erwähnt", en="No power of attorney mentioned"),
         explanation=Text(
             de="Wer für den Arbeitgeber kündigt, muss eine Vollmacht im Original vorlegen. Das Schreiben "
             "nennt keine. Das hilft Ihnen nur, wenn Sie die Kündigung sofort zurückweisen und Ihnen die "
