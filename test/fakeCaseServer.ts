@@ -32,7 +32,7 @@ export function serveCase({ server }: TestApp, initialCase?: CaseView) {
     lostResponseRoutes: new Set<string>(),
   };
 
-  function handle(route: string, handler: (request: FakeRequest) => unknown) {
+  function registerRoute(route: string, handler: (request: FakeRequest) => unknown) {
     server.on(route, (request) => {
       const response = handler(request);
       if (state.lostResponseRoutes.delete(route)) throw new AxiosError('Network Error');
@@ -48,7 +48,7 @@ export function serveCase({ server }: TestApp, initialCase?: CaseView) {
   const getPages = () => state.storedCase?.pages ?? [];
 
   function handlePageDeletion({ id }: CasePage) {
-    handle(`DELETE /cases/case-1/pages/${id}`, () =>
+    registerRoute(`DELETE /cases/case-1/pages/${id}`, () =>
       state.storedCase?.status === 'analysing'
         ? new FakeFailure(409, { code: 'invalid_state' })
         : changeCase({ pages: getPages().filter((page) => page.id !== id) }),
@@ -56,12 +56,12 @@ export function serveCase({ server }: TestApp, initialCase?: CaseView) {
   }
 
   getPages().forEach(handlePageDeletion);
-  handle('GET /cases', () => ({ items: state.storedCase ? [state.storedCase] : [] }));
-  handle('POST /cases', ({ body }) => state.storedCase ?? changeCase(body));
-  handle('GET /cases/case-1', () => state.storedCase ?? new FakeFailure(404));
-  handle('PATCH /cases/case-1', ({ body }) => changeCase(body));
-  handle('DELETE /cases/case-1', () => void (state.storedCase = undefined));
-  handle('POST /cases/case-1/pages', ({ body }) => {
+  registerRoute('GET /cases', () => ({ items: state.storedCase ? [state.storedCase] : [] }));
+  registerRoute('POST /cases', ({ body }) => state.storedCase ?? changeCase(body));
+  registerRoute('GET /cases/case-1', () => state.storedCase ?? new FakeFailure(404));
+  registerRoute('PATCH /cases/case-1', ({ body }) => changeCase(body));
+  registerRoute('DELETE /cases/case-1', () => void (state.storedCase = undefined));
+  registerRoute('POST /cases/case-1/pages', ({ body }) => {
     const uploadId = body.get('id');
     const length = body.get('file').type === 'application/pdf' ? PDF_PAGE_COUNT : 1;
     const newPages = Array.from({ length }, (_, index) =>
@@ -71,12 +71,12 @@ export function serveCase({ server }: TestApp, initialCase?: CaseView) {
     changeCase({ pages: [...getPages(), ...newPages] });
     return newPages;
   });
-  handle('PUT /cases/case-1/page-order', ({ body }) =>
+  registerRoute('PUT /cases/case-1/page-order', ({ body }) =>
     changeCase({
       pages: body.pageIds.map((id: string) => getPages().find((page) => page.id === id)),
     }),
   );
-  handle('POST /cases/case-1/analyse', ({ body }) => {
+  registerRoute('POST /cases/case-1/analyse', ({ body }) => {
     if (state.startedRequestIds.includes(body.requestId)) return state.storedCase;
     state.startedRequestIds.push(body.requestId);
     const analysisRequestedAt = new Date().toISOString();

@@ -22,7 +22,7 @@ const ROUTES = {
 
 afterEach(() => jest.useRealTimers());
 
-export async function press(role: string, name: string | RegExp): Promise<void> {
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   const element = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(element));
 }

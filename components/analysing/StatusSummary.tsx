@@ -9,7 +9,7 @@ interface StatusSummaryProps {
   message: string;
 }
 
-/** Says where a case without a result stands, and leaves room for its deadline below. */
+/** Says where a case without a result stands, above its deadline. */
 export function StatusSummary({ icon, tone, title, message }: StatusSummaryProps) {
   return (
     <View style={styles.summary}>

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { EMPTY_ANSWER_VALUES } from '@/lib/answers';
 import { PHOTO } from '@/test/draftFixtures';
 import { FakeFailure } from '@/test/fakeServer';
-import { press, startScanApp } from '@/test/scanApp';
+import { pressControl, startScanApp } from '@/test/scanApp';
 
 const COMPLETE_VALUES = {
   ...EMPTY_ANSWER_VALUES,
@@ -21,14 +21,14 @@ async function openStep(stepNumber: number, values: typeof EMPTY_ANSWER_VALUES =
   await scan.getDrafts().addPage('case-1', PHOTO);
   await scan.getDrafts().saveValues('case-1', values);
   await scan.openRoute('/scan/details?caseId=case-1');
-  for (let step = 1; step < stepNumber; step++) await press('button', 'Continue');
+  for (let step = 1; step < stepNumber; step++) await pressControl('button', 'Continue');
   return scan;
 }
 
 test('shows the deadline as soon as the received date is chosen', async () => {
   await openStep(1, EMPTY_ANSWER_VALUES);
 
-  await press('radio', 'Yesterday');
+  await pressControl('radio', 'Yesterday');
 
   expect(
     within(screen.getByTestId('deadline-banner')).getByText('Mon, 31 March 2025'),
@@ -60,7 +60,7 @@ test('a half-typed answer survives a restart', async () => {
 
 test('names an ambiguous salary, until it is fixed', async () => {
   await openStep(2, { ...COMPLETE_VALUES, monthlyGross: '4.200.50' });
-  await press('button', 'Continue');
+  await pressControl('button', 'Continue');
   expect(screen.getByText(/unclear where the cents begin/)).toBeVisible();
 
   await typeText('Monthly gross salary', '4.200,50 €');
@@ -71,8 +71,8 @@ test('names an ambiguous salary, until it is fixed', async () => {
 test('sends no special protection without explicit consent', async () => {
   const { backend } = await openStep(3);
 
-  await press('checkbox', /^Pregnancy/);
-  await press('button', 'Check letter');
+  await pressControl('checkbox', /^Pregnancy/);
+  await pressControl('button', 'Check letter');
 
   expect(screen.getByText('Please give your consent, or remove your selection.')).toBeVisible();
   expect(backend.storedCase).toBeUndefined();
@@ -81,9 +81,9 @@ test('sends no special protection without explicit consent', async () => {
 test('submits the parsed answers and shows the analysis', async () => {
   const { backend } = await openStep(3, { ...COMPLETE_VALUES, monthlyGross: '4.200' });
 
-  await press('checkbox', /^Pregnancy/);
-  await press('checkbox', /^I explicitly consent/);
-  await press('button', 'Check letter');
+  await pressControl('checkbox', /^Pregnancy/);
+  await pressControl('checkbox', /^I explicitly consent/);
+  await pressControl('button', 'Check letter');
 
   expect(await screen.findByText('Waiting in the queue')).toBeVisible();
   expect(backend.storedCase).toMatchObject({
@@ -97,9 +97,9 @@ test('opens at the field that the server refused', async () => {
   const { app } = await openStep(3);
   const fieldErrors = [{ field: 'age', code: 'out_of_range' }];
   app.server.on('POST /cases', () => new FakeFailure(422, { code: 'invalid_input', fieldErrors }));
-  await press('button', 'Check letter');
+  await pressControl('button', 'Check letter');
 
-  await press('button', 'Open draft');
+  await pressControl('button', 'Open draft');
 
   expect(await screen.findByLabelText('Age')).toHaveProp(
     'accessibilityHint',

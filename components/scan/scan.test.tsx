@@ -5,7 +5,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { reencodeImage, transformImage } from '@/lib/images';
 import { PHOTO } from '@/test/draftFixtures';
-import { press, startScanApp } from '@/test/scanApp';
+import { pressControl, startScanApp } from '@/test/scanApp';
 
 jest.mock('expo-camera', () => {
   const { Component } = jest.requireActual('react');
@@ -53,7 +53,7 @@ describe('the camera', () => {
   test('saves a photo at once, re-encoded and outside the cache', async () => {
     const { app } = await openWithPages(0, '/scan');
 
-    await press('button', 'Take photo');
+    await pressControl('button', 'Take photo');
 
     expect([...app.device.files.values()]).toEqual(['file:///cache/capture.heic.jpg']);
     expect(screen.getByRole('heading', { name: 'Page 2 of 6' })).toBeVisible();
@@ -62,7 +62,7 @@ describe('the camera', () => {
   test('ends with the sixth page', async () => {
     await openWithPages(5, '/scan');
 
-    await press('button', 'Take photo');
+    await pressControl('button', 'Take photo');
 
     expect(await screen.findByText(/Six pages is the maximum/)).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('the camera', () => {
     const { app, getDraft } = await openWithPages(0, '/scan');
     jest.mocked(app.adapters.files.persistFile).mockRejectedValueOnce(new Error('Disk full'));
 
-    await press('button', 'Take photo');
+    await pressControl('button', 'Take photo');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
     expect(getDraft()).toBeUndefined();
@@ -81,7 +81,7 @@ describe('the camera', () => {
     setCameraPermission(false);
     const { app } = await openWithPages(0, '/scan');
 
-    await press('button', 'Open settings');
+    await pressControl('button', 'Open settings');
 
     expect(app.adapters.openSystemSettings).toHaveBeenCalled();
   });
@@ -97,7 +97,7 @@ describe('importing', () => {
       .mockResolvedValue({ assets: [{ uri: 'file:///x', ...file }] } as any);
     const { getDraft } = await openWithPages(0);
 
-    await press('button', 'Choose a PDF');
+    await pressControl('button', 'Choose a PDF');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(getDraft()).toBeUndefined();
@@ -108,7 +108,7 @@ describe('importing', () => {
     jest.mocked(reencodeImage).mockRejectedValueOnce(new Error('Decoding failed'));
     const { listPageIds } = await openWithPages(0);
 
-    await press('button', 'Choose from gallery');
+    await pressControl('button', 'Choose from gallery');
 
     expect(listPageIds()).toHaveLength(2);
     expect(screen.getByRole('alert')).toHaveTextContent(/This file is damaged/);
@@ -118,7 +118,7 @@ describe('importing', () => {
     jest.mocked(launchImageLibraryAsync).mockResolvedValue(createSelection(3));
     const { listPageIds } = await openWithPages(4);
 
-    await press('button', 'Add a page: Gallery');
+    await pressControl('button', 'Add a page: Gallery');
 
     expect(listPageIds()).toHaveLength(6);
     expect(screen.getByRole('alert')).toHaveTextContent(/six pages at most/);
@@ -128,7 +128,7 @@ describe('importing', () => {
     jest.mocked(getPendingResultAsync).mockResolvedValueOnce(createSelection(1));
     const { listPageIds } = await openWithPages(0);
 
-    await press('button', 'Choose from gallery');
+    await pressControl('button', 'Choose from gallery');
 
     expect(listPageIds()).toHaveLength(1);
     expect(launchImageLibraryAsync).not.toHaveBeenCalled();
@@ -140,8 +140,8 @@ describe('the page review', () => {
     const { listPageIds } = await openWithPages(2);
     const [firstId, secondId] = listPageIds();
 
-    await press('button', 'Actions for page 2');
-    await press('button', 'Move earlier');
+    await pressControl('button', 'Actions for page 2');
+    await pressControl('button', 'Move earlier');
 
     expect(listPageIds()).toEqual([secondId, firstId]);
   });
@@ -150,9 +150,9 @@ describe('the page review', () => {
     const { app, listPageIds } = await openWithPages(2);
     const [, secondId] = listPageIds();
 
-    await press('button', 'Actions for page 1');
-    await press('button', 'Remove');
-    await press('button', 'Remove');
+    await pressControl('button', 'Actions for page 1');
+    await pressControl('button', 'Remove');
+    await pressControl('button', 'Remove');
 
     expect(listPageIds()).toEqual([secondId]);
     expect(app.device.files.size).toBe(1);
@@ -160,13 +160,13 @@ describe('the page review', () => {
 
   test('replaces a page with its cropped and rotated image', async () => {
     const { app } = await openWithPages(1);
-    await press('button', 'Crop and rotate page 1');
+    await pressControl('button', 'Crop and rotate page 1');
 
-    await press('button', 'Rotate');
+    await pressControl('button', 'Rotate');
     fireEvent(screen.getByRole('slider', { name: 'Top left corner' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
-    await press('button', 'Apply');
+    await pressControl('button', 'Apply');
 
     const expectedArea = { left: 0.05, top: 0.05, right: 1, bottom: 1 };
     expect(transformImage).toHaveBeenCalledWith(expect.anything(), 90, expectedArea);
