@@ -67,7 +67,9 @@ FINDINGS: dict[ReasonCode, FindingText] = {
     ),
     "power_of_attorney_missing_known_role": FindingText(
         title=Text(de="Vollmacht fehlt", en="Power of attorney missing"),
-        summary=Text(de="Keine erwähnt, oft aber entbehrlich", en="None mentioned, but often not needed"),
+        summary=Text(
+            de="Keine erwähnt, oft aber entbehrlich", en="No power of attorney, but often not needed"
+        ),
         explanation=Text(
             de="Das Schreiben nennt keine Vollmacht. Unterschrieben hat aber jemand mit Prokura oder die "
             "Personalleitung. Deren Befugnis gilt oft als bekannt, und dann scheitert eine "
