@@ -42,3 +42,13 @@ export type HandoverValues = z.infer<typeof handoverSchema>;
 
 /** What the owner typed. The consent is never kept: each handover asks for it anew. */
 export type HandoverTexts = Omit<HandoverValues, 'hasConsent'>;
+
+interface HandoverProgress {
+  status: string;
+  handover: { outcome: string | null; successorCaseId: string | null } | null;
+}
+
+export function canHandOver({ status, handover }: HandoverProgress): boolean {
+  if (handover) return handover.outcome === 'no_mandate' && handover.successorCaseId === null;
+  return status === 'analysed' || status === 'analysis_failed';
+}

@@ -8,6 +8,7 @@ import { createDateConfirmationStore } from './dateConfirmations';
 import { createDocumentStore } from './documents';
 import { createDraftStore } from './drafts/store';
 import { createFirmCaseStore } from './firmCases';
+import { createHandoverStore } from './handover';
 import { createPoolStore } from './pool';
 
 /** Creates the stores that hold one account's data. Add each such store here. */
@@ -29,6 +30,7 @@ export function createAccountStores(scope: AccountScope) {
     documents,
     outbox,
     drafts,
+    handover: createHandoverStore(scope, cases),
     pool: createPoolStore(scope),
     firmCases: createFirmCaseStore(scope),
   };

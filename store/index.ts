@@ -15,6 +15,7 @@ import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
 import type { FirmCaseState } from './firmCases';
 import type { LegalState } from './legal';
+import type { HandoverState } from './handover';
 import type { PoolState } from './pool';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
@@ -57,6 +58,10 @@ export function useDateConfirmationStore<Value>(
   selector: (state: DateConfirmationState) => Value,
 ): Value {
   return useStore(useAccountStores().dateConfirmations, selector);
+}
+
+export function useHandoverStore<Value>(selector: (state: HandoverState) => Value): Value {
+  return useStore(useAccountStores().handover, selector);
 }
 
 export function usePoolStore<Value>(selector: (state: PoolState) => Value): Value {

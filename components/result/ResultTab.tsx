@@ -4,6 +4,8 @@ import type { CaseView } from '@/api/generated';
 import { AnalysisStatus } from '@/components/analysing/AnalysisStatus';
 import { openFacts } from '@/components/case/routes';
 import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
+import { HandoverButton } from '@/components/handover/HandoverButton';
+import { HandoverStatusCard } from '@/components/handover/HandoverStatusCard';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
 import { useCaseStore, useConnectionStore } from '@/store';
 
@@ -28,6 +30,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
 
   const footer = (
     <>
+      <HandoverButton caseView={caseView} />
       <Footnote>{t('result.shortDisclaimer')}</Footnote>
     </>
   );
@@ -38,6 +41,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
       <AnalysisStatus caseView={caseView} />
       <OtherDocumentCard caseView={caseView} />
       <ResultDeadline caseView={caseView} />
+      <HandoverStatusCard caseView={caseView} />
       <ReceivedDateQuestion caseView={caseView} />
       {omittedPageCount > 0 && (
         <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />

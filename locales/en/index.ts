@@ -10,6 +10,7 @@ export { drafts } from './drafts';
 export { errors } from './errors';
 export { evidence } from './evidence';
 export { facts } from './facts';
+export { handover } from './handover';
 export { home } from './home';
 export { lawyer } from './lawyer';
 export { mandates } from './mandates';

@@ -9,8 +9,8 @@ import { CaseMenu } from '@/components/case/CaseMenu';
 import { CaseTabFrame } from '@/components/case/CaseTabFrame';
 import { DeleteCaseDialog } from '@/components/case/DeleteCaseDialog';
 import { type CaseTab, parseCaseTab } from '@/components/case/routes';
-import { ChatTab } from '@/components/chat/ChatTab';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { OwnerChatTab } from '@/components/handover/OwnerChatTab';
 import { LawyerCase } from '@/components/lawyer/case/LawyerCase';
 import { ResultTab } from '@/components/result/ResultTab';
 import { useSessionStore } from '@/store';
@@ -42,7 +42,7 @@ function CaseTabs({ caseView, tab }: { caseView: CaseView; tab: CaseTab }) {
       tab={tab}
     >
       {tab === 'result' && <ResultTab caseView={caseView} onDelete={openDeleteDialog} />}
-      {tab === 'chat' && caseView.handover?.acceptedAt && <ChatTab caseView={caseView} />}
+      {tab === 'chat' && <OwnerChatTab caseView={caseView} />}
       {tab === 'documents' && <DocumentsTab caseView={caseView} />}
       <DeleteCaseDialog
         caseView={caseView}
