@@ -65,7 +65,10 @@ describe('the history', () => {
 
   test('a failed first load can be retried', async () => {
     app = await startChatApp();
-    const responses = [new FakeFailure(503), { items: buildMessages(1), counterpartReadSequence: 0 }];
+    const responses = [
+      new FakeFailure(503),
+      { items: buildMessages(1), counterpartReadSequence: 0 },
+    ];
     app.server.on('GET /cases/case-1/messages', () => responses.shift());
     await renderChat();
 
@@ -75,7 +78,10 @@ describe('the history', () => {
   });
 
   test('a closed case can be read but not written to', async () => {
-    await openChat({ caseView: buildAcceptedCase({ status: 'closed' }), messages: buildMessages(1) });
+    await openChat({
+      caseView: buildAcceptedCase({ status: 'closed' }),
+      messages: buildMessages(1),
+    });
 
     expect(screen.getByText('Message 1')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
@@ -175,6 +181,15 @@ describe('the read marker', () => {
     jest.mocked(useIsFocused).mockReturnValue(false);
 
     await openChat({ messages: buildMessages(1) });
+
+    expect(listReadSequences()).toEqual([]);
+  });
+
+  test('stays while the app is locked', async () => {
+    app = await startChatApp({ messages: buildMessages(1) });
+    app.getAccountStores().appLock.setState({ isEnabled: true, isUnlocked: false });
+
+    await renderChat();
 
     expect(listReadSequences()).toEqual([]);
   });

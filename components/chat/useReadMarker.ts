@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { ignoreApiError } from '@/api/errors';
-import { useChatHistoryStore, useConnectionStore } from '@/store';
+import { useAppLockStore, useChatHistoryStore, useConnectionStore } from '@/store';
+import { selectIsLocked } from '@/store/appLock';
 
 /** Reports `sequence` as read while the end of the chat is on screen, and again after a reconnect. */
 export function useReadMarker(caseId: string, sequence: number, isEndVisible: boolean): void {
@@ -11,7 +12,8 @@ export function useReadMarker(caseId: string, sequence: number, isEndVisible: bo
   const isActive = useConnectionStore(
     (state) => state.isForeground && state.socketState === 'ready',
   );
-  const isVisible = isEndVisible && isFocused && isActive;
+  const isLocked = useAppLockStore(selectIsLocked);
+  const isVisible = isEndVisible && isFocused && isActive && !isLocked;
 
   useEffect(() => {
     if (isVisible && sequence > 0) markRead(caseId, sequence).catch(ignoreApiError);
