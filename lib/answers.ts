@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { Language } from '@/locales';
-import type { ErrorCode } from '@/locales/translateError';
 
 import { formatAmountInput, parseAmountInput } from './amountInput';
 import { addCalendarYears } from './calendarDate';
-import { type DateInputOptions, formatDateInput, parseDateInput } from './dateInput';
+import { type DateInputOptions, formatDateInput } from './dateInput';
+import { addIssue, createOptionalText, createRequiredChoice, parseDate } from './fieldSchemas';
 import { countCharacters } from './textLength';
 
 export const EMPLOYER_SIZES = ['up_to_10', '11_to_20', 'over_20'] as const;
@@ -32,17 +32,7 @@ export function getReceivedDateOptions(today: string, savedDate?: string): DateI
   return { today, minimumDate, maximumDate: today };
 }
 
-function addIssue(context: z.RefinementCtx, errorCode: ErrorCode): never {
-  context.addIssue(errorCode);
-  return z.NEVER;
-}
-
-function parseDate(text: string, options: DateInputOptions, context: z.RefinementCtx): string {
-  const result = parseDateInput(text, options);
-  return result.errorCode ? addIssue(context, result.errorCode) : result.date;
-}
-
-function parseMonthlyGross(text: string, context: z.RefinementCtx): string {
+export function parseMonthlyGross(text: string, context: z.RefinementCtx): string {
   const result = parseAmountInput(text);
   if (result.errorCode) return addIssue(context, result.errorCode);
   const isTooHigh = Number(result.amount) > MAX_MONTHLY_GROSS;
@@ -57,20 +47,6 @@ function parseAge(text: string, context: z.RefinementCtx): number {
 
 function parseEmployerName(text: string, context: z.RefinementCtx): string {
   return countCharacters(text) > MAX_EMPLOYER_NAME_LENGTH ? addIssue(context, 'too_long') : text;
-}
-
-function createOptionalText<Value>(parse: (text: string, context: z.RefinementCtx) => Value) {
-  return z
-    .string()
-    .trim()
-    .transform((text, context) => (text ? parse(text, context) : null));
-}
-
-function createRequiredChoice<const Choices extends readonly string[]>(choices: Choices) {
-  return z
-    .enum(choices)
-    .nullable()
-    .transform((choice, context) => choice ?? addIssue(context, 'choice_required'));
 }
 
 /** A dismissal can arrive before the first working day. */

@@ -1,6 +1,6 @@
 import { countDaysLeft } from './deadline';
 
-interface CaseProgress {
+export interface CaseProgress {
   deadlineDate: string;
   claimFiledDate: string | null;
   handover: { outcome: string | null; successorCaseId: string | null } | null;

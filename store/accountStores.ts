@@ -7,9 +7,11 @@ import { createOutboxStore } from './chat/outbox';
 import { createDateConfirmationStore } from './dateConfirmations';
 import { createDocumentStore } from './documents';
 import { createDraftStore } from './drafts/store';
+import { createFilingStore } from './filing';
 import { createFirmCaseStore } from './firmCases';
 import { createHandoverStore } from './handover';
 import { createPoolStore } from './pool';
+import { createReminderStore } from './reminders';
 
 /** Creates the stores that hold one account's data. Add each such store here. */
 export function createAccountStores(scope: AccountScope) {
@@ -30,6 +32,8 @@ export function createAccountStores(scope: AccountScope) {
     documents,
     outbox,
     drafts,
+    filing: createFilingStore(scope, cases),
+    reminders: createReminderStore(scope, cases, drafts),
     handover: createHandoverStore(scope, cases),
     pool: createPoolStore(scope),
     firmCases: createFirmCaseStore(scope),

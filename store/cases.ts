@@ -1,6 +1,6 @@
 import { toApiError, type ApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
-import type { CaseChanges, CaseView } from '@/api/generated';
+import type { CaseChanges, CaseStep, CaseView } from '@/api/generated';
 import { fetchAllPages } from '@/api/pagination';
 import { omitKey } from '@/lib/records';
 
@@ -23,6 +23,9 @@ export interface CaseState {
   /** Never rejects; a failure sets `errorsByCaseId`. A case that the server no longer shows is removed. */
   loadCase(caseId: string): Promise<void>;
   updateCase(caseId: string, changes: CaseChanges): Promise<void>;
+  setStepCompletion(caseId: string, code: CaseStep['code'], isDone: boolean): Promise<void>;
+  /** Records the day on which the claim arrived at the court. Null undoes it. */
+  recordClaimFiling(caseId: string, filedDate: string | null): Promise<void>;
   deleteCase(caseId: string): Promise<void>;
   /** Stores the case that any other request returned. */
   storeCase(dismissalCase: CaseView): void;
@@ -81,6 +84,18 @@ export function createCaseStore(scope: AccountScope) {
 
       async updateCase(caseId, body) {
         const { data } = await sdk.updateCase({ client, path: { case_id: caseId }, body });
+        get().storeCase(data);
+      },
+
+      async setStepCompletion(caseId, code, isDone) {
+        const path = { case_id: caseId, code };
+        const { data } = await sdk.setStepCompletion({ client, path, body: { isDone } });
+        get().storeCase(data);
+      },
+
+      async recordClaimFiling(caseId, filedDate) {
+        const path = { case_id: caseId };
+        const { data } = await sdk.recordClaimFiling({ client, path, body: { filedDate } });
         get().storeCase(data);
       },
 

@@ -1,4 +1,4 @@
-import type { DownloadOptions } from '@/lib/adapters/types';
+import type { DownloadOptions, LocalFile } from '@/lib/adapters/types';
 import { trackSystemActivity } from '@/lib/systemActivity';
 
 import type { AccountScope } from './accountScope';
@@ -12,17 +12,22 @@ interface ServerFile {
   mimeType: string;
 }
 
+/** Hands a download to the share sheet, and then deletes it. */
+export async function shareDownload(scope: AccountScope, file: LocalFile): Promise<void> {
+  const { files, sharing } = scope.adapters;
+  try {
+    if (scope.isActive()) await trackSystemActivity(sharing.shareFile(file));
+  } finally {
+    setTimeout(() => void files.deleteDownload(file.uri), DELETION_DELAY_MS);
+  }
+}
+
 /** Downloads the file, hands it to the share sheet, and then deletes the phone's copy. */
 export async function shareServerFile(
   scope: AccountScope,
   { path, name, mimeType }: ServerFile,
   options?: DownloadOptions,
 ): Promise<void> {
-  const { files, sharing } = scope.adapters;
   const uri = await scope.api.downloadFile(path, name, options);
-  try {
-    if (scope.isActive()) await trackSystemActivity(sharing.shareFile({ uri, name, mimeType }));
-  } finally {
-    setTimeout(() => void files.deleteDownload(uri), DELETION_DELAY_MS);
-  }
+  await shareDownload(scope, { uri, name, mimeType });
 }

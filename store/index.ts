@@ -13,10 +13,12 @@ import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
 import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
+import type { FilingState } from './filing';
 import type { FirmCaseState } from './firmCases';
 import type { LegalState } from './legal';
 import type { HandoverState } from './handover';
 import type { PoolState } from './pool';
+import type { ReminderState } from './reminders';
 import type { SessionState } from './session';
 import type { SettingsState } from './settings';
 import type { TodayState } from './today';
@@ -62,6 +64,14 @@ export function useDateConfirmationStore<Value>(
 
 export function useHandoverStore<Value>(selector: (state: HandoverState) => Value): Value {
   return useStore(useAccountStores().handover, selector);
+}
+
+export function useFilingStore<Value>(selector: (state: FilingState) => Value): Value {
+  return useStore(useAccountStores().filing, selector);
+}
+
+export function useReminderStore<Value>(selector: (state: ReminderState) => Value): Value {
+  return useStore(useAccountStores().reminders, selector);
 }
 
 export function usePoolStore<Value>(selector: (state: PoolState) => Value): Value {

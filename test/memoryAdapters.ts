@@ -34,6 +34,7 @@ export function createMemoryAdapters() {
       }),
       createFilePart: jest.fn(async ({ uri, mimeType }) => new Blob([uri], { type: mimeType })),
       downloadFile: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
+      saveDownload: jest.fn(async (fileName) => `file:///cache/${fileName}`),
       deleteDownload: jest.fn(async () => {}),
       deleteAllDownloads: jest.fn(async () => {}),
       clearDownloads: jest.fn(async () => {}),

@@ -15,7 +15,7 @@ import { TextField } from './TextField';
 import { spacing, useIsLargeText, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
-interface DateFieldProps {
+export interface DateFieldProps {
   label: string;
   /** The text as typed, so that a half-typed date is never taken for none. See `parseDateInput`. */
   value: string;

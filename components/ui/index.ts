@@ -17,6 +17,7 @@ export { ExpandableRow } from './ExpandableRow';
 export { FieldLabel } from './FieldLabel';
 export { FieldMessage } from './FieldMessage';
 export { Footnote } from './Footnote';
+export { FormDateField } from './FormDateField';
 export { FormTextField } from './FormTextField';
 export { playHaptic } from './haptics';
 export { Header, navigateBack } from './Header';

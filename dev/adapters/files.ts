@@ -56,6 +56,9 @@ export const files: FileStore = {
     return objectUrl;
   },
 
+  saveDownload: (fileName, base64Content) =>
+    files.downloadFile({ url: `data:;base64,${base64Content}`, headers: {}, fileName }),
+
   deleteDownload: async (uri) => URL.revokeObjectURL(uri),
   deleteAllDownloads,
   clearDownloads: deleteAllDownloads,

@@ -41,6 +41,8 @@ export interface FileStore {
   createFilePart(file: LocalFile): Promise<Blob>;
   /** Streams a response to a temporary file and returns its URI. Rejects unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<string>;
+  /** Saves content that arrived in a JSON response like a download, and returns its URI. */
+  saveDownload(fileName: string, base64Content: string): Promise<string>;
   deleteDownload(uri: string): Promise<void>;
   /** Deletes all downloads, such as those that a killed app left behind. */
   deleteAllDownloads(): Promise<void>;

@@ -59,6 +59,7 @@ export const errors = {
   choice_required: 'Bitte wählen Sie eine Antwort.',
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   confirmation_mismatch: 'Bitte geben Sie genau das Wort ein, das über dem Feld steht.',
+  confirmation_required: 'Dieses Schreiben passt nur, wenn Sie das bestätigen können.',
   date_ambiguous:
     'Bitte mit Punkten schreiben: Tag.Monat.Jahr. Sonst sind Tag und Monat nicht eindeutig.',
   date_does_not_exist: 'Diesen Tag gibt es in diesem Monat nicht.',

@@ -51,6 +51,7 @@ export const errors: typeof de.errors = {
   choice_required: 'Please choose an answer.',
   code_incomplete: 'Please enter all six digits.',
   confirmation_mismatch: 'Please type exactly the word shown above the field.',
+  confirmation_required: 'This letter only fits if you can confirm that.',
   date_ambiguous:
     'Please write it with dots: day.month.year. Otherwise day and month are ambiguous.',
   date_does_not_exist: 'That month doesn’t have this day.',

@@ -89,6 +89,12 @@ test.each([
   ]);
 });
 
+test('saved base64 content is decoded', async () => {
+  const uri = await files.saveDownload('Klage.pdf', 'JVBERg==');
+
+  expect(await new File(uri).text()).toBe('%PDF');
+});
+
 test('clearing downloads also removes picker copies and cached images', async () => {
   createCacheFile('downloads/1/export.zip');
   const pickedFile = createCacheFile('ImagePicker/letter.jpg');

@@ -24,6 +24,13 @@ function sanitizeFileName(fileName: string): string {
   return fileName.replace(/^\.+|[\\/:*?"<>|[\]^]/g, '_');
 }
 
+/** A directory for each download lets files of the same name coexist. */
+function createDownloadDestination(fileName: string): File {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY, randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, sanitizeFileName(fileName));
+}
+
 export const files: FileStore = {
   async persistFile(sourceUri, path) {
     const destination = new File(Paths.document, path);
@@ -50,10 +57,7 @@ export const files: FileStore = {
     ({ uri, name, type: mimeType }) as unknown as Blob,
 
   async downloadFile({ url, headers, fileName, onProgress, signal }) {
-    // A directory for each download lets files of the same name coexist.
-    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY, randomUUID());
-    directory.create({ intermediates: true });
-    const destination = new File(directory, sanitizeFileName(fileName));
+    const destination = createDownloadDestination(fileName);
     try {
       const file = await File.downloadFileAsync(url, destination, {
         headers,
@@ -63,9 +67,16 @@ export const files: FileStore = {
       return file.uri;
     } catch (error) {
       // Android keeps the part that has arrived.
-      deleteIfPresent(directory);
+      deleteIfPresent(destination.parentDirectory);
       throw error;
     }
+  },
+
+  async saveDownload(fileName, base64Content) {
+    const file = createDownloadDestination(fileName);
+    file.create();
+    file.write(base64Content, { encoding: 'base64' });
+    return file.uri;
   },
 
   async deleteDownload(uri) {

@@ -1,0 +1,121 @@
+import type { ComponentProps } from 'react';
+import { type FieldPathByValue, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { openCorrection } from '@/components/case/routes';
+import { useCanCorrect } from '@/components/correction/useCanCorrect';
+import {
+  Card,
+  Checkbox,
+  FieldLabel,
+  FieldMessage,
+  FormDateField,
+  FormTextField,
+  ListGroup,
+  ListRow,
+  SegmentedControl,
+  type SegmentOption,
+  spacing,
+} from '@/components/ui';
+import type { FilingValues } from '@/lib/filingForm';
+import { formatDate } from '@/lib/format';
+import { translateError } from '@/locales/translateError';
+import { useLanguage } from '@/locales/useLanguage';
+
+import type { FilingScreenProps } from './FilingLoader';
+import type { FilingControl } from './useFilingForm';
+
+export interface StepFieldsProps extends FilingScreenProps {
+  control: FilingControl;
+}
+
+interface FieldProps<Value> {
+  control: FilingControl;
+  name: FieldPathByValue<FilingValues, Value>;
+  hint?: string;
+}
+
+type ChoiceProps = FieldProps<string | null> & { options: SegmentOption<string>[] };
+type TextInputProps = FieldProps<string> &
+  Omit<ComponentProps<typeof FormTextField>, 'control' | 'name' | 'label'>;
+
+function useField<Name extends keyof FilingValues>(control: FilingControl, name: Name) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error && translateError(t, fieldState.error.message);
+  return { value: field.value, onChange: field.onChange, error };
+}
+
+function useLabel(name: keyof FilingValues): string {
+  return useTranslation().t(`filing.labels.${name}`);
+}
+
+export function TextInput(props: TextInputProps) {
+  const label = useLabel(props.name);
+  return <FormTextField autoCapitalize="words" autoCorrect={false} {...props} label={label} />;
+}
+
+export function OptionalDateInput(props: FieldProps<string> & { label?: string; maximumDate?: string }) {
+  return <FormDateField label={useLabel(props.name)} {...props} isOptional />;
+}
+
+export function ShortChoice({ control, name, ...props }: ChoiceProps) {
+  return <SegmentedControl {...props} {...useField(control, name)} label={useLabel(name)} />;
+}
+
+export function LongChoice({ control, name, options, hint }: ChoiceProps) {
+  const label = useLabel(name);
+  const { value, onChange, error } = useField(control, name);
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.choice}>
+      <FieldLabel label={label} />
+      <ListGroup>
+        {options.map((option) => (
+          <Checkbox
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isChecked={option.value === value}
+            onChange={() => onChange(option.value)}
+          />
+        ))}
+      </ListGroup>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+export function Confirmation({ control, name, hint }: FieldProps<boolean>) {
+  const { value, ...field } = useField(control, name);
+  return (
+    <Card style={styles.confirmation}>
+      <Checkbox {...field} label={useLabel(name)} description={hint} isChecked={value} />
+    </Card>
+  );
+}
+
+/** The day of receipt sets the deadline, so it is corrected in the case and not in a document. */
+export function LetterDates({ control, caseView }: StepFieldsProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const canCorrect = useCanCorrect(caseView);
+  return (
+    <>
+      <OptionalDateInput control={control} name="noticeDate" />
+      <ListGroup>
+        <ListRow
+          icon="inbox"
+          title={t('details.labels.receivedDate')}
+          subtitle={formatDate(caseView.receivedDate, language, 'longWithWeekday')}
+          onPress={canCorrect ? () => openCorrection(caseView.id, 'received') : undefined}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+  confirmation: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { type CaseProgress, isCaseFinished } from './cases';
+import { countDaysLeft, getDeadlineStatus } from './deadline';
+import { parseDate } from './fieldSchemas';
+
+export interface ClaimProgress extends CaseProgress {
+  status: string;
+  handover: (CaseProgress['handover'] & { isSelfFilingUrged: boolean }) | null;
+}
+
+export type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
+
+/** Whether the case is open and no firm holds it, which includes a case closed with `no_mandate`. */
+export function isOwnerResponsible(progress: ClaimProgress): boolean {
+  return progress.status !== 'accepted' && !isCaseFinished(progress);
+}
+
+/** Returns why the owner should file the claim alone now, or null if nothing presses. */
+export function getSelfFilingReason(
+  progress: ClaimProgress,
+  today: string,
+): SelfFilingReason | null {
+  if (progress.claimFiledDate || !isOwnerResponsible(progress)) return null;
+  const deadlineStatus = getDeadlineStatus(countDaysLeft(progress.deadlineDate, today));
+  if (deadlineStatus === 'passed') return 'passed';
+  if (deadlineStatus !== 'open') return 'fewDaysLeft';
+  return progress.handover?.isSelfFilingUrged ? 'noFirm' : null;
+}
+
+/** The form for the day on which the claim arrived at the court. Its messages are error codes. */
+export function createClaimFilingSchema(receivedDate: string, today: string) {
+  const filedDate = z
+    .string()
+    .transform((text, context) => parseDate(text, { today, maximumDate: today }, context))
+    .refine((date) => date >= receivedDate, 'before_receipt');
+  return z.object({ filedDate });
+}

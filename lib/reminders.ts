@@ -1,0 +1,101 @@
+import { parseISO, setHours } from 'date-fns';
+
+import { i18n, type Language } from '@/locales';
+
+import type { Reminder } from './adapters/types';
+import { addCalendarDays } from './calendarDate';
+import { type ClaimProgress, isOwnerResponsible } from './claimProgress';
+import { formatDate } from './format';
+
+const REMINDER_HOUR = 9;
+const FILING_DAYS_LEFT = [14, 7, 3, 1];
+const STEP_DAYS_LEFT = 1;
+
+/** iOS discards pending notifications beyond this count. */
+export const MAX_REMINDER_COUNT = 64;
+
+interface RemindedCase extends ClaimProgress {
+  id: string;
+  nextSteps: { date: string | null; isDone: boolean }[];
+}
+
+/** Holds dates only, so that nothing personal can reach the lock screen. */
+export interface CaseDeadlines {
+  caseId: string;
+  /** Null once the claim is at the court. */
+  deadlineDate: string | null;
+  stepDates: string[];
+}
+
+/** A step that is due within the filing period is a short one. */
+function listShortStepDates({ nextSteps, deadlineDate }: RemindedCase): string[] {
+  const dates = nextSteps.flatMap(({ date, isDone }) =>
+    date && date <= deadlineDate && !isDone ? [date] : [],
+  );
+  return [...new Set(dates)];
+}
+
+/** Returns the dates that the owner has to keep. A draft replaces the stored case of the same id. */
+export function listCaseDeadlines(
+  cases: RemindedCase[],
+  drafts: { caseId: string; deadlineDate: string }[],
+): CaseDeadlines[] {
+  const handedOverIds = cases.filter(({ handover }) => handover).map(({ id }) => id);
+  const openDrafts = drafts.filter(({ caseId }) => !handedOverIds.includes(caseId));
+  const storedDeadlines = cases
+    .filter((item) => isOwnerResponsible(item))
+    .filter(({ id }) => !openDrafts.some(({ caseId }) => caseId === id))
+    .map((item) => ({
+      caseId: item.id,
+      deadlineDate: item.claimFiledDate ? null : item.deadlineDate,
+      stepDates: listShortStepDates(item),
+    }));
+  return [...storedDeadlines, ...openDrafts.map((draft) => ({ ...draft, stepDates: [] }))];
+}
+
+function getTriggerTime(date: string, daysLeft: number): Date {
+  return setHours(parseISO(addCalendarDays(date, -daysLeft)), REMINDER_HOUR);
+}
+
+function planCaseReminders(deadlines: CaseDeadlines, language: Language, now: Date): Reminder[] {
+  const { caseId, deadlineDate, stepDates } = deadlines;
+  const t = i18n.getFixedT(language);
+  const href = `/cases/${caseId}`;
+
+  const filingReminders = deadlineDate
+    ? FILING_DAYS_LEFT.map((daysLeft) => ({
+        id: `${caseId}/filing/${daysLeft}`,
+        triggerAt: getTriggerTime(deadlineDate, daysLeft),
+        title: t('reminders.filingTitle', { count: daysLeft }),
+        body: t('reminders.filingBody', {
+          date: formatDate(deadlineDate, language, 'longWithWeekday'),
+        }),
+        href,
+      }))
+    : [];
+  const stepReminders = stepDates.map((date) => {
+    const dayBefore = getTriggerTime(date, STEP_DAYS_LEFT);
+    return {
+      id: `${caseId}/step/${date}`,
+      // A step that is still open after the day before is recalled on its last day.
+      triggerAt: dayBefore > now ? dayBefore : getTriggerTime(date, 0),
+      title: t('reminders.stepTitle'),
+      body: t('reminders.stepBody', { date: formatDate(date, language, 'longWithWeekday') }),
+      href,
+    };
+  });
+  return [...filingReminders, ...stepReminders];
+}
+
+/** Returns the reminders after `now`, soonest first, each at 09:00 in the device's time zone. */
+export function planReminders(
+  deadlines: CaseDeadlines[],
+  language: Language,
+  now: Date,
+): Reminder[] {
+  return deadlines
+    .flatMap((item) => planCaseReminders(item, language, now))
+    .filter(({ triggerAt }) => triggerAt > now)
+    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
+    .slice(0, MAX_REMINDER_COUNT);
+}

@@ -1,0 +1,49 @@
+"""What the app needs to offer a case's documents."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dreiwochen.accounts.profile import get_account
+from dreiwochen.analysis.assessment import get_corrected_facts
+from dreiwochen.analysis.models import Analysis
+from dreiwochen.cases.access import get_case
+from dreiwochen.cases.answers import get_rule_answers
+from dreiwochen.core.identity import Identity
+from dreiwochen.core.locale import Locale
+from dreiwochen.core.schemas import ApiModel
+from dreiwochen.export.filing.defaults import FilingDefaults, build_form_defaults
+from dreiwochen.export.filing.documents import list_filing_kinds
+from dreiwochen.export.filing.instructions.builder import build_instructions
+from dreiwochen.export.filing.instructions.schemas import FilingInstructions
+
+
+class FilingOverview(ApiModel):
+    # The documents that apply, most urgent first.
+    documents: list[FilingInstructions]
+    defaults: FilingDefaults
+
+
+def build_filing_overview(
+    session: Session, owner: Identity, case_id: UUID, today: date, locale: Locale
+) -> FilingOverview:
+    case = get_case(session, case_id)
+    analysis = session.scalar(select(Analysis).where(Analysis.case_id == case_id))
+    facts = get_corrected_facts(case, analysis) if analysis and analysis.assessment else None
+    answers = get_rule_answers(case)
+    account = get_account(session, owner)
+    defaults = build_form_defaults(
+        answers,
+        facts,
+        account_name=case.client_name or account.display_name,
+        account_postcode=case.client_postcode or account.postcode,
+    )
+    return FilingOverview(
+        documents=[
+            build_instructions(kind, answers, facts, locale=locale, today=today)
+            for kind in list_filing_kinds(answers, facts)
+        ],
+        defaults=defaults.model_copy(update={"employer_name": case.employer_name or defaults.employer_name}),
+    )
