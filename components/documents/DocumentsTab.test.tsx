@@ -50,6 +50,8 @@ test.each([
 
 test('a PDF is handed to the system under its name', async () => {
   await openDocuments({ attachments: [buildAttachment()] });
+  // The timer that deletes the download would keep the test process alive.
+  jest.useFakeTimers();
 
   await act(async () => pressButton(/^Kündigung März\.pdf/));
 
@@ -58,6 +60,7 @@ test('a PDF is handed to the system under its name', async () => {
     name: 'Kündigung März.pdf',
     mimeType: 'application/pdf',
   });
+  jest.useRealTimers();
 });
 
 test('an attachment can be removed while no firm holds the case', async () => {
