@@ -20,7 +20,8 @@ const UPLOAD_ROUTE = 'POST /cases/case-1/attachments';
 const request = buildMessage(1, { kind: 'document_request', body: 'Contract' });
 
 let app: ChatApp;
-const pressButton = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole('button', { name }));
 
 async function openDocuments(options?: Parameters<typeof startChatApp>[0]): Promise<void> {
   app = await startChatApp(options);
@@ -87,7 +88,9 @@ test('an upload from an open request answers that request', async () => {
   pressButton('Contract, Requested by the firm, Open');
   chooseFile();
 
-  await waitFor(() => expect(app.listSentMessages()).toMatchObject([{ answeredRequestId: 'message-1' }]));
+  await waitFor(() =>
+    expect(app.listSentMessages()).toMatchObject([{ answeredRequestId: 'message-1' }]),
+  );
 });
 
 test('a file above 20 MB is refused without an upload', async () => {
