@@ -73,4 +73,5 @@ def _compute_transfer(kernel: FloatArray, shape: tuple[int, ...]) -> FloatArray:
 
 def _compute_gradient_power(shape: tuple[int, ...]) -> FloatArray:
     rows, columns = np.fft.fftfreq(shape[0])[:, None], np.fft.rfftfreq(shape[1])
-    return np.add(4 * np.sin(np.pi * rows) ** 2, 4 * np.sin(np.pi * columns) ** 2, dtype=np.float32)
+    power: FloatArray = 4 * np.sin(np.pi * rows) ** 2 + 4 * np.sin(np.pi * columns) ** 2
+    return power.astype(np.float32)

@@ -7,8 +7,15 @@ import numpy as np
 
 from dreiwochen.letter.imaging.arrays import ByteImage, FloatArray, IndexArray, create_kernel
 from dreiwochen.letter.imaging.geometry import PAGE_GLYPH_SIZE, PageGeometry
+from dreiwochen.letter.imaging.ink import binarize_ink
 
 MIN_CAP_HEIGHT = 7
+# Marks with less than this share of the typical ink level are no part of a line.
+MIN_INK_SHARE = 0.22
+# A line's energy is its area in pixels, weighted by the square of that share. The limit is one faint word.
+MIN_LINE_ENERGY = 18
+# Bounds the recognition time; a page of small print has about 100 lines.
+MAX_LINE_COUNT = 160
 
 
 @dataclass(frozen=True)
@@ -38,10 +45,18 @@ class LineTrack:
         return not geometry.is_inside_source(start), not geometry.is_inside_source(end)
 
 
-def find_line_tracks(mask: ByteImage) -> list[LineTrack]:
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(_remove_rules(mask))
+def find_line_tracks(ink: ByteImage, ink_level: float) -> list[LineTrack]:
+    """Return the lines in the rectified ink image, whose typical stroke has the value ink_level."""
+    mask = _remove_rules(binarize_ink(ink, min_threshold=MIN_INK_SHARE * ink_level))
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
+    members, line_labels = _group_components(statistics, mask.shape)
+    pixels = np.flatnonzero(mask > 0)
+    energies = np.bincount(labels.ravel()[pixels], (ink.ravel()[pixels] / ink_level) ** 2, len(statistics))
+    line_energies = np.bincount(line_labels, energies[members])
     tracks = (
-        _fit_track(labels, statistics, members) for members in _group_components(statistics, mask.shape)
+        _fit_track(labels, statistics, members[line_labels == line_label])
+        for line_label in np.argsort(-line_energies)[:MAX_LINE_COUNT]
+        if line_energies[line_label] > MIN_LINE_ENERGY
     )
     return [track for track in tracks if track is not None]
 
@@ -56,8 +71,8 @@ def _remove_rules(mask: ByteImage) -> ByteImage:
     return cv2.bitwise_and(mask, cv2.morphologyEx(remains, cv2.MORPH_CLOSE, create_kernel(1, 5)))
 
 
-def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> list[IndexArray]:
-    """Return the component labels of each line: those whose middle bands, stretched sideways, touch."""
+def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> tuple[IndexArray, IndexArray]:
+    """Return the characters' labels and a line label for each: a line's widened middle bands touch."""
     lefts, tops, widths, heights, areas = statistics.T
     size = PAGE_GLYPH_SIZE
     is_character = (heights >= 0.4 * size) & (heights < 8 * size) & (widths < 25 * heights) & (areas >= size)
@@ -75,7 +90,7 @@ def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> list[In
     for left, top, right, bottom in corners[members].astype(int).tolist():
         cv2.rectangle(bands, (left, top), (right, bottom), 1, cv2.FILLED)
     line_labels = cv2.connectedComponents(bands)[1][middles[members], lefts[members]]
-    return [members[line_labels == line_label] for line_label in np.unique(line_labels)]
+    return members, line_labels
 
 
 def _fit_track(labels: IndexArray, statistics: IndexArray, members: IndexArray) -> LineTrack | None:

@@ -12,7 +12,7 @@ from dreiwochen.letter.imaging.date_check import verify_dates
 from dreiwochen.letter.imaging.deblur import deblur_ink
 from dreiwochen.letter.imaging.geometry import PageGeometry
 from dreiwochen.letter.imaging.glyphs import Glyphs, find_glyphs
-from dreiwochen.letter.imaging.ink import binarize_ink, extract_ink
+from dreiwochen.letter.imaging.ink import extract_ink
 from dreiwochen.letter.imaging.legibility import find_page_problem
 from dreiwochen.letter.imaging.lines import find_line_tracks
 from dreiwochen.letter.imaging.paper import find_paper
@@ -26,8 +26,6 @@ from dreiwochen.letter.reading import PageProblem
 
 # Larger print, as in a close-up, is reduced first.
 MAX_GLYPH_SIZE = 26
-# Marks with less than this share of the text's ink level are no part of a line.
-MIN_INK_SHARE = 0.22
 # Sure shares below which a page is read again, turned over or deblurred.
 MIN_SHARE_FOR_UPRIGHT = 0.3
 MIN_SHARE_FOR_SHARP = 0.85
@@ -92,8 +90,8 @@ def _reread_doubtful_lines(transcript: Transcript, ink: ByteImage) -> Transcript
 
 
 def _cut_strips(ink: ByteImage, glyphs: Glyphs, geometry: PageGeometry) -> list[Strip]:
-    mask = binarize_ink(geometry.warp_image(ink), min_threshold=MIN_INK_SHARE * glyphs.ink_level)
-    return select_printed_strips([cut_strip(ink, geometry, track) for track in find_line_tracks(mask)])
+    tracks = find_line_tracks(geometry.warp_image(ink), glyphs.ink_level)
+    return select_printed_strips([cut_strip(ink, geometry, track) for track in tracks])
 
 
 def _holds_text(line: LineReading) -> bool:

@@ -9,7 +9,6 @@ from dreiwochen.letter.imaging.arrays import (
     ByteImage,
     FloatArray,
     compute_weighted_median,
-    create_kernel,
     sample_image,
 )
 from dreiwochen.letter.imaging.geometry import PageGeometry
@@ -23,8 +22,6 @@ BELOW_BASELINE = 0.6
 SIDE_MARGIN = 0.25
 MAX_GROUND_SHARE = 0.45
 MIN_RELATIVE_CONTRAST = 0.25
-# Bounds the recognition time; a page of small print has about 100 strips.
-MAX_STRIP_COUNT = 160
 MIN_STEM_RATIO = 0.5
 
 
@@ -71,7 +68,7 @@ class Strip:
         return tuple(located)
 
 
-def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch: float = 1.1) -> Strip:
+def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch: float = 1.05) -> Strip:
     """Sample the source's ink image along track. stretch widens the characters."""
     offsets = np.linspace(-ABOVE_BASELINE, BELOW_BASELINE, STRIP_HEIGHT) * track.cap_height
     xs = np.arange(*_get_column_range(track), (offsets[1] - offsets[0]) / stretch)
@@ -80,15 +77,14 @@ def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch:
     samples = sample_image(ink, points, geometry.page_to_source)
     row_levels = samples.mean(axis=1)
     body_level = float(row_levels[(offsets < 0) & (offsets > -0.7 * track.cap_height)].mean())
-    ground_level = float(np.percentile(row_levels, 20))
+    ground_level = float(np.sort(row_levels)[STRIP_HEIGHT // 5])
     return Strip(track, ink, _enhance_samples(samples), ground_level, body_level)
 
 
 def _enhance_samples(samples: FloatArray) -> ByteImage:
-    """Remove folds and underlines, suppress noise, sharpen, and stretch the contrast to black on white."""
-    samples = cv2.morphologyEx(samples, cv2.MORPH_TOPHAT, create_kernel(2 * STRIP_HEIGHT, 1))
-    filtered = 2.2 * cv2.GaussianBlur(samples, (7, 7), 1.2) - 1.2 * cv2.GaussianBlur(samples, (15, 15), 3.5)
-    paper, full_ink = np.percentile(filtered[::2, ::3], [55, 97]).tolist()
+    """Suppress noise finer than a stroke, sharpen, and stretch the contrast to black on white."""
+    filtered = 1.8 * cv2.GaussianBlur(samples, (5, 5), 1) - 0.8 * cv2.GaussianBlur(samples, (15, 15), 3.5)
+    paper, full_ink = np.percentile(filtered[::2, ::3], [50, 97]).tolist()
     darkness = np.clip((filtered - paper) / max(full_ink - paper, 1), 0, 1)
     image: ByteImage = (255 - 255 * darkness).astype(np.uint8)
     return image
@@ -106,5 +102,4 @@ def select_printed_strips(strips: list[Strip]) -> list[Strip]:
         return []
     contrasts, prominences = np.array([(strip.contrast, strip.prominence) for strip in strips]).T
     min_contrast = MIN_RELATIVE_CONTRAST * compute_weighted_median(contrasts, prominences)
-    strips = sorted(strips, key=lambda strip: -strip.prominence)
-    return [strip for strip in strips if strip.contrast > min_contrast][:MAX_STRIP_COUNT]
+    return [strip for strip in strips if strip.contrast > min_contrast]

@@ -9,7 +9,7 @@ import cv2
 from dreiwochen.letter.imaging.arrays import ByteImage
 from dreiwochen.letter.layout import Box, Word
 
-TIMEOUT_SECONDS = 40
+TIMEOUT_SECONDS = 30
 # Mode 13 takes each image as one line and skips Tesseract's own binarisation and layout analysis.
 COMMAND = (
     *("tesseract", "stdin", "stdout", "-l", "deu", "--psm", "13", "--dpi", "300"),
