@@ -6,7 +6,9 @@ import { pickAttachment } from './attachmentPicking';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: async () => ({ assets: [{ uri: 'file:///IMG_1.heic', fileName: 'IMG_1.heic' }] }),
+  launchCameraAsync: async () => ({
+    assets: [{ uri: 'file:///IMG_1.heic', fileName: 'IMG_1.heic' }],
+  }),
 }));
 jest.mock('./images', () => ({ reencodeImage: async () => ({ uri: 'file:///reduced.jpg' }) }));
 
@@ -22,7 +24,9 @@ test('a PDF keeps its name', async () => {
 });
 
 test('an HEIC file becomes a JPEG of the same name', async () => {
-  expect(await pickDocument({ uri: 'file:///1', name: 'Lohn 01.25.HEIC', mimeType: 'image/heic' })).toEqual({
+  expect(
+    await pickDocument({ uri: 'file:///1', name: 'Lohn 01.25.HEIC', mimeType: 'image/heic' }),
+  ).toEqual({
     uri: 'file:///reduced.jpg',
     name: 'Lohn 01.25.jpg',
     mimeType: 'image/jpeg',

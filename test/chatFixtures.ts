@@ -95,7 +95,10 @@ export async function startChatApp(options: ChatOptions = {}) {
     listSentMessages,
 
     /** Stores `message` on the server and announces it on the socket. */
-    async publishMessage(message: ChatMessage, event: 'message:new' | 'message:ack' = 'message:new') {
+    async publishMessage(
+      message: ChatMessage,
+      event: 'message:new' | 'message:ack' = 'message:new',
+    ) {
       messages.push(message);
       await act(async () => server.emit({ event, message }));
     },
@@ -103,7 +106,12 @@ export async function startChatApp(options: ChatOptions = {}) {
     /** Returns the employee's last `message:send` frame as the server would store it. */
     buildStoredMessage(): ChatMessage {
       const { id, body } = listSentMessages().at(-1);
-      return buildMessage(messages.length + 1, { id, body, senderId: 'account-1', senderRole: 'employee' });
+      return buildMessage(messages.length + 1, {
+        id,
+        body,
+        senderId: 'account-1',
+        senderRole: 'employee',
+      });
     },
   });
 }

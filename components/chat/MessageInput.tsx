@@ -33,7 +33,9 @@ export function MessageInput(props: MessageInputProps) {
       style={[
         styles.input,
         // A multiline input can keep its height when its text is cleared from code.
-        !props.value && { height: sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1) },
+        !props.value && {
+          height: sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1),
+        },
         { color: colors.text, borderColor: isFocused ? colors.primary : colors.inputBorder },
       ]}
     />

@@ -128,7 +128,10 @@ test('a retry does not upload the file again', async () => {
 });
 
 test('a file for a case that no firm holds is only uploaded', async () => {
-  app.getAccountStores().cases.getState().storeCase(buildCase({ status: 'analysed' }));
+  app
+    .getAccountStores()
+    .cases.getState()
+    .storeCase(buildCase({ status: 'analysed' }));
 
   await sendFile();
 
@@ -142,5 +145,7 @@ test('discarding a refused file returns its text to the composer', async () => {
 
   getOutbox().discardMessage(getOutgoingMessage());
 
-  expect(app.getAccountStores().composer.getState().textsByCaseId).toEqual({ 'case-1': 'My contract' });
+  expect(app.getAccountStores().composer.getState().textsByCaseId).toEqual({
+    'case-1': 'My contract',
+  });
 });
