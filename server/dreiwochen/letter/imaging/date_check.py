@@ -1,5 +1,6 @@
 """Reads the lines with a doubtful date again, because one wrong digit changes the verdict."""
 
+import math
 import re
 from dataclasses import replace
 from itertools import islice
@@ -12,10 +13,11 @@ from dreiwochen.letter.layout import Word
 DATE_PART = re.compile(r"\d[.,/-]\w{1,2}[.,/-]\w|^\d{1,2}[.,]$|^20\d\d\W?$")
 MIN_TRUSTED_CONFIDENCE = 90
 MIN_TRUSTED_SHARE = 0.9
-MIN_MAJORITY_CONFIDENCE = 60
+# The confidence that a part of a date needs, by the number of readings that agree on it.
+CONFIDENCES_BY_VOTES = {2: 60, 3: 0}
 # On a blurred page all readings can make the same mistake, so agreement is not enough.
+BLURRED_CONFIDENCES_BY_VOTES = {2: 85, 3: 75}
 MAX_BLURRED_SHARE = 0.65
-MIN_BLURRED_CONFIDENCE = 80
 MAX_LINE_COUNT = 12
 # Character widths for the further readings. Tesseract's errors change with them, its right readings do not.
 STRETCHES = (0.9, 1.35)
@@ -33,35 +35,34 @@ def verify_dates(transcript: Transcript) -> Transcript:
         if any(word.confidence < min_confidence for word in _get_date_parts(line))
     ][:MAX_LINE_COUNT]
     strips = [
-        cut_strip(line.strip.ink, transcript.geometry, line.track, stretch)
+        cut_strip(transcript.ink, transcript.geometry, line.track, stretch)
         for line in doubtful
         for stretch in STRETCHES
     ]
     is_blurred = transcript.sure_share < MAX_BLURRED_SHARE
+    min_confidences = BLURRED_CONFIDENCES_BY_VOTES if is_blurred else CONFIDENCES_BY_VOTES
     further_readings = iter(read_strips(strips))
     revised = {
-        line: _vote([line, *islice(further_readings, len(STRETCHES))], is_blurred) for line in doubtful
+        line: _vote([line, *islice(further_readings, len(STRETCHES))], min_confidences) for line in doubtful
     }
-    return transcript.replace_lines(revised)
+    return replace(transcript, lines=[revised.get(line, line) for line in transcript.lines])
 
 
 def _get_date_parts(line: LineReading) -> list[Word]:
     return [word for word in line.words if DATE_PART.search(word.text)]
 
 
-def _vote(readings: list[LineReading], is_blurred: bool) -> LineReading:
+def _vote(readings: list[LineReading], min_confidences: dict[int, int]) -> LineReading:
     def count_votes(word: Word) -> int:
         pattern = r"\W*".join(filter(str.isalnum, word.text))
         return sum(bool(re.search(rf"(?<!\d){pattern}(?!\d)", reading.text)) for reading in readings)
 
     def rank_reading(reading: LineReading) -> tuple[int, float]:
         confirmation_count = sum(count_votes(word) - 1 for word in _get_date_parts(reading))
-        return confirmation_count, reading.score
+        return confirmation_count, sum(len(word.text) * word.confidence for word in reading.words)
 
     def is_confirmed(word: Word) -> bool:
-        if is_blurred and word.confidence < MIN_BLURRED_CONFIDENCE:
-            return False
-        return count_votes(word) >= (2 if word.confidence >= MIN_MAJORITY_CONFIDENCE else len(readings))
+        return word.confidence >= min_confidences.get(count_votes(word), math.inf)
 
     best = max(readings, key=rank_reading)
     unconfirmed = [word for word in _get_date_parts(best) if not is_confirmed(word)]

@@ -8,7 +8,7 @@ from dreiwochen.letter.imaging.transcript import Transcript
 from dreiwochen.letter.reading import PageProblem
 
 MIN_SURE_SHARE = 0.35
-MIN_SURE_CHARACTER_COUNT = 15
+MIN_SURE_CHARACTER_COUNT = 25
 MIN_BRIGHTNESS = 60
 MIN_LINE_COUNT = 3
 
@@ -38,4 +38,4 @@ def _has_only_soft_edges(thumbnail: ByteImage) -> bool:
         np.percentile(cv2.morphologyEx(thumbnail, cv2.MORPH_GRADIENT, create_kernel(width)), 99.8)
         for width in (3, 15)
     )
-    return bool(wide_step > 20 and narrow_step < 0.5 * wide_step)
+    return bool(wide_step > 20 and narrow_step < 0.7 * wide_step)

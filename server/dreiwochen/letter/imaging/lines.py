@@ -13,7 +13,7 @@ MIN_CAP_HEIGHT = 7
 # Marks with less than this share of the typical ink level are no part of a line.
 MIN_INK_SHARE = 0.22
 # A line's energy is its area in pixels, weighted by the square of that share. The limit is one faint word.
-MIN_LINE_ENERGY = 18
+MIN_LINE_ENERGY = 13
 # Bounds the recognition time; a page of small print has about 100 lines.
 MAX_LINE_COUNT = 160
 

@@ -9,7 +9,6 @@ import numpy as np
 from dreiwochen.core.pdf import PdfWord
 from dreiwochen.letter.imaging.arrays import ByteImage, resize_by
 from dreiwochen.letter.imaging.date_check import verify_dates
-from dreiwochen.letter.imaging.deblur import deblur_ink
 from dreiwochen.letter.imaging.geometry import PageGeometry
 from dreiwochen.letter.imaging.glyphs import Glyphs, find_glyphs
 from dreiwochen.letter.imaging.ink import extract_ink
@@ -26,9 +25,8 @@ from dreiwochen.letter.reading import PageProblem
 
 # Larger print, as in a close-up, is reduced first.
 MAX_GLYPH_SIZE = 26
-# Sure shares below which a page is read again, turned over or deblurred.
+# Below this sure share the ascenders may have misled, as in a text in capitals, and the page is turned over.
 MIN_SHARE_FOR_UPRIGHT = 0.3
-MIN_SHARE_FOR_SHARP = 0.85
 
 
 @dataclass(frozen=True)
@@ -68,25 +66,11 @@ def _transcribe_page(gray: ByteImage, pdf_words: Sequence[PdfWord]) -> Transcrip
         geometry = geometry.rotate_half_turn()
         strips = _cut_strips(ink, glyphs, geometry)
     transcript = Transcript(ink, geometry, read_strips_with_text_layer(strips, geometry, pdf_words))
-    if transcript.sure_share < MIN_SHARE_FOR_UPRIGHT:
-        geometry = geometry.rotate_half_turn()
-        turned = Transcript(ink, geometry, read_strips(_cut_strips(ink, glyphs, geometry)))
-        transcript = max(transcript, turned, key=lambda each: each.sure_character_count)
-    if transcript.sure_share < MIN_SHARE_FOR_SHARP:
-        return _reread_doubtful_lines(transcript, deblur_ink(ink, glyphs))
-    return transcript
-
-
-def _reread_doubtful_lines(transcript: Transcript, ink: ByteImage) -> Transcript:
-    doubtful = [line for line in transcript.lines if line.sure_share < MIN_SHARE_FOR_SHARP]
-    readings = read_strips([cut_strip(ink, transcript.geometry, line.track) for line in doubtful])
-    return transcript.replace_lines(
-        {
-            line: reading
-            for line, reading in zip(doubtful, readings, strict=True)
-            if reading.score > line.score
-        }
-    )
+    if transcript.sure_share >= MIN_SHARE_FOR_UPRIGHT:
+        return transcript
+    geometry = geometry.rotate_half_turn()
+    turned = Transcript(ink, geometry, read_strips(_cut_strips(ink, glyphs, geometry)))
+    return max(transcript, turned, key=lambda each: each.sure_character_count)
 
 
 def _cut_strips(ink: ByteImage, glyphs: Glyphs, geometry: PageGeometry) -> list[Strip]:

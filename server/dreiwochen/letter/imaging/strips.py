@@ -9,6 +9,7 @@ from dreiwochen.letter.imaging.arrays import (
     ByteImage,
     FloatArray,
     compute_weighted_median,
+    create_kernel,
     sample_image,
 )
 from dreiwochen.letter.imaging.geometry import PageGeometry
@@ -21,15 +22,13 @@ ABOVE_BASELINE = 1.5
 BELOW_BASELINE = 0.6
 SIDE_MARGIN = 0.25
 MAX_GROUND_SHARE = 0.45
-MIN_RELATIVE_CONTRAST = 0.25
+MIN_RELATIVE_CONTRAST = 0.2
 MIN_STEM_RATIO = 0.5
 
 
 @dataclass(frozen=True)
 class Strip:
     track: LineTrack
-    # The source's ink image that the strip was cut from.
-    ink: ByteImage
     # Dark text on white.
     image: ByteImage
     # Mean ink values beside the line and between its baseline and x-height. Blur hardly changes them.
@@ -78,16 +77,24 @@ def cut_strip(ink: ByteImage, geometry: PageGeometry, track: LineTrack, stretch:
     row_levels = samples.mean(axis=1)
     body_level = float(row_levels[(offsets < 0) & (offsets > -0.7 * track.cap_height)].mean())
     ground_level = float(np.sort(row_levels)[STRIP_HEIGHT // 5])
-    return Strip(track, ink, _enhance_samples(samples), ground_level, body_level)
+    return Strip(track, _enhance_samples(samples), ground_level, body_level)
 
 
 def _enhance_samples(samples: FloatArray) -> ByteImage:
     """Suppress noise finer than a stroke, sharpen, and stretch the contrast to black on white."""
+    samples = _subtract_rules(samples)
     filtered = 1.8 * cv2.GaussianBlur(samples, (5, 5), 1) - 0.8 * cv2.GaussianBlur(samples, (15, 15), 3.5)
     paper, full_ink = np.percentile(filtered[::2, ::3], [50, 97]).tolist()
     darkness = np.clip((filtered - paper) / max(full_ink - paper, 1), 0, 1)
     image: ByteImage = (255 - 255 * darkness).astype(np.uint8)
     return image
+
+
+def _subtract_rules(samples: FloatArray) -> FloatArray:
+    """Remove a fold or an underline. The runs of blurred print are as long, but thicker or fainter."""
+    long_runs = cv2.morphologyEx(samples, cv2.MORPH_OPEN, create_kernel(2 * STRIP_HEIGHT, 1))
+    rules = cv2.morphologyEx(long_runs, cv2.MORPH_TOPHAT, create_kernel(1, STRIP_HEIGHT // 4))
+    return samples - rules if rules.max() > 0.25 * samples.max() else samples
 
 
 def _get_column_range(track: LineTrack) -> tuple[float, float]:

@@ -1,6 +1,6 @@
 """One attempt at reading the lines of a page."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
 
@@ -33,11 +33,6 @@ class LineReading:
         return sum(len(word.text) for word in self.words if is_sure(word))
 
     @property
-    def score(self) -> float:
-        """The expected number of right characters, to compare readings of one line."""
-        return sum(len(word.text) * word.confidence / 100 for word in self.words)
-
-    @property
     def sure_share(self) -> float:
         sure_count = sum(len(word.text) for word in self.words if word.confidence >= MIN_SURE_CONFIDENCE)
         return sure_count / max(1, sum(len(word.text) for word in self.words))
@@ -60,9 +55,6 @@ class Transcript:
         lines = [line for line in self.lines if line.track.is_long]
         weights = [line.strip.prominence * line.track.cap_height for line in lines]
         return float(np.average([line.sure_share for line in lines], weights=weights)) if lines else 0
-
-    def replace_lines(self, replacements: dict[LineReading, LineReading]) -> "Transcript":
-        return replace(self, lines=[replacements.get(line, line) for line in self.lines])
 
 
 def is_sure(word: Word) -> bool:
