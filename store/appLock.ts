@@ -14,8 +14,8 @@ export interface AppLockState {
   isUnlocked: boolean;
   /** Asks for the phone's authentication first. `unavailable` means that the phone has none. */
   setEnabled(isEnabled: boolean, prompt: string): Promise<'changed' | 'refused' | 'unavailable'>;
-  /** Resolves to `disabled` if the phone's passcode was removed, which turns the lock off. */
-  unlock(prompt: string): Promise<'unlocked' | 'refused' | 'disabled'>;
+  /** Turns the lock off if the phone's passcode was removed, since nothing could open it then. */
+  unlock(prompt: string): Promise<void>;
 }
 
 export function selectIsLocked({ isEnabled, isUnlocked }: AppLockState): boolean {
@@ -51,13 +51,8 @@ export function createAppLockStore(scope: AccountScope): StoreApi<AppLockState> 
       },
 
       async unlock(prompt) {
-        if (!(await localAuthentication.isAvailable())) {
-          await set({ isEnabled: false });
-          return 'disabled';
-        }
-        if (!(await authenticate(prompt))) return 'refused';
-        await set({ isUnlocked: true });
-        return 'unlocked';
+        if (!(await localAuthentication.isAvailable())) await set({ isEnabled: false });
+        else if (await authenticate(prompt)) await set({ isUnlocked: true });
       },
     }),
   );

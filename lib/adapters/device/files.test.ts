@@ -105,3 +105,25 @@ test('clearing downloads also removes picker copies and cached images', async ()
   expect(pickedFile.exists).toBe(false);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test('a failed download leaves no partial file', async () => {
+  await files.deleteAllDownloads();
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
+    destination.create();
+    throw new Error('Connection reset');
+  });
+
+  await expect(files.downloadFile({ ...request, fileName: 'a.zip' })).rejects.toThrow('reset');
+
+  expect(new Directory(Paths.cache, 'downloads').list()).toEqual([]);
+});
+
+test('deleting a download keeps the others', async () => {
+  mockDownload();
+  const deletedUri = await files.downloadFile({ ...request, fileName: 'a.zip' });
+  const keptUri = await files.downloadFile({ ...request, fileName: 'a.zip' });
+
+  await files.deleteDownload(deletedUri);
+
+  expect([deletedUri, keptUri].map((uri) => new File(uri).exists)).toEqual([false, true]);
+});
