@@ -29,11 +29,12 @@ function EmailNotificationRow({ account }: { account: Account }) {
   const { run, isPending } = useSwitchAction((hasEmailNotifications) =>
     updateAccount({ hasEmailNotifications }),
   );
+  const role = account.role === 'lawyer' ? 'lawyer' : 'employee';
   return (
     <SwitchRow
       icon="mail"
       title={t('settings.mail.title')}
-      subtitle={t(account.role === 'lawyer' ? 'settings.mail.lawyer' : 'settings.mail.employee')}
+      subtitle={t(`settings.mail.${account.hasEmailNotifications ? role : 'off'}`)}
       isOn={isPending ? !account.hasEmailNotifications : account.hasEmailNotifications}
       onChange={run}
     />

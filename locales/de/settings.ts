@@ -2,8 +2,9 @@ export const settings = {
   title: 'Einstellungen',
   mail: {
     title: 'Hinweise per E-Mail',
-    employee: 'Fristwarnungen kommen immer',
+    employee: 'Etwa neue Nachrichten',
     lawyer: 'Neue Fälle und Nachrichten',
+    off: 'Warnungen zur Klagefrist kommen weiterhin',
   },
   lock: {
     title: 'App-Sperre',
@@ -17,7 +18,7 @@ export const settings = {
   legal: {
     title: 'Datenschutz und Impressum',
     terms: 'Was die App leistet und was nicht',
-    privacy: 'Was wir speichern und wer es sieht',
+    privacy: 'Was wir speichern, wer es sieht',
     imprint: 'Anbieter und Kontakt',
     updatedOn: 'Stand: {{date}}',
   },

@@ -4,8 +4,9 @@ export const settings: typeof de.settings = {
   title: 'Settings',
   mail: {
     title: 'E-mail notifications',
-    employee: 'Deadline warnings always come',
+    employee: 'Such as new messages',
     lawyer: 'New cases and messages',
+    off: 'Deadline warnings are still sent',
   },
   lock: {
     title: 'App lock',

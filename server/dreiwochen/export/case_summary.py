@@ -12,7 +12,7 @@ from dreiwochen.export.pdf import styles
 from dreiwochen.export.pdf.flowables import create_paragraph
 from dreiwochen.export.texts import CASE_LABELS as LABELS
 from dreiwochen.rules.report_schemas import ReportFinding
-from dreiwochen.rules.texts.formatting import format_euros, format_timestamp
+from dreiwochen.rules.texts.formatting import format_euros, format_long_date, format_timestamp
 
 
 def get_case_title(view: CaseView, locale: Locale) -> str:
@@ -30,6 +30,7 @@ def describe_author(view: CaseView, role: PartyRole, name: str | None, locale: L
 def render_case_summary(case_file: CaseFile, locale: Locale) -> bytes:
     view = case_file.view
     story = create_table_section(texts.OVERVIEW, _list_overview_rows(view), locale)
+    story += create_table_section(texts.FURTHER_DEADLINES, _list_deadline_rows(view, locale), locale)
     if view.handover:
         story += create_table_section(texts.HANDOVER, _list_handover_rows(view.handover), locale)
     story += create_table_section(texts.ANSWERS, _list_answer_rows(view, locale), locale)
@@ -48,6 +49,17 @@ def _list_overview_rows(view: CaseView) -> list[Row]:
         (LABELS["status"], texts.STATUSES[view.status]),
         (LABELS["corrected"], view.corrected_at),
     ]
+
+
+def _list_deadline_rows(view: CaseView, locale: Locale) -> list[Row]:
+    rows: list[Row] = []
+    for step in view.next_steps:
+        if step.date:
+            # The text of a passed step does not name its date.
+            date_text = format_long_date(step.date, locale) if step.is_passed else step.date_text
+            done_mark = texts.MARKED_DONE.render(locale) if step.is_done else ""
+            rows.append((step.title, f"{date_text} ({step.legal_reference})\n{done_mark}".strip()))
+    return rows
 
 
 def _list_handover_rows(handover: Handover) -> list[Row]:
@@ -91,8 +103,8 @@ def _create_assessment(analysis: CaseAnalysis, locale: Locale) -> list[Flowable]
         (LABELS["estimate"], analysis.estimate_label),
         (LABELS["severance"], f"{severance}\n{analysis.severance_basis}".strip()),
     ]
-    story = create_table_section(texts.ASSESSMENT, rows, locale)
-    story.append(create_paragraph(analysis.disclaimer, styles.LABEL))
+    heading, table = create_table_section(texts.ASSESSMENT, rows, locale)
+    story = [heading, create_paragraph(analysis.disclaimer, styles.INTRODUCTION), table]
 
     if analysis.checks:
         story.append(create_heading(texts.CHECKS, locale))

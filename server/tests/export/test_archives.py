@@ -141,7 +141,13 @@ def test_firm_archive_holds_the_chat(scenario, employee, lawyer, case_id):
 
 @pytest.mark.parametrize(
     "expected",
-    ["Klagefrist endet am 26. März 2025", "Şule <b>Wałęsa</b> & Co", "Kündigungsfrist: angreifbar", "4.200"],
+    [
+        "Klagefrist endet am 26. März 2025",
+        "Şule <b>Wałęsa</b> & Co",
+        "Kündigungsfrist: angreifbar",
+        "4.200",
+        "Weitere Fristen",
+    ],
 )
 def test_case_summary_prints(scenario, employee, lawyer, expected):
     case_id = scenario.create_accepted_case(employee, lawyer, employerName="Şule <b>Wałęsa</b> & Co")
