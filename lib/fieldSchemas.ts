@@ -9,12 +9,18 @@ export function addIssue(context: z.RefinementCtx, errorCode: ErrorCode): never 
   return z.NEVER;
 }
 
-export function parseDate(text: string, options: DateInputOptions, context: z.RefinementCtx): string {
+export function parseDate(
+  text: string,
+  options: DateInputOptions,
+  context: z.RefinementCtx,
+): string {
   const result = parseDateInput(text, options);
   return result.errorCode ? addIssue(context, result.errorCode) : result.date;
 }
 
-export function createOptionalText<Value>(parse: (text: string, context: z.RefinementCtx) => Value) {
+export function createOptionalText<Value>(
+  parse: (text: string, context: z.RefinementCtx) => Value,
+) {
   return z
     .string()
     .trim()

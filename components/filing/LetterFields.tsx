@@ -37,7 +37,10 @@ export function MaternityFields(props: StepFieldsProps) {
       <LongChoice
         control={control}
         name="maternityStatus"
-        options={MATERNITY_STATUSES.map((value) => ({ value, label: t(`filing.choices.${value}`) }))}
+        options={MATERNITY_STATUSES.map((value) => ({
+          value,
+          label: t(`filing.choices.${value}`),
+        }))}
       />
       {status && (
         <OptionalDateInput
@@ -64,7 +67,10 @@ export function DisabilityFields(props: StepFieldsProps) {
       <LongChoice
         control={control}
         name="disabilityStatus"
-        options={DISABILITY_STATUSES.map((value) => ({ value, label: t(`filing.choices.${value}`) }))}
+        options={DISABILITY_STATUSES.map((value) => ({
+          value,
+          label: t(`filing.choices.${value}`),
+        }))}
       />
       <Confirmation
         control={control}

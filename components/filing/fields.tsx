@@ -32,7 +32,7 @@ export interface StepFieldsProps extends FilingScreenProps {
 
 interface FieldProps<Value> {
   control: FilingControl;
-  name: FieldPathByValue<FilingValues, Value>;
+  name: FieldPathByValue<FilingValues, Value> & keyof FilingValues;
   hint?: string;
 }
 
@@ -56,7 +56,9 @@ export function TextInput(props: TextInputProps) {
   return <FormTextField autoCapitalize="words" autoCorrect={false} {...props} label={label} />;
 }
 
-export function OptionalDateInput(props: FieldProps<string> & { label?: string; maximumDate?: string }) {
+export function OptionalDateInput(
+  props: FieldProps<string> & { label?: string; maximumDate?: string },
+) {
   return <FormDateField label={useLabel(props.name)} {...props} isOptional />;
 }
 

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ErrorNotice, ListRow, spacing, useAsyncAction, useToast } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  ListRow,
+  spacing,
+  useAsyncAction,
+  useToast,
+} from '@/components/ui';
 import { useAccountStores, useReminderStore } from '@/store';
 
 /** Explains the reminders before the system asks for its permission. Place it under a deadline. */

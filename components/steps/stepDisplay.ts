@@ -22,7 +22,10 @@ export function getStepDateText(t: TFunction, step: StepContent, today: string):
   return step.date && step.date < today ? t('steps.passed') : step.dateText;
 }
 
-export function getStepTile(step: StepContent, isPressing: boolean): { icon: IconName; tone: Tone } {
+export function getStepTile(
+  step: StepContent,
+  isPressing: boolean,
+): { icon: IconName; tone: Tone } {
   if (step.isDone) return { icon: 'check', tone: 'primary' };
   return { icon: STEP_ICONS[step.code], tone: isPressing ? 'issue' : 'neutral' };
 }

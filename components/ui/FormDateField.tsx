@@ -5,8 +5,10 @@ import { translateError } from '@/locales/translateError';
 
 import { DateField, type DateFieldProps } from './DateField';
 
-interface FormDateFieldProps<Values extends FieldValues>
-  extends Omit<DateFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> {
+interface FormDateFieldProps<Values extends FieldValues> extends Omit<
+  DateFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, FieldValues>;
   name: Path<Values>;
 }

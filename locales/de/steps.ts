@@ -1,46 +1,51 @@
 export const steps = {
-  "title": "Nächste Schritte",
-  "forCase": "Für Ihren dringendsten Fall: {{name}}",
-  "done": "Erledigt",
-  "passed": "Jetzt trotzdem erledigen",
-  "reason": "Warum das zählt",
-  "markDone": "Als erledigt markieren",
-  "markOpen": "Doch noch nicht erledigt",
-  "openDocument": "Schreiben erstellen",
-  "showMore_one": "{{count}} weiteren Schritt zeigen",
-  "showMore_other": "{{count}} weitere Schritte zeigen",
-  "claim": {
-    "handOver": "Fall übergeben",
-    "orFileYourself": "Oder selbst Klage einreichen",
-    "choiceTitle": "Wer soll die Klage einreichen?",
-    "handOverHint": "Die Frist läuft bis zur Klage weiter",
-    "keepDeadline": "Klagefrist wahren",
-    "keepDeadlineHint": "Sie können jederzeit selbst klagen",
-    "askFirm": "Klage mit der Kanzlei klären",
-    "askFirmHint": "Fragen Sie, wann sie eingereicht wird",
-    "filed": "Eingegangen am {{date}}"
+  title: 'Nächste Schritte',
+  forCase: 'Für Ihren dringendsten Fall: {{name}}',
+  done: 'Erledigt',
+  passed: 'Jetzt trotzdem erledigen',
+  reason: 'Warum das zählt',
+  markDone: 'Als erledigt markieren',
+  markOpen: 'Doch noch nicht erledigt',
+  openDocument: 'Schreiben erstellen',
+  showMore_one: '{{count}} weiteren Schritt zeigen',
+  showMore_other: '{{count}} weitere Schritte zeigen',
+  claim: {
+    handOver: 'Fall übergeben',
+    orFileYourself: 'Oder selbst Klage einreichen',
+    choiceTitle: 'Wer soll die Klage einreichen?',
+    handOverHint: 'Die Frist läuft bis zur Klage weiter',
+    keepDeadline: 'Klagefrist wahren',
+    keepDeadlineHint: 'Sie können jederzeit selbst klagen',
+    askFirm: 'Klage mit der Kanzlei klären',
+    askFirmHint: 'Fragen Sie, wann sie eingereicht wird',
+    filed: 'Eingegangen am {{date}}',
   },
-  "calendar": {
-    "title": "Frist in den Kalender",
-    "subtitle": "Damit nichts untergeht",
-    "eventTitle": "Letzter Tag der Frist",
-    "eventNotes": "Es zählt der Eingang bis Mitternacht, nicht das Absenden. Alles Weitere steht in der App.",
-    "denied": "Der Kalender ist gesperrt. Erlauben Sie ihn in den Einstellungen Ihres Telefons."
+  calendar: {
+    title: 'Frist in den Kalender',
+    subtitle: 'Damit nichts untergeht',
+    eventTitle: 'Letzter Tag der Frist',
+    eventNotes:
+      'Es zählt der Eingang bis Mitternacht, nicht das Absenden. Alles Weitere steht in der App.',
+    denied: 'Der Kalender ist gesperrt. Erlauben Sie ihn in den Einstellungen Ihres Telefons.',
   },
-  "universal": {
-    "job_seeker_registration": {
-      "title": "Arbeitsuchend melden",
-      "dateText": "Am besten heute",
-      "action": "Melden Sie sich bei der Agentur für Arbeit arbeitsuchend: online, am Telefon oder vor Ort. Das gilt auch, wenn Sie klagen.",
-      "reason": "Oft bleiben dafür nur drei Tage. Wer sich zu spät meldet, kann eine Woche Arbeitslosengeld verlieren.",
-      "legalReference": "§ 38 Abs. 1, § 159 Abs. 6 SGB III"
+  universal: {
+    job_seeker_registration: {
+      title: 'Arbeitsuchend melden',
+      dateText: 'Am besten heute',
+      action:
+        'Melden Sie sich bei der Agentur für Arbeit arbeitsuchend: online, am Telefon oder vor Ort. Das gilt auch, wenn Sie klagen.',
+      reason:
+        'Oft bleiben dafür nur drei Tage. Wer sich zu spät meldet, kann eine Woche Arbeitslosengeld verlieren.',
+      legalReference: '§ 38 Abs. 1, § 159 Abs. 6 SGB III',
     },
-    "sign_nothing": {
-      "title": "Nichts unterschreiben",
-      "dateText": "Ab sofort",
-      "action": "Bestätigen Sie höchstens, dass Sie das Schreiben erhalten haben. Unterschreiben Sie keinen Aufhebungsvertrag und keinen Verzicht, bevor Sie beraten wurden.",
-      "reason": "Eine Unterschrift können Sie nicht widerrufen. Sie kann Sie die Klage und Arbeitslosengeld kosten.",
-      "legalReference": "§ 159 SGB III, BAG 6 AZR 75/18"
-    }
-  }
+    sign_nothing: {
+      title: 'Nichts unterschreiben',
+      dateText: 'Ab sofort',
+      action:
+        'Bestätigen Sie höchstens, dass Sie das Schreiben erhalten haben. Unterschreiben Sie keinen Aufhebungsvertrag und keinen Verzicht, bevor Sie beraten wurden.',
+      reason:
+        'Eine Unterschrift können Sie nicht widerrufen. Sie kann Sie die Klage und Arbeitslosengeld kosten.',
+      legalReference: '§ 159 SGB III, BAG 6 AZR 75/18',
+    },
+  },
 };
