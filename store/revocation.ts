@@ -15,10 +15,10 @@ function dropClientData({ accountStores }: SessionState): void {
 
 /** Deletes all client data from the phone of a lawyer who is not, or no longer, verified. */
 export function watchRevocation(session: StoreApi<SessionState>): () => void {
-  function handleSession(state: SessionState): void {
-    if (selectAccess(state) === 'verification') dropClientData(state);
-  }
+  const isUnverified = (state: SessionState) => selectAccess(state) === 'verification';
 
-  handleSession(session.getState());
-  return session.subscribe(handleSession);
+  if (isUnverified(session.getState())) dropClientData(session.getState());
+  return session.subscribe((state, previous) => {
+    if (isUnverified(state) && !isUnverified(previous)) dropClientData(state);
+  });
 }
