@@ -38,7 +38,9 @@ export default function VerificationScreen() {
           tone="neutral"
           title={t('lawyer.verification.revokedTitle')}
           message={t('lawyer.verification.revokedMessage', { firmName: firm.name })}
-        />
+        >
+          <Button label={t('lawyer.verification.contact')} variant="secondary" onPress={() => router.push('/legal/imprint')} />
+        </StatusView>
       ) : (
         <PendingVerification firm={firm} />
       )}

@@ -4,7 +4,7 @@ import type { CaseClosing, DeletedCase, FirmCase } from '@/api/generated';
 
 import type { AccountScope } from './accountScope';
 import { createCoalescedTask } from './coalescedTask';
-import { createPagedList, type PagedList } from './pagedList';
+import { createPagedList, type PagedList, type PagedListState } from './pagedList';
 import { createPersistedStore } from './persistence';
 
 export interface FirmCaseFilter {
@@ -22,6 +22,8 @@ export interface FirmCaseState {
   openList: PagedList<FirmCase>;
   closedList: PagedList<FirmCase>;
   deletedList: PagedList<DeletedCase>;
+  /** The start of the unfiltered open list, which leads to the cached files after an offline launch. */
+  cachedOpenCases: FirmCase[];
   filter: FirmCaseFilter;
   /** The cases that a screen has opened. */
   entriesById: Record<string, FirmCaseEntry | undefined>;
@@ -40,6 +42,7 @@ export interface FirmCaseState {
   reset(): void;
 }
 
+const CACHED_CASE_LIMIT = 50;
 const EMPTY_FILTER: FirmCaseFilter = { search: '', mine: false };
 
 export function createFirmCaseStore(scope: AccountScope) {
@@ -75,6 +78,9 @@ export function createFirmCaseStore(scope: AccountScope) {
   function handleDeletion({ caseId }: { caseId: string }): void {
     const error = new ApiError('case_deleted', `Case ${caseId} was deleted`, { status: 404 });
     setEntry(caseId, { error });
+    store.setState(({ cachedOpenCases }) => ({
+      cachedOpenCases: cachedOpenCases.filter(({ id }) => id !== caseId),
+    }));
     invalidateLists();
     deletedList.getState().invalidate();
   }
@@ -85,13 +91,20 @@ export function createFirmCaseStore(scope: AccountScope) {
     Object.keys(store.getState().entriesById).forEach((caseId) => reloadCase({ caseId }));
   }
 
+  function cacheOpenCases({ items }: PagedListState<FirmCase>, previous: PagedListState<FirmCase>): void {
+    const { search, mine } = store.getState().filter;
+    if (items === previous.items || search || mine) return;
+    store.setState({ cachedOpenCases: items.slice(0, CACHED_CASE_LIMIT) });
+  }
+
   const store = createPersistedStore<FirmCaseState>(
     scope,
-    { name: 'firmCases', version: 1, persistedKeys: ['seenDeletionTime'] },
+    { name: 'firmCases', version: 1, persistedKeys: ['cachedOpenCases', 'seenDeletionTime'] },
     (set, get) => ({
       openList,
       closedList,
       deletedList,
+      cachedOpenCases: [],
       filter: EMPTY_FILTER,
       entriesById: {},
       unreadCount: 0,
@@ -146,7 +159,7 @@ export function createFirmCaseStore(scope: AccountScope) {
         [openList, closedList, deletedList].forEach((list) => list.getState().reset());
         unreadCountTask.cancel();
         latestRequests.clear();
-        set({ filter: EMPTY_FILTER, entriesById: {}, unreadCount: 0 });
+        set({ cachedOpenCases: [], filter: EMPTY_FILTER, entriesById: {}, unreadCount: 0 });
       },
     }),
   );
@@ -154,7 +167,10 @@ export function createFirmCaseStore(scope: AccountScope) {
   scope.onStart(() => {
     const { role, socket } = scope;
     if (role !== 'lawyer') return [];
+    const items = store.getState().cachedOpenCases;
+    if (items.length > 0) openList.setState({ items, status: 'loaded' });
     return [
+      openList.subscribe(cacheOpenCases),
       socket.subscribeToResync(handleResync),
       socket.subscribe('case:accepted', reloadCase),
       socket.subscribe('case:updated', reloadCase),

@@ -37,6 +37,7 @@ export default function LawyerLayout() {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: typography.caption,
         tabBarBadgeStyle: {
+          end: -10,
           backgroundColor: colors.accent,
           color: colors.onAccent,
           fontFamily: typography.label.fontFamily,

@@ -13,7 +13,8 @@ export default function PoolScreen() {
   const [listName, setListName] = useState<PoolListName>('running');
   const regions = useSessionStore((state) => state.account?.firm?.regionPrefixes) ?? [];
   const expiredList = usePoolStore((state) => state.lists.expired);
-  const expiredCount = useStore(expiredList, (state) => state.items.length);
+  // The count is known only once the last page is loaded.
+  const expiredCount = useStore(expiredList, ({ items, nextCursor }) => nextCursor ? undefined : items.length);
 
   useEffect(() => {
     void expiredList.getState().refresh();

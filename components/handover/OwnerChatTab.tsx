@@ -25,7 +25,7 @@ export function OwnerChatTab({ caseView }: { caseView: CaseView }) {
       <Notice
         icon="lock"
         title={t(`handover.outcomes.${outcome}.title`)}
-        message={t('chat.closed')}
+        message={t('handover.chatEnded')}
         action={successorAction}
       />
       <HandoverButton caseView={caseView} />

@@ -1,7 +1,19 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
-import { ListGroup, ListRow } from '@/components/ui';
+import {
+  Card,
+  Divider,
+  Heading,
+  Icon,
+  type IconName,
+  IconTile,
+  spacing,
+  Text,
+  type Tone,
+} from '@/components/ui';
 
 /** Lists what the region's firms see, and what the accepting firm sees. */
 export function VisibilitySummary({ caseView }: { caseView: CaseView }) {
@@ -9,41 +21,70 @@ export function VisibilitySummary({ caseView }: { caseView: CaseView }) {
   const { analysis, pages, specialProtections, handover } = caseView;
   const hasChecks = analysis !== null && analysis.checks.length > 0;
   const protections = specialProtections.map((item) => t(`details.protections.${item}.label`));
-
-  const poolItems = [
-    t('handover.pool.deadline'),
-    t('handover.pool.region'),
-    hasChecks ? t('handover.pool.checks') : t('handover.pool.noChecks'),
-    analysis?.severanceMin && t('handover.pool.severance'),
-  ];
-  const firmItems = [
-    t('handover.firm.contact'),
-    t('handover.firm.pages', { count: pages.length }),
-    // A second handover copies no chat and no attachment.
-    !handover && t('handover.firm.attachments'),
-    t('handover.firm.answers'),
-    protections.length > 0 &&
-      t('handover.firm.protections', { protections: protections.join(', ') }),
-    analysis && t('handover.firm.analysis'),
-    t('handover.firm.note'),
-  ];
-  const joinItems = (items: unknown[]) => `${items.filter(Boolean).join(', ')}.`;
+  // A second handover copies no chat and no attachment.
+  const isRepeated = handover !== null;
 
   return (
-    <ListGroup>
-      <ListRow
-        icon="eye"
-        title={t('handover.pool.title')}
-        subtitle={`${joinItems(poolItems)} ${t('handover.pool.anonymous')}`}
-      />
-      <ListRow
-        icon="unlock"
-        tone="primary"
-        title={t('handover.firm.title')}
-        subtitle={[joinItems(firmItems), handover && t('handover.firm.noEarlierChat')]
-          .filter(Boolean)
-          .join(' ')}
-      />
-    </ListGroup>
+    <Card>
+      <Audience icon="eye" tone="neutral" title={t('handover.pool.title')}>
+        <Item label={t('handover.pool.deadlineAndRegion')} />
+        <Item label={t(hasChecks ? 'handover.pool.checks' : 'handover.pool.noChecks')} />
+        {analysis?.severanceMin && <Item label={t('handover.pool.severance')} />}
+        <Item label={t('handover.pool.anonymous')} isHidden />
+      </Audience>
+      <Divider />
+      <Audience icon="unlock" tone="primary" title={t('handover.firm.title')}>
+        <Item label={t('handover.firm.contact')} />
+        <Item label={t('handover.firm.pages', { count: pages.length })} />
+        {!isRepeated && <Item label={t('handover.firm.attachments')} />}
+        <Item label={t(analysis ? 'handover.firm.answersAndAnalysis' : 'handover.firm.answers')} />
+        {protections.length > 0 && (
+          <Item label={t('handover.firm.protections', { protections: protections.join(', ') })} />
+        )}
+        {isRepeated && <Item label={t('handover.firm.noEarlierChat')} isHidden />}
+      </Audience>
+    </Card>
   );
 }
+
+interface AudienceProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  children: ReactNode;
+}
+
+function Audience({ icon, tone, title, children }: AudienceProps) {
+  return (
+    <View style={styles.audience}>
+      <View style={styles.titleRow}>
+        <IconTile icon={icon} tone={tone} />
+        <Heading variant="strong" style={styles.text}>
+          {title}
+        </Heading>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function Item({ label, isHidden }: { label: string; isHidden?: boolean }) {
+  return (
+    <View style={styles.item}>
+      <View style={styles.marker}>
+        <Icon name={isHidden ? 'x' : 'check'} size={16} color={isHidden ? 'textMuted' : 'primary'} />
+      </View>
+      <Text variant="small" color={isHidden ? 'textMuted' : 'text'} style={styles.text}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  audience: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
+  item: { flexDirection: 'row', gap: spacing.sm },
+  marker: { paddingTop: 2 },
+  text: { flex: 1 },
+});

@@ -44,7 +44,7 @@ test('a failed analysis can be handed over', async () => {
 test('the sheet names a special protection among what the firm sees', async () => {
   await openSheet(buildAnalysedCase({ specialProtections: ['pregnancy'] }));
 
-  expect(screen.getByText(/your special protection \(Pregnancy\)/)).toBeVisible();
+  expect(screen.getByText('Your special protection: Pregnancy')).toBeVisible();
 });
 
 test('the sheet says when no firm covers the region', async () => {

@@ -97,8 +97,9 @@ export const lawyer = {
     verified: 'Bestätigt',
     pending: 'Offen',
     signOut: 'Abmelden',
+    contact: 'Kontakt im Impressum',
     revokedTitle: 'Zugang entzogen',
     revokedMessage:
-      'Sie haben keinen Zugriff mehr auf die Fälle von {{firmName}}. Akten, Chats und Downloads sind von diesem Gerät gelöscht. Ist das ein Irrtum, wenden Sie sich an uns. Den Kontakt finden Sie im Impressum.',
+      'Sie haben keinen Zugriff mehr auf die Fälle von {{firmName}}. Akten, Chats und Downloads sind von diesem Gerät gelöscht. Ist das ein Irrtum, wenden Sie sich an uns.',
   },
 };

@@ -96,8 +96,9 @@ export const lawyer: typeof de.lawyer = {
     verified: 'Verified',
     pending: 'Pending',
     signOut: 'Sign out',
+    contact: 'Contact details',
     revokedTitle: 'Access revoked',
     revokedMessage:
-      'You no longer have access to the cases of {{firmName}}. Files, chats and downloads have been deleted from this device. If this is a mistake, contact us. The address is in the legal notice.',
+      'You no longer have access to the cases of {{firmName}}. Files, chats and downloads have been deleted from this device. If this is a mistake, contact us.',
   },
 };

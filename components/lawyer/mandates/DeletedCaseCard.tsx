@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { DeletedCase } from '@/api/generated';
 import { Card, Heading, KeyValueRow } from '@/components/ui';
@@ -17,7 +16,7 @@ export function DeletedCaseCard({ deletedCase, title }: DeletedCaseCardProps) {
   const language = useLanguage();
   const { reference, acceptedAt, deadlineDate, deletedAt } = deletedCase;
   return (
-    <Card style={styles.card}>
+    <Card>
       {title ? <Heading variant="strong">{title}</Heading> : null}
       <KeyValueRow label={t('lawyer.labels.reference')} value={reference} />
       <KeyValueRow
@@ -29,7 +28,3 @@ export function DeletedCaseCard({ deletedCase, title }: DeletedCaseCardProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch' },
-});

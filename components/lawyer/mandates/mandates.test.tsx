@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton } from '@/test/caseScreens';
+import { FakeFailure } from '@/test/fakeServer';
 import {
   advanceTime,
   buildFirmCase,
@@ -57,6 +58,17 @@ test('the search and the "mine" filter reach the server', async () => {
     mine: 'true',
     status: 'accepted',
   });
+});
+
+test('the open cases are still listed after a launch without a server', async () => {
+  serveList('GET /firm/cases', [buildFirmCase()]);
+  await app.getAccountStores().firmCases.getState().openList.getState().refresh();
+  app.server.on('GET /firm/cases', () => new FakeFailure(503));
+
+  await app.restart();
+  await renderLawyerScreens(app, '/mandates');
+
+  expect(screen.getByText('Jana Beispiel')).toBeVisible();
 });
 
 test('the tab counts unread messages and unseen deletions', async () => {

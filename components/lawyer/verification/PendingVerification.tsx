@@ -26,7 +26,7 @@ export function PendingVerification({ firm }: { firm: FirmMembership }) {
   return (
     <>
       <StatusView
-        icon={name ? 'clock' : undefined}
+        icon="clock"
         tone="issue"
         title={t('lawyer.verification.title')}
         message={t(name ? 'lawyer.verification.message' : 'lawyer.verification.nameMissing')}
