@@ -39,7 +39,11 @@ export default function VerificationScreen() {
           title={t('lawyer.verification.revokedTitle')}
           message={t('lawyer.verification.revokedMessage', { firmName: firm.name })}
         >
-          <Button label={t('lawyer.verification.contact')} variant="secondary" onPress={() => router.push('/legal/imprint')} />
+          <Button
+            label={t('lawyer.verification.contact')}
+            variant="secondary"
+            onPress={() => router.push('/legal/imprint')}
+          />
         </StatusView>
       ) : (
         <PendingVerification firm={firm} />

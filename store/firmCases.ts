@@ -91,7 +91,10 @@ export function createFirmCaseStore(scope: AccountScope) {
     Object.keys(store.getState().entriesById).forEach((caseId) => reloadCase({ caseId }));
   }
 
-  function cacheOpenCases({ items }: PagedListState<FirmCase>, previous: PagedListState<FirmCase>): void {
+  function cacheOpenCases(
+    { items }: PagedListState<FirmCase>,
+    previous: PagedListState<FirmCase>,
+  ): void {
     const { search, mine } = store.getState().filter;
     if (items === previous.items || search || mine) return;
     store.setState({ cachedOpenCases: items.slice(0, CACHED_CASE_LIMIT) });

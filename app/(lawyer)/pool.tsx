@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { PoolList } from '@/components/lawyer/pool/PoolList';
 import { TabTitle } from '@/components/lawyer/TabTitle';
 import { Notice, SegmentedControl } from '@/components/ui';
 import { usePoolStore, useSessionStore } from '@/store';
 import type { PoolListName } from '@/store/pool';
-import { useStore } from 'zustand';
 
 export default function PoolScreen() {
   const { t } = useTranslation();
@@ -14,7 +14,9 @@ export default function PoolScreen() {
   const regions = useSessionStore((state) => state.account?.firm?.regionPrefixes) ?? [];
   const expiredList = usePoolStore((state) => state.lists.expired);
   // The count is known only once the last page is loaded.
-  const expiredCount = useStore(expiredList, ({ items, nextCursor }) => nextCursor ? undefined : items.length);
+  const expiredCount = useStore(expiredList, ({ items, nextCursor }) =>
+    nextCursor ? undefined : items.length,
+  );
 
   useEffect(() => {
     void expiredList.getState().refresh();

@@ -72,7 +72,11 @@ function Item({ label, isHidden }: { label: string; isHidden?: boolean }) {
   return (
     <View style={styles.item}>
       <View style={styles.marker}>
-        <Icon name={isHidden ? 'x' : 'check'} size={16} color={isHidden ? 'textMuted' : 'primary'} />
+        <Icon
+          name={isHidden ? 'x' : 'check'}
+          size={16}
+          color={isHidden ? 'textMuted' : 'primary'}
+        />
       </View>
       <Text variant="small" color={isHidden ? 'textMuted' : 'text'} style={styles.text}>
         {label}

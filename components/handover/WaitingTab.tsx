@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
@@ -25,7 +26,9 @@ export function WaitingTab({ caseView }: { caseView: CaseView }) {
 
   return (
     <ScreenBody footer={footer} onRefresh={() => loadCase(caseView.id)}>
-      <StatusView icon="clock" tone="issue" {...getWaitingText(t, caseView)} />
+      <View>
+        <StatusView icon="clock" tone="issue" {...getWaitingText(t, caseView)} />
+      </View>
       <CaseBanner caseView={caseView} />
       <Footnote icon="message-circle">{t('handover.waiting.notification')}</Footnote>
       <WithdrawDialog

@@ -7,7 +7,10 @@ import { FakeFailure } from '@/test/fakeServer';
 
 const ACCEPTANCE = { firmName: 'Kanzlei am Hafen', acceptedAt: '2027-01-07T12:00:00Z' };
 const POOLED_CASE = buildAnalysedCase({ status: 'handed_over', handover: buildHandover() });
-const ACCEPTED_CASE = buildAnalysedCase({ status: 'accepted', handover: buildHandover(ACCEPTANCE) });
+const ACCEPTED_CASE = buildAnalysedCase({
+  status: 'accepted',
+  handover: buildHandover(ACCEPTANCE),
+});
 const INVALID_STATE = new FakeFailure(409, { code: 'invalid_state', message: '' });
 
 function buildClosedCase(overrides: Partial<Handover>): CaseView {

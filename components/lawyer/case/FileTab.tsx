@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
 import { openFacts } from '@/components/case/routes';
 import { AnswerCards } from '@/components/correction/AnswerCards';
+import { PageGrid } from '@/components/documents/PageGrid';
 import { EstimateCard } from '@/components/result/EstimateCard';
 import { AttackPointSection, CheckSection } from '@/components/result/FindingSections';
 import { OtherDocumentCard } from '@/components/result/OtherDocumentCard';
@@ -31,7 +31,7 @@ import { CorrectionNotice, CorrectionSection } from './CorrectionSection';
 
 export function FileTab({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
-  const { id, analysis, handover, correctedAt, pages, omittedPageCount } = caseView;
+  const { id, analysis, handover, correctedAt, omittedPageCount } = caseView;
   const [isClosingOpen, setIsClosingOpen] = useState(false);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const loadCase = useCaseStore((state) => state.loadCase);
@@ -61,22 +61,17 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
         <AnswerCards caseView={caseView} canCorrect={false} />
       </Section>
       <Section title={t('lawyer.file.letter')}>
-        <ListGroup>
-          <ListRow
-            icon="file-text"
-            title={t('lawyer.file.pageCount', { count: pages.length })}
-            subtitle={t('lawyer.file.showPages')}
-            onPress={() => router.setParams({ tab: 'documents' })}
-          />
-          {analysis && (
+        <PageGrid caseView={caseView} />
+        {analysis && (
+          <ListGroup>
             <ListRow
               icon="list"
               title={t('lawyer.file.facts')}
               subtitle={t('lawyer.file.factsHint')}
               onPress={() => openFacts(id)}
             />
-          )}
-        </ListGroup>
+          </ListGroup>
+        )}
         {omittedPageCount > 0 && (
           <Notice
             tone="unclear"

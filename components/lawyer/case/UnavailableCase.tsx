@@ -61,8 +61,9 @@ export function MissingCase({ caseId, error }: { caseId: string; error: ApiError
         icon={isDeleted ? 'trash-2' : 'file'}
         tone="neutral"
         title={t(isDeleted ? 'lawyer.deleted.title' : 'caseScreen.missingTitle')}
-        message={t(isDeleted ? 'lawyer.deleted.message' : 'caseScreen.missingMessage')} />
-{deletedCase && <DeletedCaseCard deletedCase={deletedCase} />}
+        message={t(isDeleted ? 'lawyer.deleted.message' : 'caseScreen.missingMessage')}
+      />
+      {deletedCase && <DeletedCaseCard deletedCase={deletedCase} />}
     </UnavailableScreen>
   );
 }
