@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AppLockGate } from '@/components/appLock/AppLockGate';
+import { ReminderTapHandler } from '@/components/reminders/ReminderTapHandler';
 import { GuardedStack } from '@/components/shell/GuardedStack';
 import { NavigationTheme } from '@/components/shell/NavigationTheme';
 import { fontAssets, UiProvider } from '@/components/ui';
@@ -28,6 +29,7 @@ export default function RootLayout() {
       <AppLockGate>
         <UiProvider>
           <GuardedStack />
+          <ReminderTapHandler />
         </UiProvider>
       </AppLockGate>
     </NavigationTheme>

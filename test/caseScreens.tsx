@@ -5,6 +5,8 @@ import HomeScreen from '@/app/(employee)/home';
 import CorrectionScreen from '@/app/cases/[caseId]/correction';
 import EvidenceScreen from '@/app/cases/[caseId]/evidence';
 import FactsScreen from '@/app/cases/[caseId]/facts';
+import FilingFormRoute from '@/app/cases/[caseId]/filing/form';
+import FilingRoute from '@/app/cases/[caseId]/filing/index';
 import CaseScreen from '@/app/cases/[caseId]/index';
 import { GroupStack } from '@/components/shell/GroupStack';
 
@@ -18,6 +20,8 @@ const ROUTES = {
   'cases/[caseId]/evidence': EvidenceScreen,
   'cases/[caseId]/facts': FactsScreen,
   'cases/[caseId]/correction': CorrectionScreen,
+  'cases/[caseId]/filing/index': FilingRoute,
+  'cases/[caseId]/filing/form': FilingFormRoute,
 };
 
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
@@ -7,6 +8,9 @@ import { CaseCard } from '@/components/home/CaseCard';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
 import { ScanButtons } from '@/components/home/ScanButtons';
+import { DeadlinePrompt } from '@/components/steps/DeadlinePrompt';
+import { DraftSteps } from '@/components/steps/DraftSteps';
+import { NextSteps } from '@/components/steps/NextSteps';
 import {
   ErrorNotice,
   ErrorState,
@@ -31,6 +35,7 @@ export default function HomeScreen() {
     ({ id }) => !drafts.some((draft) => draft.id === id),
   );
   const openCases = cases.filter((caseView) => !isCaseFinished(caseView));
+  const [mostUrgentCase] = openCases;
   const hasContent = cases.length > 0 || drafts.length > 0;
   const isEmpty = isListLoaded && !hasContent;
   const isUnloaded = !isListLoaded && !hasContent;
@@ -60,8 +65,19 @@ export default function HomeScreen() {
         <DraftCard key={draft.id} draft={draft} />
       ))}
       {openCases.map((caseView) => (
-        <CaseCard key={caseView.id} caseView={caseView} />
+        <Fragment key={caseView.id}>
+          <CaseCard caseView={caseView} />
+          <DeadlinePrompt caseView={caseView} hasReminderPrompt={caseView === mostUrgentCase} />
+        </Fragment>
       ))}
+      {mostUrgentCase && (
+        <NextSteps
+          key={mostUrgentCase.id}
+          caseView={mostUrgentCase}
+          hasCaseName={openCases.length + drafts.length > 1}
+        />
+      )}
+      {!mostUrgentCase && drafts[0] && <DraftSteps deadlineDate={drafts[0].deadlineDate} />}
       <FinishedCaseList cases={cases.filter(isCaseFinished)} />
     </Screen>
   );

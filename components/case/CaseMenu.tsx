@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
 import { ReportSheet } from '@/components/chat/ReportSheet';
+import { openFiling } from '@/components/filing/routes';
 import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
 
 import { openFacts } from './routes';
@@ -24,6 +25,7 @@ export function CaseMenu({ caseView, onDelete }: CaseMenuProps) {
 
   const actions: SheetAction[] = [
     { label: t('caseScreen.reviewDetails'), icon: 'edit-3', onPress: () => openFacts(caseView.id) },
+    { label: t('filing.fileYourself'), icon: 'file-text', onPress: () => openFiling(caseView.id) },
     { label: t('result.scanSecondDismissal'), icon: 'camera', onPress: () => router.push('/scan') },
     ...reportActions,
     { label: t('caseScreen.delete'), icon: 'trash-2', isDestructive: true, onPress: onDelete },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
+import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
 import { Button, Footnote, ScreenBody, StatusView } from '@/components/ui';
 import { useCaseStore } from '@/store';
 
@@ -30,6 +31,7 @@ export function WaitingTab({ caseView }: { caseView: CaseView }) {
         <StatusView icon="clock" tone="issue" {...getWaitingText(t, caseView)} />
       </View>
       <CaseBanner caseView={caseView} />
+      <SelfFilingOffer caseView={caseView} isAlwaysVisible />
       <Footnote icon="message-circle">{t('handover.waiting.notification')}</Footnote>
       <WithdrawDialog
         caseId={caseView.id}

@@ -6,6 +6,8 @@ import { openFacts } from '@/components/case/routes';
 import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
 import { HandoverButton } from '@/components/handover/HandoverButton';
 import { HandoverStatusCard } from '@/components/handover/HandoverStatusCard';
+import { DeadlinePrompt } from '@/components/steps/DeadlinePrompt';
+import { NextSteps } from '@/components/steps/NextSteps';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
 import { useCaseStore, useConnectionStore } from '@/store';
 
@@ -41,6 +43,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
       <AnalysisStatus caseView={caseView} />
       <OtherDocumentCard caseView={caseView} />
       <ResultDeadline caseView={caseView} />
+      <DeadlinePrompt caseView={caseView} />
       <HandoverStatusCard caseView={caseView} />
       <ReceivedDateQuestion caseView={caseView} />
       {omittedPageCount > 0 && (
@@ -59,6 +62,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
           <Notice title={t('result.noAnalysisTitle')} message={t('result.noAnalysisMessage')} />
         )
       )}
+      <NextSteps caseView={caseView} isCompact />
       {analysis && <CheckSection caseId={id} analysis={analysis} />}
       <ResultDetails caseView={caseView} />
       {analysis && <Footnote>{analysis.disclaimer}</Footnote>}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/api/generated';
+import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { ListGroup, SwitchRow, useAsyncAction, useToast } from '@/components/ui';
 import { translateError } from '@/locales/translateError';
 import { useAppLockStore, useSessionStore } from '@/store';
@@ -8,6 +9,7 @@ import { useAppLockStore, useSessionStore } from '@/store';
 export function PreferenceGroup({ account }: { account: Account }) {
   return (
     <ListGroup>
+      {account.role === 'employee' && <ReminderRow />}
       <EmailNotificationRow account={account} />
       <AppLockRow />
     </ListGroup>

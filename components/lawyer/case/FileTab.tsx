@@ -7,6 +7,7 @@ import { CaseBanner } from '@/components/case/CaseBanner';
 import { openFacts } from '@/components/case/routes';
 import { AnswerCards } from '@/components/correction/AnswerCards';
 import { PageGrid } from '@/components/documents/PageGrid';
+import { ClaimFilingCard } from '@/components/filing/ClaimFilingCard';
 import { EstimateCard } from '@/components/result/EstimateCard';
 import { AttackPointSection, CheckSection } from '@/components/result/FindingSections';
 import { OtherDocumentCard } from '@/components/result/OtherDocumentCard';
@@ -55,6 +56,7 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
     <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
       {isOpen ? <CaseBanner caseView={caseView} /> : <ClosingNotice caseView={caseView} />}
+      {isOpen && <ClaimFilingCard caseView={caseView} />}
       {correctedAt && <CorrectionNotice correctedAt={correctedAt} />}
       {handover && <ClientSection handover={handover} />}
       <Section title={t('facts.clientAnswers')}>

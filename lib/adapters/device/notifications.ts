@@ -1,11 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
+import { MAX_REMINDER_COUNT } from '../../reminders';
 import type { LocalNotifications, PermissionState, Reminder } from '../types';
 
 const CHANNEL_ID = 'deadlines';
-
-// iOS discards pending notifications beyond this count.
-const MAX_SCHEDULED_COUNT = 64;
 
 // Without a handler, a reminder that fires while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -32,7 +30,7 @@ async function scheduleReminders(reminders: Reminder[], channelName: string): Pr
   const upcomingReminders = reminders
     .filter(({ triggerAt }) => triggerAt.getTime() > Date.now())
     .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
-    .slice(0, MAX_SCHEDULED_COUNT);
+    .slice(0, MAX_REMINDER_COUNT);
 
   for (const { id, triggerAt, title, body, href } of upcomingReminders) {
     await Notifications.scheduleNotificationAsync({
