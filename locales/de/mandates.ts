@@ -1,7 +1,7 @@
 export const mandates = {
   lists: { label: 'Stand der Mandate', open: 'Offen', closed: 'Geschlossen', deleted: 'Gelöscht' },
   searchLabel: 'Nach Name, Arbeitgeber oder Fallnummer suchen',
-  searchPlaceholder: 'Name, Firma, Nummer',
+  searchPlaceholder: 'Name oder Nr.',
   clearSearch: 'Suche leeren',
   mine: 'Meine',
   mineLabel: 'Nur meine Mandate',

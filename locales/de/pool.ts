@@ -6,7 +6,7 @@ export const pool = {
   lists: { label: 'Stand der Klagefrist', running: 'Frist läuft', expired: 'Abgelaufen' },
   lateAdmission:
     'Hier ist die Klagefrist abgelaufen. Die nachträgliche Zulassung nach § 5 KSchG kann noch möglich sein.',
-  dateAndRegion: '{{date}} · Region {{region}}',
+  dateAndRegion: '{{date}} · Region\u00a0{{region}}',
   checks: {
     notice_period: 'Kündigungsfrist',
     authority: 'Vollmacht',

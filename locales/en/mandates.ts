@@ -3,7 +3,7 @@ import type * as de from '../de';
 export const mandates: typeof de.mandates = {
   lists: { label: 'State of the mandates', open: 'Open', closed: 'Closed', deleted: 'Deleted' },
   searchLabel: 'Search by name, employer or case number',
-  searchPlaceholder: 'Name, employer, no.',
+  searchPlaceholder: 'Name or number',
   clearSearch: 'Clear search',
   mine: 'Mine',
   mineLabel: 'Only my mandates',

@@ -8,7 +8,7 @@ export const pool: typeof de.pool = {
   lists: { label: 'State of the filing deadline', running: 'Running', expired: 'Expired' },
   lateAdmission:
     'The filing deadline of these cases has passed. Late admission under § 5 KSchG may still be possible.',
-  dateAndRegion: '{{date}} · Region {{region}}',
+  dateAndRegion: '{{date}} · Region\u00a0{{region}}',
   checks: {
     notice_period: 'Notice period',
     authority: 'Authority',

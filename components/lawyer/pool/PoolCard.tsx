@@ -4,7 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PoolCase, PoolSummary } from '@/api/generated';
 import { VERDICT_STYLES } from '@/components/result/findings';
-import { Badge, Button, Card, DayGrid, Heading, sizes, spacing, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  DayGrid,
+  Heading,
+  sizes,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@/components/ui';
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft, formatMoneyRange } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
@@ -19,6 +29,7 @@ interface PoolCardProps {
 export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: PoolCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { id, deadlineDate, region, summary } = poolCase;
   const daysLeft = useTodayStore(({ today }) => countDaysLeft(deadlineDate, today));
   const isUrgent = getDeadlineStatus(daysLeft) !== 'open';
@@ -36,12 +47,14 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
             {t('pool.dateAndRegion', { date, region })}
           </Text>
         </View>
-        <DayGrid daysLeft={daysLeft} size="card" tone={isUrgent ? 'surfaceUrgent' : 'surface'} />
+        {!isLargeText && (
+          <DayGrid daysLeft={daysLeft} size="card" tone={isUrgent ? 'surfaceUrgent' : 'surface'} />
+        )}
       </View>
       <View style={styles.badges}>
         <FindingBadges summary={summary} />
       </View>
-      <View style={[styles.row, styles.actionRow]}>
+      <View style={[styles.row, styles.actionRow, isLargeText && styles.stack]}>
         <Estimate summary={summary} />
         {state === 'taken' ? (
           <View>
@@ -94,7 +107,7 @@ function Estimate({ summary }: { summary: PoolSummary | null }) {
       ? formatMoneyRange(severanceMin, severanceMax, language)
       : t('pool.noSeverance');
   return (
-    <View style={styles.texts}>
+    <View style={styles.estimate}>
       <Text variant="label">{t(`pool.estimates.${successEstimate ?? 'none'}`)}</Text>
       <Text variant="small" color="textMuted">
         {successEstimate ? severance : t('pool.readAfterAccepting')}
@@ -107,7 +120,9 @@ const styles = StyleSheet.create({
   takenCard: { backgroundColor: 'transparent', borderStyle: 'dashed' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actionRow: { minHeight: sizes.touchTarget },
+  stack: { flexDirection: 'column', alignItems: 'stretch' },
   texts: { flex: 1 },
+  estimate: { flexGrow: 1, flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: { minWidth: 118 },
 });
