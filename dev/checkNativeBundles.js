@@ -5,6 +5,7 @@ const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const OUTPUT_DIRECTORY = 'dist';
+const API_URL = 'https://api.example.com';
 const PLATFORMS = ['ios', 'android'];
 
 // String literals of lib/adapters/device/tokenStore.ts and dev/adapters/deviceState.ts.
@@ -23,13 +24,23 @@ function exportBundles() {
     [
       'expo',
       'export',
+      // Metro's cache can hold the API address of an earlier export.
+      '--clear',
       '--source-maps',
       '--output-dir',
       OUTPUT_DIRECTORY,
       ...platformArguments,
       ...bytecodeArguments,
     ],
-    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    {
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: API_URL,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
   );
 }
 
@@ -40,6 +51,7 @@ function checkBundle(platform) {
   const { sources } = JSON.parse(readFileSync(path.join(directory, `${bundleName}.map`), 'utf8'));
 
   assert(bundle.includes(DEVICE_ADAPTER_MARKER), `${platform}: the device adapters are missing`);
+  assert(bundle.includes(API_URL), `${platform}: the API address is missing`);
   assert(!bundle.includes(STAND_IN_MARKER), `${platform}: the bundle holds a stand-in`);
   assert(
     sources.includes('/AppRoot.tsx'),

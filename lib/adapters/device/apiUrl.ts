@@ -1,3 +1,5 @@
+import { requireHttpsUrl } from './requireHttpsUrl';
+
 const DEFAULT_DEVELOPMENT_PORT = '8000';
 
 interface ApiUrlSources {
@@ -17,11 +19,9 @@ export function resolveApiUrl({
   metroHostUri,
   isDevelopment,
 }: ApiUrlSources): string {
-  if (configuredUrl && (isDevelopment || configuredUrl.startsWith('https://'))) {
-    return configuredUrl.replace(/\/+$/, '');
-  }
-  if (isDevelopment && metroHostUri) {
+  if (isDevelopment && !configuredUrl && metroHostUri) {
     return `http://${metroHostUri.replace(/:\d+$/, '')}:${developmentPort}`;
   }
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https://, got ${configuredUrl}`);
+  const url = isDevelopment && configuredUrl ? configuredUrl : requireHttpsUrl(configuredUrl);
+  return url.replace(/\/+$/, '');
 }
