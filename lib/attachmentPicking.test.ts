@@ -10,7 +10,10 @@ jest.mock('expo-image-picker', () => ({
     assets: [{ uri: 'file:///IMG_1.heic', fileName: 'IMG_1.heic' }],
   }),
 }));
-jest.mock('./images', () => ({ reencodeImage: async () => ({ uri: 'file:///reduced.jpg' }) }));
+jest.mock('./images', () => ({
+  ...jest.requireActual('./images'),
+  reencodeImage: async (_uri: string, mimeType: string) => ({ uri: 'file:///reduced', mimeType }),
+}));
 
 function pickDocument(...assets: object[]) {
   (getDocumentAsync as jest.Mock).mockResolvedValueOnce({ assets });
@@ -27,11 +30,20 @@ test('an HEIC file becomes a JPEG of the same name', async () => {
   expect(
     await pickDocument({ uri: 'file:///1', name: 'Lohn 01.25.HEIC', mimeType: 'image/heic' }),
   ).toEqual({
-    uri: 'file:///reduced.jpg',
+    uri: 'file:///reduced',
     name: 'Lohn 01.25.jpg',
     mimeType: 'image/jpeg',
   });
 });
+
+test.each(['image/png', 'image/webp'])(
+  '%s becomes a PNG, which keeps its transparency',
+  async (mimeType) => {
+    const file = await pickDocument({ uri: 'file:///1', name: 'Scan.img', mimeType });
+
+    expect(file).toMatchObject({ name: 'Scan.png', mimeType: 'image/png' });
+  },
+);
 
 test('a photo gets the given name, without its slashes', async () => {
   expect((await pickAttachment('camera', 'Payslip 01/2025'))?.name).toBe('Payslip 01-2025.jpg');

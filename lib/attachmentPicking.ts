@@ -8,6 +8,7 @@ import {
   prepareFile,
   RefusedFileError,
 } from './filePicking';
+import { IMAGE_EXTENSIONS } from './images';
 import { trackSystemActivity } from './systemActivity';
 
 export type AttachmentSource = 'camera' | 'gallery' | 'files';
@@ -23,7 +24,7 @@ async function takePhoto(): Promise<PickedFile[]> {
 const PICKERS = { camera: takePhoto, gallery: () => pickImages(1), files: pickDocuments };
 
 /**
- * Returns a PDF or a JPEG, or null if the user cancels. A photo has no name of its own and gets
+ * Returns a PDF, JPEG or PNG, or null if the user cancels. A photo has no name of its own and gets
  * `photoName`. Rejects with a `RefusedFileError`.
  */
 export async function pickAttachment(
@@ -37,5 +38,9 @@ export async function pickAttachment(
   if (file.kind === 'pdf') return { uri: file.uri, name: file.name, mimeType: 'application/pdf' };
   // The server reads a slash as the end of a directory.
   const stem = pickedFile.name?.replace(/\.\w+$/, '') ?? photoName.replace(/[\\/]/g, '-');
-  return { uri: file.uri, name: `${stem}.jpg`, mimeType: 'image/jpeg' };
+  return {
+    uri: file.uri,
+    name: `${stem}.${IMAGE_EXTENSIONS[file.mimeType]}`,
+    mimeType: file.mimeType,
+  };
 }

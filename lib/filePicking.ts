@@ -7,7 +7,7 @@ import {
 
 import type { ErrorCode } from '@/locales/translateError';
 
-import { type JpegImage, reencodeImage } from './images';
+import { type EncodedImage, reencodeImage } from './images';
 import { trackSystemActivity } from './systemActivity';
 
 const MAX_FILE_BYTES = 20 * 2 ** 20;
@@ -20,6 +20,9 @@ const IMAGE_TYPES = [
   'image/heif',
   'image/webp',
 ];
+// Android's JPEG encoder turns transparent pixels black, which hides black print. The server lays
+// a PNG over white.
+const TRANSPARENT_TYPES = ['image/png', 'image/webp'];
 
 /** A file as the camera or a picker delivers it. */
 export interface PickedFile {
@@ -31,7 +34,7 @@ export interface PickedFile {
 
 /** A file in the cache, ready to upload. */
 export type PreparedFile =
-  ({ kind: 'image' } & JpegImage) | { kind: 'pdf'; uri: string; name: string };
+  ({ kind: 'image' } & EncodedImage) | { kind: 'pdf'; uri: string; name: string };
 
 export class RefusedFileError extends Error {
   constructor(
@@ -77,7 +80,7 @@ export async function pickDocuments(): Promise<PickedFile[]> {
 
 /** Rejects with a `RefusedFileError` if the file is too large, of another type or damaged. */
 export async function prepareFile(file: PickedFile): Promise<PreparedFile> {
-  const { uri, name = '', mimeType, size = 0 } = file;
+  const { uri, name = '', mimeType = '', size = 0 } = file;
   if (size > MAX_FILE_BYTES) {
     const message = `size must be at most ${MAX_FILE_BYTES} bytes, got ${size}`;
     throw new RefusedFileError('file_too_large', message);
@@ -86,8 +89,9 @@ export async function prepareFile(file: PickedFile): Promise<PreparedFile> {
   if (mimeType && !IMAGE_TYPES.includes(mimeType)) {
     throw new RefusedFileError('unsupported_file_type', `mimeType ${mimeType} is not supported`);
   }
+  const outputType = TRANSPARENT_TYPES.includes(mimeType) ? 'image/png' : 'image/jpeg';
   try {
-    return { kind: 'image', ...(await reencodeImage(uri)) };
+    return { kind: 'image', ...(await reencodeImage(uri, outputType)) };
   } catch (cause) {
     throw new RefusedFileError('damaged_file', 'The image could not be decoded', { cause });
   }

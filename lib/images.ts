@@ -7,22 +7,31 @@ import { rotateSize, type Size } from './zoom';
 const MAX_IMAGE_SIDE = 2400;
 const JPEG_QUALITY = 0.85;
 
-export interface JpegImage extends Size {
+export const IMAGE_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' } as const;
+
+export type ImageType = keyof typeof IMAGE_EXTENSIONS;
+
+export interface EncodedImage extends Size {
   uri: string;
+  mimeType: ImageType;
 }
 
-async function saveAsJpeg(context: ImageManipulatorContext): Promise<JpegImage> {
+async function saveImage(
+  context: ImageManipulatorContext,
+  mimeType: ImageType,
+): Promise<EncodedImage> {
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const image = await context.renderAsync();
   try {
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return { ...(await image.saveAsync({ format, compress: JPEG_QUALITY })), mimeType };
   } finally {
     image.release();
     context.release();
   }
 }
 
-/** Returns an upright JPEG in the cache, with no side above `MAX_IMAGE_SIDE`. Reads HEIC too. */
-export async function reencodeImage(uri: string): Promise<JpegImage> {
+/** Returns an upright image in the cache, with no side above `MAX_IMAGE_SIDE`. Reads HEIC too. */
+export async function reencodeImage(uri: string, mimeType: ImageType): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(uri);
   // The size that a picker reports can ignore the EXIF orientation.
   const original = await context.renderAsync();
@@ -32,16 +41,19 @@ export async function reencodeImage(uri: string): Promise<JpegImage> {
   if (scale < 1) {
     context.resize({ width: Math.round(width * scale), height: Math.round(height * scale) });
   }
-  return saveAsJpeg(context);
+  return saveImage(context, mimeType);
 }
 
 /** Rotates `image` clockwise by a multiple of 90 `degrees`, then crops it to `area`. */
 export function transformImage(
-  image: JpegImage,
+  image: EncodedImage,
   degrees: number,
   area: CropArea,
-): Promise<JpegImage> {
+): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(image.uri);
   if (degrees !== 0) context.rotate(degrees);
-  return saveAsJpeg(context.crop(toPixelRectangle(area, rotateSize(image, degrees))));
+  return saveImage(
+    context.crop(toPixelRectangle(area, rotateSize(image, degrees))),
+    image.mimeType,
+  );
 }

@@ -4,6 +4,7 @@ import type { PreparedFile } from '@/lib/filePicking';
 export const PHOTO: PreparedFile = {
   kind: 'image',
   uri: 'file:///cache/photo.jpg',
+  mimeType: 'image/jpeg',
   width: 1800,
   height: 2400,
 };

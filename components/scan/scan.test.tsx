@@ -22,8 +22,15 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('@/lib/images', () => ({
-  reencodeImage: jest.fn(async (uri) => ({ uri: `${uri}.jpg`, width: 1800, height: 2400 })),
+  ...jest.requireActual('@/lib/images'),
+  reencodeImage: jest.fn(async (uri, mimeType) => ({
+    uri: `${uri}.jpg`,
+    mimeType,
+    width: 1800,
+    height: 2400,
+  })),
   transformImage: jest.fn(async () => ({
+    mimeType: 'image/jpeg',
     uri: 'file:///cache/edited.jpg',
     width: 2400,
     height: 1800,

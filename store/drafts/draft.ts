@@ -1,11 +1,12 @@
 import type { CasePage, CaseView } from '@/api/generated';
 import { type Answers, type AnswerValues, EMPTY_ANSWER_VALUES } from '@/lib/answers';
+import { IMAGE_EXTENSIONS, type ImageType } from '@/lib/images';
 
 export const MAX_PAGE_COUNT = 6;
 
 /** A file on the phone. Its `id` is the upload's id, so changed content needs a new one. */
 export type LocalPage =
-  | { kind: 'image'; id: string; width: number; height: number }
+  | { kind: 'image'; id: string; mimeType: ImageType; width: number; height: number }
   | { kind: 'pdf'; id: string; name: string };
 
 /** A page that the case already has on the server. */
@@ -64,6 +65,6 @@ export function getPageFilePath(
   draftId: string,
   page: LocalPage,
 ): string {
-  const extension = page.kind === 'pdf' ? 'pdf' : 'jpg';
+  const extension = page.kind === 'pdf' ? 'pdf' : IMAGE_EXTENSIONS[page.mimeType];
   return `${getDraftDirectory(accountDirectory, draftId)}/${page.id}.${extension}`;
 }

@@ -55,7 +55,7 @@ function toLocalPage(file: PreparedFile): LocalPage {
   const id = randomUUID();
   return file.kind === 'pdf'
     ? { kind: 'pdf', id, name: file.name }
-    : { kind: 'image', id, width: file.width, height: file.height };
+    : { kind: 'image', id, mimeType: file.mimeType, width: file.width, height: file.height };
 }
 
 export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>) {

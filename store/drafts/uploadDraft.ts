@@ -58,7 +58,7 @@ export async function uploadDraft(
     const path = getPageFilePath(directory, draft.id, page);
     try {
       const uri = await adapters.files.resolveFileUri(path);
-      const mimeType = page.kind === 'pdf' ? 'application/pdf' : 'image/jpeg';
+      const mimeType = page.kind === 'pdf' ? 'application/pdf' : page.mimeType;
       return await adapters.files.createFilePart({ uri, name: page.id, mimeType });
     } catch (cause) {
       throw new ApiError('page_file_missing', `No readable file at path ${path}`, { cause });
