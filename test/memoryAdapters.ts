@@ -39,7 +39,7 @@ export function createMemoryAdapters() {
       deleteAllDownloads: jest.fn(async () => {}),
       clearDownloads: jest.fn(async () => {}),
     },
-    sharing: { shareFile: jest.fn(async () => {}) },
+    sharing: { shareFile: jest.fn(async () => {}), viewFile: jest.fn(async () => {}) },
     notifications: {
       getPermission: jest.fn(async () => device.notificationPermission),
       requestPermission: jest.fn(async () => {

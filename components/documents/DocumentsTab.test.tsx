@@ -56,7 +56,7 @@ test('a PDF is handed to the system under its name', async () => {
 
   await act(async () => pressButton(/^Kündigung März\.pdf/));
 
-  expect(app.adapters.sharing.shareFile).toHaveBeenCalledWith({
+  expect(app.adapters.sharing.viewFile).toHaveBeenCalledWith({
     uri: 'file:///cache/Kündigung März.pdf',
     name: 'Kündigung März.pdf',
     mimeType: 'application/pdf',

@@ -8,7 +8,7 @@ import { useShareFile } from './useShareFile';
 
 /** An image opens in the viewer, and a PDF through the system. */
 export function useOpenAttachment({ id, caseId, fileName, mime }: AttachmentInfo) {
-  const share = useShareFile();
+  const share = useShareFile('viewFile');
 
   function openAttachment(): void {
     if (isImageType(mime)) router.navigate(`/cases/${caseId}/attachments/${id}`);

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction, useToast } from '@/components/ui';
 import { translateError } from '@/locales/translateError';
 import { useAccountStores } from '@/store';
-import { shareServerFile } from '@/store/fileSharing';
+import { type FileAction, shareServerFile } from '@/store/fileSharing';
 
-/** `run` downloads a file and hands it to the system's sheet, which can open, save or send it. */
-export function useShareFile() {
+/** `run` downloads a file and hands it to the share sheet or a viewer. */
+export function useShareFile(action?: FileAction) {
   const { t } = useTranslation();
   const { scope } = useAccountStores();
   const showToast = useToast();
 
   return useAsyncAction(async (path: string, name: string, mimeType: string) => {
     try {
-      await shareServerFile(scope, { path, name, mimeType });
+      await shareServerFile(scope, { path, name, mimeType }, { action });
     } catch (error) {
       showToast(translateError(t, error), 'error');
     }

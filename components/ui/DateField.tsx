@@ -9,6 +9,7 @@ import { translateError } from '@/locales/translateError';
 import { useLanguage } from '@/locales/useLanguage';
 import { useTodayStore } from '@/store';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -94,6 +95,9 @@ export function DateField({ minimumDate, maximumDate, error, onBlur, ...props }:
           locale={language}
           accentColor={colors.primary}
           accessibilityLabel={label}
+          renderConfirmButton={(onPress) => (
+            <Button label={t('common.done')} variant="secondary" size="compact" onPress={onPress} />
+          )}
           onChange={(pickedDate) => {
             setIsPickerOpen(false);
             onChangeText(formatDateInput(pickedDate));

@@ -1,10 +1,15 @@
-import type { Adapters } from '@/lib/adapters/types';
+import type { Adapters, LocalFile } from '@/lib/adapters/types';
 import { TextInput } from 'react-native';
 
 import { DatePicker } from './DatePicker';
 import { readDeviceState, updateDeviceState } from './deviceState';
 import { files } from './files';
 import { notifications } from './notifications';
+
+/** A browser download takes the place of the share sheet and of a viewer. */
+async function saveInBrowser({ uri, name }: LocalFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
 
 export const browserAdapters: Adapters = {
   apiUrl: `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`,
@@ -14,12 +19,7 @@ export const browserAdapters: Adapters = {
     clearToken: () => updateDeviceState({ token: null }),
   },
   files,
-  sharing: {
-    // A browser download takes the place of the share sheet.
-    async shareFile({ uri, name }) {
-      Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-    },
-  },
+  sharing: { shareFile: saveInBrowser, viewFile: saveInBrowser },
   notifications,
   localAuthentication: {
     isAvailable: async () => true,

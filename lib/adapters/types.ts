@@ -1,4 +1,4 @@
-import type { ComponentType, RefAttributes } from 'react';
+import type { ComponentType, ReactNode, RefAttributes } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 /** Holds the session token in the device's secure storage. */
@@ -52,6 +52,8 @@ export interface FileStore {
 
 export interface Sharing {
   shareFile(file: LocalFile): Promise<void>;
+  /** Opens a viewer app on Android, and the share sheet on iOS. */
+  viewFile(file: LocalFile): Promise<void>;
 }
 
 /** `undetermined` means that the system can still show its prompt; `denied` that it cannot. */
@@ -111,6 +113,8 @@ export interface DatePickerProps {
   locale: string;
   accentColor?: string;
   accessibilityLabel: string;
+  /** The button under the iOS calendar. Android's dialog has its own. */
+  renderConfirmButton(onPress: () => void): ReactNode;
   onChange(date: string): void;
   onDismiss(): void;
 }
