@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { formatTime } from '@/lib/format';
 import {
@@ -208,6 +209,27 @@ describe('the read marker', () => {
     await app.publishMessage(buildMessage(2));
 
     expect(listReadSequences()).toEqual([1]);
+  });
+});
+
+describe('the screen reader', () => {
+  test('speaks a new message and none from the history', async () => {
+    await openChat({ messages: buildMessages(2) });
+
+    await app.publishMessage(buildMessage(3, { body: 'The claim is filed.' }));
+
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      ['RAin Weber: The claim is filed.'],
+    ]);
+  });
+
+  test('stays silent while another screen is on top', async () => {
+    jest.mocked(useIsFocused).mockReturnValue(false);
+    await openChat();
+
+    await app.publishMessage(buildMessage(1));
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 });
 

@@ -16,6 +16,7 @@ import { MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { OutgoingRow } from './OutgoingRow';
 import { getAuthorName, useOwnRole } from './parties';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 import { useReadMarker } from './useReadMarker';
 
 type Item = ChatMessage | OutgoingMessage;
@@ -41,6 +42,7 @@ export function MessageList({ caseView, conversation }: MessageListProps) {
 
   const lastReceived = messages.findLast(({ senderRole }) => senderRole !== ownRole);
   useReadMarker(caseId, lastReceived?.sequence ?? 0, isEndVisible);
+  useMessageAnnouncement(caseView, lastReceived);
 
   // Brings a message into view when it is sent, and again when its failure adds to its height.
   const deliveryStatuses = useOutboxStore((state) =>

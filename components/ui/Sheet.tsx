@@ -3,7 +3,6 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { SheetContainer } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { Heading } from './Text';
 import { radius, spacing, useTheme } from './theme';
 import { useAndroidBack } from './useAndroidBack';
@@ -59,11 +60,12 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View
           role="dialog"
           aria-modal
@@ -79,7 +81,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './Toast';
 
 /** Hosts gestures, keyboard tracking, toasts and sheets. Sheets see only the contexts above it. */
@@ -11,7 +11,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ToastProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
         </ToastProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
