@@ -18,7 +18,8 @@ export function AppLockGate({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      {/* If it were flattened while uncovered, each change would detach every native screen. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         {children}
       </View>
       {isCovered && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -37,7 +38,7 @@ export function DetailsForm({ draft, initialValues, onSubmitted }: DetailsFormPr
   const form = useDraftForm(draft, initialValues, onSubmitted);
   const { stepIndex, firstInvalidName, showPreviousStep } = form;
   const { topic, Fields } = STEPS[stepIndex] ?? STEPS[0];
-  useAndroidBack(showPreviousStep, stepIndex > 0);
+  useAndroidBack(showPreviousStep, useIsFocused() && stepIndex > 0);
 
   const header = (
     <Header

@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { useSessionStore } from '@/store';
 import { selectAccess } from '@/store/access';
 
+import { STACK_OPTIONS } from './GroupStack';
+
 /**
  * The root navigator. When access changes, it drops the screens that became protected and opens
  * the first available one. A route that is not listed here, such as `legal`, is public.
@@ -11,7 +13,7 @@ export function GuardedStack() {
   const access = useSessionStore(selectAccess);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={access === 'signedOut'}>
         <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
       </Stack.Protected>
