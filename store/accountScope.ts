@@ -2,6 +2,7 @@ import { createApi, type Api } from '@/api/client';
 import type { Account } from '@/api/generated';
 import { createEventSocket, type EventSocket } from '@/api/socket';
 
+import { getAccountDirectory } from './accountData';
 import type { Environment } from './environment';
 
 export interface Credentials {
@@ -32,10 +33,6 @@ export interface AccountScope extends Environment {
   load(): Promise<void>;
   start(): void;
   stop(): void;
-}
-
-export function getAccountDirectory(accountId: string): string {
-  return `accounts/${accountId}`;
 }
 
 /** Keeps `socket` open while the phone is online and the app is in the foreground. */

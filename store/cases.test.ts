@@ -83,6 +83,49 @@ describe('for an employee', () => {
     expect(getCaseIds()).toEqual([]);
   });
 
+  test('a burst of events causes two requests', async () => {
+    app.server.on('GET /cases/a', () => buildCase({ id: 'a' }));
+
+    for (let index = 0; index < 10; index++)
+      app.server.emit({ event: 'case:updated', caseId: 'a' });
+    await getCases().loadCase('a');
+
+    expect(app.server.getRequests('GET /cases/a')).toHaveLength(2);
+  });
+
+  test('an event during a load is followed by another load', async () => {
+    app.server.on('GET /cases/a', () => {
+      app.server.on('GET /cases/a', () => buildCase({ id: 'a', status: 'analysed' }));
+      app.server.emit({ event: 'case:updated', caseId: 'a' });
+      return buildCase({ id: 'a', status: 'analysing' });
+    });
+
+    void getCases().loadCase('a');
+
+    await waitFor(() => expect(getCases().casesById.a?.status).toBe('analysed'));
+  });
+
+  test('a 404 that predates the creation of a case does not remove it', async () => {
+    app.server.on('GET /cases/b', () => {
+      getCases().storeCase(buildCase({ id: 'b' }));
+      app.server.on('GET /cases/b', () => buildCase({ id: 'b' }));
+      return notFound;
+    });
+
+    await getCases().loadCase('b');
+
+    expect(getCaseIds()).toContain('b');
+  });
+
+  test('a loaded list clears the error of a case that was opened offline', async () => {
+    await getCases().loadCase('a');
+    serveList([buildCase({ id: 'a' })]);
+
+    await getCases().loadCases();
+
+    expect(getCases().errorsByCaseId.a).toBeUndefined();
+  });
+
   test('an update stores the returned case', async () => {
     app.server.on('PATCH /cases/a', ({ body }) => buildCase({ id: 'a', ...body }));
 

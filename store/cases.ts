@@ -7,6 +7,7 @@ import { omitKey } from '@/lib/records';
 import type { AccountScope } from './accountScope';
 import { subscribeToCaseEvents } from './caseEvents';
 import { createPersistedStore } from './persistence';
+import { createSerialRunner } from './serialRunner';
 
 // A lawyer's phone keeps only the cases that were opened last; an employee's keeps all.
 const LAWYER_CASE_LIMIT = 20;
@@ -28,7 +29,7 @@ export interface CaseState {
   recordClaimFiling(caseId: string, filedDate: string | null): Promise<void>;
   deleteCase(caseId: string): Promise<void>;
   /** Stores the case that any other request returned. */
-  storeCase(dismissalCase: CaseView): void;
+  storeCase(caseView: CaseView): void;
   /** Removes a case from the phone only. */
   removeCase(caseId: string): void;
 }
@@ -37,50 +38,62 @@ export function createCaseStore(scope: AccountScope) {
   const { client } = scope.api;
   // The id of each case that was written, in order.
   const writeLog: string[] = [];
+  // Overlapping loads of one case would each make the others repeat their request.
+  const runSerially = createSerialRunner();
 
-  /** Repeats `fetchData` until no relevant write overlaps it, since its result could predate that write. */
+  /** Repeats `fetchData` until no relevant write overlaps it, since its outcome could predate that write. */
   async function fetchCurrent<Data>(fetchData: () => Promise<Data>, caseId?: string) {
     for (;;) {
       const startIndex = writeLog.length;
-      const data = await fetchData();
+      const request = fetchData();
+      await Promise.allSettled([request]);
       const isStale = caseId ? writeLog.includes(caseId, startIndex) : writeLog.length > startIndex;
-      if (!isStale) return data;
+      if (!isStale) return request;
     }
   }
 
   const fetchAllCases = () => fetchAllPages((query) => sdk.listCases({ client, query }));
 
+  async function loadList(): Promise<void> {
+    try {
+      const cases = await fetchCurrent(fetchAllCases);
+      const casesById = Object.fromEntries(cases.map((item) => [item.id, item]));
+      const previous = store.getState();
+      writeLog.push(...Object.keys({ ...previous.casesById, ...casesById }));
+      const errorsByCaseId = cases.map(({ id }) => id).reduce(omitKey, previous.errorsByCaseId);
+      store.setState({ casesById, errorsByCaseId, isListLoaded: true, listError: null });
+    } catch (error) {
+      store.setState({ listError: toApiError(error) });
+    }
+  }
+
+  async function loadSingleCase(caseId: string): Promise<void> {
+    const { storeCase, removeCase } = store.getState();
+    try {
+      const path = { case_id: caseId };
+      const { data } = await fetchCurrent(() => sdk.getCase({ client, path }), caseId);
+      storeCase(data);
+    } catch (thrown) {
+      const error = toApiError(thrown);
+      if (error.status === 403 || error.status === 404) removeCase(caseId);
+      store.setState(({ errorsByCaseId }) => ({
+        errorsByCaseId: { ...errorsByCaseId, [caseId]: error },
+      }));
+    }
+  }
+
   const store = createPersistedStore<CaseState>(
     scope,
-    { name: 'cases', version: 1, persistedKeys: ['casesById', 'isListLoaded'] },
+    { name: 'cases', version: 1, persistedKeys: ['casesById', 'isListLoaded'], isCache: true },
     (set, get) => ({
       casesById: {},
       errorsByCaseId: {},
       isListLoaded: false,
       listError: null,
 
-      async loadCases() {
-        try {
-          const cases = await fetchCurrent(fetchAllCases);
-          const casesById = Object.fromEntries(cases.map((item) => [item.id, item]));
-          writeLog.push(...Object.keys({ ...get().casesById, ...casesById }));
-          set({ casesById, isListLoaded: true, listError: null });
-        } catch (error) {
-          set({ listError: toApiError(error) });
-        }
-      },
+      loadCases: () => runSerially('list', loadList),
 
-      async loadCase(caseId) {
-        try {
-          const path = { case_id: caseId };
-          const { data } = await fetchCurrent(() => sdk.getCase({ client, path }), caseId);
-          get().storeCase(data);
-        } catch (thrown) {
-          const error = toApiError(thrown);
-          if (error.status === 403 || error.status === 404) get().removeCase(caseId);
-          set({ errorsByCaseId: { ...get().errorsByCaseId, [caseId]: error } });
-        }
-      },
+      loadCase: (caseId) => runSerially(caseId, () => loadSingleCase(caseId)),
 
       async updateCase(caseId, body) {
         const { data } = await sdk.updateCase({ client, path: { case_id: caseId }, body });
@@ -109,15 +122,15 @@ export function createCaseStore(scope: AccountScope) {
         get().removeCase(caseId);
       },
 
-      storeCase(dismissalCase) {
-        writeLog.push(dismissalCase.id);
+      storeCase(caseView) {
+        writeLog.push(caseView.id);
         set(({ casesById, errorsByCaseId }) => ({
           // The key order decides which of a lawyer's cases, with their typed text, a restart keeps.
           casesById: {
-            ...(scope.role === 'lawyer' ? omitKey(casesById, dismissalCase.id) : casesById),
-            [dismissalCase.id]: dismissalCase,
+            ...(scope.role === 'lawyer' ? omitKey(casesById, caseView.id) : casesById),
+            [caseView.id]: caseView,
           },
-          errorsByCaseId: { ...errorsByCaseId, [dismissalCase.id]: undefined },
+          errorsByCaseId: { ...errorsByCaseId, [caseView.id]: undefined },
         }));
       },
 

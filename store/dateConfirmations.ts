@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 import type { CaseView } from '@/api/generated';
 
 import type { AccountScope } from './accountScope';
+import { pruneCaseRecords } from './caseRemoval';
 import type { CaseState } from './cases';
 import { createPersistedStore } from './persistence';
 
@@ -34,13 +35,6 @@ export function createDateConfirmationStore(scope: AccountScope, cases: StoreApi
     }),
   );
 
-  function removeDeletedCases({ casesById }: CaseState): void {
-    const entries = Object.entries(store.getState().datePairsByCaseId);
-    const keptEntries = entries.filter(([caseId]) => caseId in casesById);
-    if (keptEntries.length < entries.length)
-      store.setState({ datePairsByCaseId: Object.fromEntries(keptEntries) });
-  }
-
-  scope.onStart(() => [cases.subscribe(removeDeletedCases)]);
+  pruneCaseRecords(scope, cases, store, ['datePairsByCaseId']);
   return store;
 }

@@ -56,6 +56,7 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
       name: 'documents',
       version: 1,
       persistedKeys: ['documentsByCaseId'],
+      isCache: true,
     },
     (set, get) => ({
       documentsByCaseId: {},
@@ -108,6 +109,7 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
       }
     }),
     pruneRemovedCases(
+      scope,
       cases,
       () => [...storedRequestIndexes.keys(), ...Object.keys(store.getState().documentsByCaseId)],
       removeDocuments,

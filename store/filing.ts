@@ -3,10 +3,9 @@ import type { StoreApi } from 'zustand';
 import * as sdk from '@/api/generated';
 import type { FilingOverview } from '@/api/generated';
 import type { FilingForm, FilingValues } from '@/lib/filingForm';
-import { omitKey } from '@/lib/records';
 
 import type { AccountScope } from './accountScope';
-import { pruneRemovedCases } from './caseRemoval';
+import { pruneCaseRecords } from './caseRemoval';
 import type { CaseState } from './cases';
 import { shareDownload } from './fileSharing';
 import { createPersistedStore } from './persistence';
@@ -51,18 +50,6 @@ export function createFilingStore(scope: AccountScope, cases: StoreApi<CaseState
     }),
   );
 
-  function listCaseIds(): string[] {
-    const { overviewsByCaseId, editsByCaseId } = store.getState();
-    return Object.keys({ ...overviewsByCaseId, ...editsByCaseId });
-  }
-
-  function removeCaseData(caseId: string): void {
-    store.setState(({ overviewsByCaseId, editsByCaseId }) => ({
-      overviewsByCaseId: omitKey(overviewsByCaseId, caseId),
-      editsByCaseId: omitKey(editsByCaseId, caseId),
-    }));
-  }
-
-  scope.onStart(() => [pruneRemovedCases(cases, listCaseIds, removeCaseData)]);
+  pruneCaseRecords(scope, cases, store, ['overviewsByCaseId', 'editsByCaseId']);
   return store;
 }

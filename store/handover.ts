@@ -3,10 +3,9 @@ import type { StoreApi } from 'zustand';
 import * as sdk from '@/api/generated';
 import type { CaseView } from '@/api/generated';
 import type { HandoverTexts } from '@/lib/handover';
-import { omitKey } from '@/lib/records';
 
 import type { AccountScope } from './accountScope';
-import { pruneRemovedCases } from './caseRemoval';
+import { pruneCaseRecords } from './caseRemoval';
 import type { CaseState } from './cases';
 import { createPersistedStore } from './persistence';
 
@@ -84,13 +83,6 @@ export function createHandoverStore(scope: AccountScope, cases: StoreApi<CaseSta
     }),
   );
 
-  scope.onStart(() => [
-    pruneRemovedCases(
-      cases,
-      () => Object.keys(store.getState().textsByCaseId),
-      (caseId) =>
-        store.setState(({ textsByCaseId }) => ({ textsByCaseId: omitKey(textsByCaseId, caseId) })),
-    ),
-  ]);
+  pruneCaseRecords(scope, cases, store, ['textsByCaseId']);
   return store;
 }

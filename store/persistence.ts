@@ -3,6 +3,7 @@ import { createStore, type StateCreator, type StoreApi } from 'zustand';
 import { persist, type PersistStorage } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
+import { getCacheDirectory } from './accountData';
 import type { AccountScope } from './accountScope';
 
 interface PersistenceOptions<State> {
@@ -10,6 +11,8 @@ interface PersistenceOptions<State> {
   /** Raise it, and extend `migrate`, when the shape of a persisted value changes. */
   version: number;
   persistedKeys: (keyof State)[];
+  /** The state only copies the server's data, so it is deleted as soon as the session ends. */
+  isCache?: boolean;
   migrate?(persistedState: unknown, persistedVersion: number): Partial<State>;
 }
 
@@ -35,17 +38,18 @@ function createAccountStorage<State>(scope: AccountScope): PersistStorage<State>
 
 /**
  * Creates a store whose `persistedKeys` are saved for the scope's account. They are loaded before
- * the account's screens appear, outlast an expired session and are deleted on sign-out.
+ * the account's screens appear and are deleted on sign-out.
  * `await set(...)` waits for the write and rejects if it fails.
  */
 export function createPersistedStore<State extends object>(
   scope: AccountScope,
-  { name, version, persistedKeys, migrate }: PersistenceOptions<State>,
+  { name, version, persistedKeys, isCache, migrate }: PersistenceOptions<State>,
   initializer: StateCreator<State, [['zustand/persist', unknown]]>,
 ): StoreApi<State> {
+  const directory = isCache ? getCacheDirectory(scope.directory) : scope.directory;
   const store = createStore<State>()(
     persist<State, [], [], Partial<State>>(initializer, {
-      name: `${scope.directory}/${name}`,
+      name: `${directory}/${name}`,
       version,
       migrate,
       storage: createAccountStorage(scope),
@@ -56,17 +60,4 @@ export function createPersistedStore<State extends object>(
   );
   scope.onLoad(() => store.persist.rehydrate());
   return store;
-}
-
-/** Deletes everything that the phone holds for the scope's account. */
-export async function clearAccountData({ directory, adapters }: AccountScope): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await Promise.all([
-    ...keys
-      .filter((key) => key.startsWith(`${directory}/`))
-      .map((key) => AsyncStorage.removeItem(key)),
-    adapters.files.deleteDirectory(directory),
-    adapters.files.clearDownloads(),
-    adapters.notifications.clearReminders(),
-  ]);
 }

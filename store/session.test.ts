@@ -104,3 +104,16 @@ test('an operator cannot sign in to the app', async () => {
 
   expect(app.device.token).toBeNull();
 });
+
+test('a refresh that predates the consents does not undo them', async () => {
+  await app.signIn({ hasRequiredConsents: false });
+  app.server.on('POST /account/consents', () => buildAccount({ hasRequiredConsents: true }));
+  app.server.on('GET /account', async () => {
+    await getSession().acceptConsents();
+    return buildAccount({ hasRequiredConsents: false });
+  });
+
+  await getSession().refreshAccount();
+
+  expect(getSession().account?.hasRequiredConsents).toBe(true);
+});

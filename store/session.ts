@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -7,13 +8,17 @@ import { ApiError, ignoreApiError, toApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { Account, AccountChanges } from '@/api/generated';
 
+import { cancelDataDeletion, runDataDeletions, scheduleDataDeletion } from './accountData';
 import { type AccountScope, createAccountScope, type Credentials } from './accountScope';
 import { createAccountStores, type AccountStores } from './accountStores';
 import type { Environment } from './environment';
-import { clearAccountData } from './persistence';
 import { watchRevocation } from './revocation';
 
-export interface PendingSignIn {
+// How long drafts and typed text wait for their owner after the server has ended the session. The
+// phone cannot tell an expired session from a deleted account, whose data must be gone by then.
+const UNSENT_DATA_RETENTION_MS = 30 * millisecondsInDay;
+
+interface PendingSignIn {
   email: string;
   inviteCode?: string;
 }
@@ -25,7 +30,7 @@ export interface SessionState {
   accountStores: AccountStores;
   /** The address that a code was sent to. */
   pendingSignIn: PendingSignIn | null;
-  /** Whether the server ended the last session. The account's data then stays on the phone. */
+  /** Whether the server ended the last session. */
   isExpired: boolean;
   restoreSession(): Promise<void>;
   requestCode(email: string, inviteCode?: string): Promise<void>;
@@ -43,9 +48,10 @@ export interface SessionState {
 
 export function createSessionStore(environment: Environment) {
   const { adapters, settings, transport } = environment;
-  const { tokenStore } = adapters;
+  const { tokenStore, files, notifications } = adapters;
   // The scope whose deletion request has no answer yet, or never got one.
   let possiblyDeletedScope: AccountScope | null = null;
+  let accountChangeCount = 0;
 
   const createStoresFor = (credentials: Credentials | null): AccountStores =>
     createAccountStores(createAccountScope(environment, credentials, () => void expireSession()));
@@ -64,9 +70,9 @@ export function createSessionStore(environment: Environment) {
       settings.subscribe(synchronize),
       watchRevocation(store),
     ]);
-    await scope.load();
-
     const { account } = credentials;
+    await Promise.all([scope.load(), cancelDataDeletion(account.id)]);
+
     store.setState({
       status: 'signedIn',
       account,
@@ -77,23 +83,28 @@ export function createSessionStore(environment: Environment) {
     scope.start();
   }
 
-  async function endSession(isExpired: boolean): Promise<void> {
+  /** Unsent data and the reminders stay if `retentionMs` is positive, since deadlines keep running. */
+  async function endSession({ isExpired = false, retentionMs = 0 } = {}): Promise<void> {
+    const { account } = store.getState();
     getScope().stop();
+    const scheduling = account && scheduleDataDeletion(account.id, retentionMs);
     store.setState({
       status: 'signedOut',
       account: null,
       accountStores: createStoresFor(null),
       isExpired,
     });
-    await tokenStore.clearToken();
+    await Promise.all([
+      tokenStore.clearToken(),
+      files.clearDownloads(),
+      retentionMs === 0 && notifications.clearReminders(),
+      scheduling?.then(() => runDataDeletions(files)),
+    ]);
   }
 
-  async function expireSession(): Promise<void> {
-    const scope = getScope();
-    await endSession(true);
-    await (scope === possiblyDeletedScope
-      ? clearAccountData(scope)
-      : adapters.files.clearDownloads());
+  function expireSession(): Promise<void> {
+    const retentionMs = getScope() === possiblyDeletedScope ? 0 : UNSENT_DATA_RETENTION_MS;
+    return endSession({ isExpired: true, retentionMs });
   }
 
   /** The server writes e-mails in the account's `locale`, so that follows the app's language. */
@@ -103,9 +114,14 @@ export function createSessionStore(environment: Environment) {
     await (account?.locale === locale ? refreshAccount() : updateAccount({ locale }));
   }
 
-  async function storeAccount(request: Promise<{ data: Account }>): Promise<void> {
-    const { data: account } = await request;
+  function storeAccount(account: Account): void {
     if (account.id === store.getState().account?.id) store.setState({ account });
+  }
+
+  async function changeAccount(request: Promise<{ data: Account }>): Promise<void> {
+    const { data: account } = await request;
+    accountChangeCount += 1;
+    storeAccount(account);
   }
 
   /** Unlike the scope's own client, this one is not cancelled when the session ends. */
@@ -113,7 +129,7 @@ export function createSessionStore(environment: Environment) {
     return createApi({
       baseUrl: adapters.apiUrl,
       token,
-      files: adapters.files,
+      files,
       httpAdapter: transport.httpAdapter,
       getLanguage: () => settings.getState().language,
     }).client;
@@ -138,7 +154,9 @@ export function createSessionStore(environment: Environment) {
           // The iOS keychain outlasts an uninstall. A token without an account is such a leftover.
           // An unreadable token counts as none, since signing in again replaces it.
           const token = account && (await tokenStore.readToken().catch(() => null));
-          await (account && token ? startSession({ account, token }) : endSession(false));
+          if (account && token) await startSession({ account, token });
+          else await endSession({ isExpired: !!account, retentionMs: UNSENT_DATA_RETENTION_MS });
+          await runDataDeletions(files);
         },
 
         async requestCode(email, inviteCode) {
@@ -161,20 +179,24 @@ export function createSessionStore(environment: Environment) {
         },
 
         acceptConsents: () =>
-          storeAccount(
+          changeAccount(
             sdk.recordConsents({ client: getClient(), body: { kinds: ['terms', 'disclaimer'] } }),
           ),
 
-        refreshAccount: () => storeAccount(sdk.getAccount({ client: getClient() })),
+        async refreshAccount() {
+          const expectedChangeCount = accountChangeCount;
+          const { data: account } = await sdk.getAccount({ client: getClient() });
+          // The response could predate a change that overlapped it.
+          if (accountChangeCount === expectedChangeCount) storeAccount(account);
+        },
 
-        updateAccount: (body) => storeAccount(sdk.updateAccount({ client: getClient(), body })),
+        updateAccount: (body) => changeAccount(sdk.updateAccount({ client: getClient(), body })),
 
         confirmEmailChange: (email, code) =>
-          storeAccount(sdk.confirmEmailChange({ client: getClient(), body: { email, code } })),
+          changeAccount(sdk.confirmEmailChange({ client: getClient(), body: { email, code } })),
 
         async deleteAccount() {
-          const scope = getScope();
-          possiblyDeletedScope = scope;
+          possiblyDeletedScope = getScope();
           try {
             // The server closes the socket, which ends the session, possibly before it responds.
             await sdk.deleteAccount({ client: createDetachedClient(await tokenStore.readToken()) });
@@ -184,16 +206,14 @@ export function createSessionStore(environment: Environment) {
             if (!isTransient) possiblyDeletedScope = null;
             throw error;
           }
-          await endSession(false);
-          await clearAccountData(scope);
+          await endSession();
         },
 
         async signOut() {
-          const scope = getScope();
           const token = await tokenStore.readToken();
-          await endSession(false);
+          const ending = endSession();
           void revokeToken(token).catch(ignoreApiError);
-          await clearAccountData(scope);
+          await ending;
         },
       }),
       {

@@ -19,9 +19,9 @@ interface CaseLoaderProps {
 /** Refetches a case. Renders its screen from the cache at once, or else a loading, error or missing screen. */
 export function CaseLoader({ caseId, children }: CaseLoaderProps) {
   const { t } = useTranslation();
-  const { dismissalCase, error, reloadCase } = useCase(caseId);
+  const { caseView, error, reloadCase } = useCase(caseId);
   const retry = useAsyncAction(reloadCase);
-  if (dismissalCase) return children(dismissalCase);
+  if (caseView) return children(caseView);
 
   const isMissing = MISSING_CASE_STATUSES.includes(error?.status ?? 0);
   return (

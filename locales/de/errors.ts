@@ -2,6 +2,8 @@
 export const errors = {
   // Requests
   already_taken: 'Schon vergeben. Jemand war schneller, oder der Fall wurde zurückgezogen.',
+  attachment_file_missing:
+    'Diese Datei ist nicht mehr auf dem Telefon. Bitte hängen Sie sie erneut an.',
   camera_denied:
     'Die Kamera ist gesperrt. Erlauben Sie sie in den Einstellungen Ihres Telefons, oder wählen Sie ein Foto.',
   case_deleted: 'Dieser Fall wurde gelöscht.',

@@ -3,6 +3,7 @@ import type * as de from '../de';
 export const errors: typeof de.errors = {
   // Requests
   already_taken: 'Already taken. Someone else was first, or the case was withdrawn.',
+  attachment_file_missing: 'This file is no longer on the phone. Please attach it again.',
   camera_denied: 'The camera is blocked. Allow it in your phone’s settings, or choose a photo.',
   case_deleted: 'This case was deleted.',
   chat_closed: 'This chat doesn’t take new messages.',

@@ -4,7 +4,7 @@ import type { LocalFile } from '@/lib/adapters/types';
 import { omitKey } from '@/lib/records';
 
 import type { AccountScope } from '../accountScope';
-import { pruneRemovedCases } from '../caseRemoval';
+import { pruneCaseRecords } from '../caseRemoval';
 import type { CaseState } from '../cases';
 import { createPersistedStore } from '../persistence';
 
@@ -42,11 +42,6 @@ export function createComposerStore(scope: AccountScope, cases: StoreApi<CaseSta
     }),
   );
 
-  function listCaseIds(): string[] {
-    const { textsByCaseId, filesByCaseId } = store.getState();
-    return Object.keys({ ...textsByCaseId, ...filesByCaseId });
-  }
-
-  scope.onStart(() => [pruneRemovedCases(cases, listCaseIds, store.getState().clearComposer)]);
+  pruneCaseRecords(scope, cases, store, ['textsByCaseId', 'filesByCaseId']);
   return store;
 }

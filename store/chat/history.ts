@@ -41,6 +41,7 @@ export function createChatHistoryStore(scope: AccountScope, cases: StoreApi<Case
       name: 'chat-history',
       version: 1,
       persistedKeys: ['cachedConversations'],
+      isCache: true,
     },
     (_set, get) => ({
       conversations: {},
@@ -124,7 +125,7 @@ export function createChatHistoryStore(scope: AccountScope, cases: StoreApi<Case
         if (caseId in store.getState().conversations) updateConversation(caseId, [], sequence);
         else refreshConversation(caseId);
       }),
-      pruneRemovedCases(cases, () => trackedCaseIds, removeConversation),
+      pruneRemovedCases(scope, cases, () => trackedCaseIds, removeConversation),
     ];
   });
   return store;

@@ -149,3 +149,33 @@ test('discarding a refused file returns its text to the composer', async () => {
     'case-1': 'My contract',
   });
 });
+
+test('a retry after a restart uploads the persisted copy of the file', async () => {
+  app.server.on(UPLOAD_ROUTE, () => new FakeFailure(503));
+  await sendFile();
+  await app.restart();
+
+  await getOutbox().retryMessage(getOutgoingMessage());
+
+  expect(app.adapters.files.createFilePart).toHaveBeenLastCalledWith({
+    ...PDF_FILE,
+    uri: `file:///documents/accounts/account-1/outbox/${getOutgoingMessage().id}`,
+  });
+});
+
+test('a delivered file leaves no copy on the phone', async () => {
+  void sendFile();
+  await waitFor(() => expect(app.listSentMessages()).toHaveLength(1));
+
+  await app.publishMessage(app.buildStoredMessage(), 'message:ack');
+
+  expect(app.device.files.size).toBe(0);
+});
+
+test('a file that is gone from the cache fails with that cause', async () => {
+  jest.mocked(app.adapters.files.persistFile).mockRejectedValue(new Error('No such file'));
+
+  await sendFile();
+
+  expect(getDelivery()).toMatchObject({ errorCode: 'attachment_file_missing', isRetryable: false });
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 
-import { toApiError } from '@/api/errors';
+import { ApiError, toApiError } from '@/api/errors';
 import type { ChatMessage } from '@/api/generated';
 import type { LocalFile } from '@/lib/adapters/types';
 import { omitKey } from '@/lib/records';
@@ -23,9 +23,12 @@ export interface MessageContent {
   answeredRequestId?: string;
 }
 
-export interface OutgoingMessage extends MessageContent {
-  /** Also the id of the file's attachment. */
+type FileInfo = Omit<LocalFile, 'uri'>;
+
+export interface OutgoingMessage extends Omit<MessageContent, 'file'> {
+  /** Also the id of the file's attachment, and the name of the persisted file. */
   id: string;
+  file?: FileInfo;
   isFileUploaded: boolean;
 }
 
@@ -67,9 +70,15 @@ function describeFailure(error: unknown): Delivery {
   return { status: 'failed', errorCode: code, isRetryable };
 }
 
+function throwMissingFileError(cause: unknown): never {
+  throw new ApiError('attachment_file_missing', 'The attached file cannot be read', { cause });
+}
+
 export function createOutboxStore(scope: AccountScope, dependencies: OutboxDependencies) {
   const { cases, chatHistory, composer, documents } = dependencies;
+  const { files } = scope.adapters;
   const abortController = new AbortController();
+  const getFilePath = (messageId: string) => `${scope.directory}/outbox/${messageId}`;
 
   const store = createPersistedStore<OutboxState>(
     scope,
@@ -78,10 +87,17 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
       outgoingMessages: [],
       deliveriesById: {},
 
-      sendMessage(content) {
-        const message = { ...content, id: randomUUID(), isFileUploaded: false };
+      async sendMessage({ file, ...fields }) {
+        const id = randomUUID();
+        const fileInfo = file && { name: file.name, mimeType: file.mimeType };
+        const message = { ...fields, id, file: fileInfo, isFileUploaded: false };
         set({ outgoingMessages: [...get().outgoingMessages, message] });
-        return get().retryMessage(message);
+        try {
+          if (file) await persistFile(id, file);
+          await deliverMessage(message);
+        } catch (error) {
+          setDelivery(id, describeFailure(error));
+        }
       },
 
       async sendComposedMessage(caseId) {
@@ -107,6 +123,7 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
   );
 
   function removeMessage(messageId: string): void {
+    void files.deleteFile(getFilePath(messageId));
     store.setState(({ outgoingMessages, deliveriesById }) => ({
       outgoingMessages: outgoingMessages.filter(({ id }) => id !== messageId),
       deliveriesById: omitKey(deliveriesById, messageId),
@@ -119,10 +136,17 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
     store.setState({ deliveriesById: { ...deliveriesById, [messageId]: delivery } });
   }
 
-  async function uploadFile({ id, caseId }: OutgoingMessage, file: LocalFile): Promise<void> {
+  /** A picked file is in the cache, which may be emptied before a retry. */
+  async function persistFile(messageId: string, { uri }: LocalFile): Promise<void> {
+    setDelivery(messageId, { status: 'uploading', progress: 0 });
+    await files.persistFile(uri, getFilePath(messageId)).catch(throwMissingFileError);
+  }
+
+  async function uploadFile({ id, caseId }: OutgoingMessage, file: FileInfo): Promise<void> {
     const setProgress = (progress: number) => setDelivery(id, { status: 'uploading', progress });
     setProgress(0);
-    await documents.getState().uploadAttachment(caseId, id, file, setProgress);
+    const uri = await files.resolveFileUri(getFilePath(id)).catch(throwMissingFileError);
+    await documents.getState().uploadAttachment(caseId, id, { ...file, uri }, setProgress);
     store.setState(({ outgoingMessages }) => ({
       outgoingMessages: outgoingMessages.map((message) =>
         message.id === id ? { ...message, isFileUploaded: true } : message,
@@ -156,6 +180,7 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
       ),
     ),
     pruneRemovedCases(
+      scope,
       cases,
       () => store.getState().outgoingMessages.map(({ caseId }) => caseId),
       (removedCaseId) => removeMessagesWhere(({ caseId }) => caseId === removedCaseId),

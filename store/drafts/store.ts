@@ -7,8 +7,10 @@ import { type Answers, type AnswerValues, getReceivedDateOptions } from '@/lib/a
 import { parseDateInput } from '@/lib/dateInput';
 import { computeFilingDeadline } from '@/lib/deadline';
 import type { PreparedFile } from '@/lib/filePicking';
+import { omitKey } from '@/lib/records';
 
 import type { AccountScope } from '../accountScope';
+import { pruneRemovedCases } from '../caseRemoval';
 import type { CaseState } from '../cases';
 import { createPersistedStore } from '../persistence';
 import {
@@ -135,24 +137,24 @@ export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>
       async removeDraft(draftId) {
         // The files go first, so that a killed app leaves none without its draft.
         await files.deleteDirectory(getDraftDirectory(directory, draftId));
-        const { [draftId]: _removedDraft, ...draftsById } = get().draftsById;
-        await set({ draftsById });
+        await set({ draftsById: omitKey(get().draftsById, draftId) });
       },
     }),
   );
 
-  /** A rescan ends with its case, also if the socket missed the deletion. */
-  function removeOrphanedRescans({ casesById }: CaseState): void {
-    const { draftsById, removeDraft } = store.getState();
-    for (const { id, values } of Object.values(draftsById)) {
-      if (!values && !casesById[id]) void removeDraft(id);
-    }
+  function listRescanIds(): string[] {
+    return Object.values(store.getState().draftsById).flatMap(({ id, values }) =>
+      values ? [] : id,
+    );
   }
+
+  const handleCaseRemoval = (caseId: string) => void store.getState().removeDraft(caseId);
 
   scope.onStart(() => [
     ...startUploadQueue(scope, store, cases),
-    cases.subscribe(removeOrphanedRescans),
-    socket.subscribe('case:deleted', ({ caseId }) => void store.getState().removeDraft(caseId)),
+    socket.subscribe('case:deleted', ({ caseId }) => handleCaseRemoval(caseId)),
+    // A rescan ends with its case, also if the socket missed the deletion.
+    pruneRemovedCases(scope, cases, listRescanIds, handleCaseRemoval),
   ]);
   return store;
 }
