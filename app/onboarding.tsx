@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,6 @@ const TOPICS = ['deadline', 'privacy', 'disclaimer'] as const;
 export default function OnboardingScreen() {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
-  const signOut = useSessionStore((state) => state.signOut);
   const acceptance = useAsyncAction(useSessionStore((state) => state.acceptConsents));
   const [index, setIndex] = useState(0);
   const [consents, setConsents] = useState({ terms: false, disclaimer: false });
@@ -50,9 +49,9 @@ export default function OnboardingScreen() {
         onPress={isLastCard ? submitConsents : () => setIndex(index + 1)}
       />
       <Button
-        label={t(index > 0 ? 'common.back' : 'onboarding.signOut')}
+        label={t(index > 0 ? 'common.back' : 'settings.title')}
         variant="text"
-        onPress={index > 0 ? showPreviousCard : signOut}
+        onPress={index > 0 ? showPreviousCard : () => router.push('/settings')}
       />
     </>
   );

@@ -13,6 +13,11 @@ export function isCaseFinished({ handover }: CaseProgress): boolean {
   return isMandateEnded || handover.successorCaseId !== null;
 }
 
+/** Whether a claim can still be filed in time, and none has been. */
+export function isDeadlineRunning(progress: CaseProgress, today: string): boolean {
+  return !progress.claimFiledDate && !isCaseFinished(progress) && progress.deadlineDate >= today;
+}
+
 function getUrgencyRank({ claimFiledDate, deadlineDate }: CaseProgress, today: string): number {
   if (claimFiledDate) return 2;
   return deadlineDate < today ? 1 : 0;

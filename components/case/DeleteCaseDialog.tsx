@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
 import { ConfirmDialog, useAsyncAction, useToast } from '@/components/ui';
-import { isCaseFinished } from '@/lib/cases';
+import { isDeadlineRunning } from '@/lib/cases';
 import { translateError } from '@/locales/translateError';
 import { useCaseStore, useTodayStore } from '@/store';
 
@@ -25,13 +25,11 @@ export function DeleteCaseDialog({ caseView, isOpen, onClose }: DeleteCaseDialog
   });
 
   const firmName = caseView.handover?.firmName;
-  const isDeadlineRunning =
-    !caseView.claimFiledDate && !isCaseFinished(caseView) && caseView.deadlineDate >= today;
   const paragraphs = [
     t('caseScreen.deleteLoss'),
     caseView.status === 'handed_over' && t('caseScreen.deleteFromPool'),
     firmName && t('caseScreen.deleteWithFirm', { firmName }),
-    isDeadlineRunning && t('caseScreen.deleteDeadline'),
+    isDeadlineRunning(caseView, today) && t('caseScreen.deleteDeadline'),
   ];
 
   return (

@@ -71,3 +71,16 @@ test('a draft is discarded after a question', async () => {
   expect(await screen.findByText('No dismissal recorded yet')).toBeVisible();
   expect(app.device.files.size).toBe(0);
 });
+
+test("a case's card shows that its rescan is waiting", async () => {
+  const { app, getDrafts, openRoute } = await startScanApp(
+    buildCase({ status: 'analysis_failed' }),
+  );
+  app.stores.connection.setState({ isOnline: false });
+  await getDrafts().addPage('case-1', PHOTO);
+  await getDrafts().submitDraft('case-1', null);
+
+  await openRoute('/home');
+
+  expect(screen.getByRole('button', { name: /^Nordlicht.*Waiting to upload$/ })).toBeVisible();
+});

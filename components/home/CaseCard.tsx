@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
 import { openCase } from '@/components/case/routes';
+import { useDraftPhase } from '@/components/drafts/useDraftPhase';
 import { Badge, Touchable } from '@/components/ui';
 import { countDaysLeft } from '@/lib/deadline';
 import { formatDaysLeft } from '@/lib/format';
-import { useTodayStore } from '@/store';
+import { useDraftStore, useTodayStore } from '@/store';
+import { useDraft } from '@/store/drafts/hooks';
 
 import { CardFooter, CardHeader } from './CardParts';
 
@@ -15,7 +17,10 @@ export function CaseCard({ caseView }: { caseView: CaseView }) {
   const today = useTodayStore((state) => state.today);
   const { id, status, unreadCount } = caseView;
   const title = caseView.employerName ?? t('caseScreen.untitled');
-  const statusLabel = t(`home.status.${status}`);
+  const hasRescan = useDraftStore((state) => id in state.draftsById) && !caseView.handover;
+  const rescanPhase = useDraftPhase(useDraft(id));
+  const statusLabel = t(hasRescan ? `drafts.${rescanPhase}.status` : `home.status.${status}`);
+  const actionLabel = t(hasRescan ? `drafts.${rescanPhase}.action` : `home.action.${status}`);
   const unreadLabel = unreadCount > 0 ? t('home.unreadCount', { count: unreadCount }) : null;
   const deadlineLabel = caseView.claimFiledDate
     ? t('deadline.claimFiled')
@@ -23,7 +28,7 @@ export function CaseCard({ caseView }: { caseView: CaseView }) {
 
   const header = <CardHeader title={title} status={statusLabel} />;
   const footer = (
-    <CardFooter label={unreadLabel ? t('home.openChat') : t(`home.action.${status}`)}>
+    <CardFooter label={unreadLabel ? t('home.openChat') : actionLabel}>
       {unreadLabel && <Badge label={unreadLabel} tone="accent" icon="message-circle" />}
     </CardFooter>
   );

@@ -18,6 +18,17 @@ async function openLastCard() {
 
 afterEach(() => jest.useRealTimers());
 
+test('the settings, with sign-out and deletion, open without any consent', async () => {
+  const app = await startTestApp();
+  await app.signIn({ hasRequiredConsents: false });
+  const routes = { index: OnboardingScreen, settings: () => null };
+  const view = renderRouter(routes, { wrapper: app.Providers });
+
+  pressButton('Settings');
+
+  expect(view.getPathname()).toBe('/settings');
+});
+
 test('both consents start unticked', async () => {
   await openLastCard();
 

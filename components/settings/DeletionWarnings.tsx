@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { isDeadlineRunning } from '@/lib/cases';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 import { useCaseStore, useDraftStore, useTodayStore } from '@/store';
@@ -14,8 +15,8 @@ export function DeletionWarnings() {
   const cases = Object.values(useCaseStore((state) => state.casesById));
   const draftsById = useDraftStore((state) => state.draftsById);
 
-  const unfiledCases = cases.filter((item) => item.status !== 'closed' && !item.claimFiledDate);
-  const [nextDeadlineDate] = [...unfiledCases, ...listDraftDeadlines(draftsById)]
+  const runningCases = cases.filter((item) => isDeadlineRunning(item, today));
+  const [nextDeadlineDate] = [...runningCases, ...listDraftDeadlines(draftsById)]
     .map((item) => item.deadlineDate)
     .filter((deadlineDate) => deadlineDate >= today)
     .sort();

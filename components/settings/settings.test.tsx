@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { buildHandover } from '@/test/caseFixtures';
 import { pressButton, startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildAccount, buildCase } from '@/test/fixtures';
@@ -84,6 +85,15 @@ test('the current address is refused beside the field', async () => {
 
 describe('account deletion', () => {
   beforeEach(() => renderSettingsScreens(app, '/settings/delete'));
+
+  test('warns of the deadline of a case that a firm has declined', () => {
+    const handover = buildHandover({ outcome: 'no_mandate' });
+    const declinedCase = buildCase({ status: 'closed', deadlineDate: '2027-01-20', handover });
+
+    act(() => app.getAccountStores().cases.getState().storeCase(declinedCase));
+
+    expect(screen.getByText(/20 January 2027/)).toBeVisible();
+  });
 
   test('warns of the running deadline', () => {
     expect(screen.getByText(/It ends on 26 January 2027/)).toBeVisible();

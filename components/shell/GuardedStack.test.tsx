@@ -59,6 +59,7 @@ test.each([
 
 test.each([
   [{ hasRequiredConsents: false }, '/scan', 'onboarding'],
+  [{ hasRequiredConsents: false }, '/settings', 'settings'],
   [{ role: 'employee' }, '/', 'home'],
   [{ role: 'employee' }, '/pool', 'home'],
   [{ role: 'lawyer' }, '/scan', 'pool'],

@@ -32,7 +32,7 @@ export function GuardedStack() {
       <Stack.Protected guard={access === 'employee' || access === 'lawyer'}>
         <Stack.Screen name="cases" />
       </Stack.Protected>
-      <Stack.Protected guard={access !== 'signedOut' && access !== 'onboarding'}>
+      <Stack.Protected guard={access !== 'signedOut'}>
         <Stack.Screen name="settings" />
       </Stack.Protected>
     </Stack>

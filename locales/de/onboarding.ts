@@ -21,5 +21,4 @@ export const onboarding = {
   acceptDisclaimer: 'Ich habe verstanden, dass die Prüfung keine Rechtsberatung ist.',
   consentMissing: 'Bitte bestätigen Sie das, um zu beginnen.',
   start: 'Los geht’s',
-  signOut: 'Abmelden',
 };

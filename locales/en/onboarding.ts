@@ -23,5 +23,4 @@ export const onboarding: typeof de.onboarding = {
   acceptDisclaimer: 'I understand that the check is not legal advice.',
   consentMissing: 'Please confirm this to get started.',
   start: 'Get started',
-  signOut: 'Sign out',
 };
