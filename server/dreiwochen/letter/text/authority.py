@@ -10,12 +10,12 @@ from dreiwochen.letter.text.signer import find_signer
 from dreiwochen.rules.facts import PowerOfAttorney
 
 POWER_OF_ATTORNEY = compile_phrases(
-    r"(?!bank|konto|post|vorsorge|kassen)\w*vollmacht(?:surkunde|skopie|en)?\b|bevollmächtigung",
+    r"(?!bank|konto|post|vorsorge|kassen|vollzugs)\w*vollmacht(?:surkunde|skopie|en)?\b|bevollmächtigung",
     r"power of attorney|letter of authori[sz]ation",
 )
 AUTHORISED = compile_phrases(r"bevollmächtigt\b")
 ENCLOSED = compile_phrases(
-    r"bei(?:ge)?(?:fügt|legt|liegend|heftet|geschlossen)|anbei",
+    r"bei(?:ge)?(?:fügt|legt|liegend|liegt|heftet|geschlossen)|anbei",
     r"anlagen?\b|anliegend|angefügt|angeheftet|angeschlossen|anl\b",
     r"(?:liegt|liegen|fügen?|legen?) … (?:bei\b(?! (?:uns|der|ihnen))|an\W*$)",
     r"überreiche|übergebe|(?:mit|zu) diesem schreiben|(?:unter )?(?:vorlage|beifügung)",
@@ -34,7 +34,10 @@ NOT_YET = compile_phrases(
     r"einsicht|separat|gesondert|will follow|on request|upon request",
 )
 # The employee's own power of attorney ends with the job.
-OTHER_CONTEXT = compile_phrases(r"erlischt|erlöschen|widerruf|(?:ihnen|dir) erteilte|zurück|revoke")
+OTHER_CONTEXT = compile_phrases(
+    r"erlischt|erlöschen|widerruf|zurück|revoke|abholung",
+    r"(?:ihnen|dir) (?:\w+ ){0,3}erteilte|(?:ihre|deine) \w*vollmacht",
+)
 ENCLOSURE_LIST = compile_phrases(r"anlagen?\b|anl\b|enclosures?\b|encl\b|attachments?\b")
 KNOWN_ROLE = compile_phrases(
     r"ppa\b|prokurist|personal(?:leit|chef|direktor|vorstand)",
@@ -109,5 +112,6 @@ def _classify_list_entry(mention: Mention, segment: Segment, document: Document)
         and (is_below(segment, heading, MAX_LINES_IN_ENCLOSURE_LIST) or is_same_row(segment, heading))
         for heading in document.trailer
     )
-    is_enclosed = is_listed or ORIGINAL.search(segment.text) is not None
+    is_title = mention.text == segment.text
+    is_enclosed = is_listed or is_title or ORIGINAL.search(segment.text) is not None
     return "enclosed" if state == "mentioned" and is_enclosed and not NOT_YET.search(segment.text) else state

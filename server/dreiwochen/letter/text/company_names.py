@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from dreiwochen.letter.layout import Word
-from dreiwochen.letter.text.spelling import clean_printed_word
+from dreiwochen.letter.text.spelling import clean_printed_word, normalize_word
 
 MAX_WORDS_IN_NAME = 8
 MAX_WORDS_IN_BRAND = 3
@@ -14,8 +14,11 @@ _LIMITED = r"g?G(?:m|rn)b[HhN]|GMBH|mbH|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\
 _AND_COMPANY = r" ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:KGaA|KG|[oO]HG)"
 _OTHER_FORM = (
     r"KGaA|KG|[oO]HG|GbR|eG|e[.,] ?(?:V|K|Kfm|Kfr|G)\b\.?|AöR|KdöR|PartG(?: ?mbB)?|mbB|Inc\.|LLP|Limited"
+    r"|VVaG|a\. ?G\.|Aktiengesellschaft"
 )
-LEGAL_FORM = re.compile(rf"(?<![\w-])(?:(?:{_LIMITED})(?:{_AND_COMPANY})?|{_OTHER_FORM})(?![\w-])")
+LEGAL_FORM = re.compile(
+    rf"(?<![\w-])(?:(?:{_LIMITED})(?:{_AND_COMPANY})?|{_OTHER_FORM})(?: i\. ?L\.)?(?![\w-])"
+)
 MISREAD_FORMS = (
     (re.compile(r"G(?:m|rn)b[hHN]|GMBH"), "GmbH"),
     (re.compile(r" ?[&8] ?C[oO0][.,]? ?(?=KG|[oO]HG)"), " & Co. "),
@@ -32,6 +35,8 @@ INTRODUCTION = re.compile(
     r"|Betriebsrat|Grüßen?|mit|bei|the|for|of|with"
 )
 SEPARATOR = re.compile(r"[^\w&+(]{1,2}")
+# The owner's name follows the name of the business.
+OWNER = re.compile(r"Inh\.:?|Inhaber(?:in)?:?|Fam\.")
 TRADE = re.compile(
     r"praxis|kanzlei|apotheke|[^\W\d]{4}erei\b|konditorei|betrieb"
     r"|meister|salon|studio|hotel|restaurant|pension"
@@ -71,13 +76,18 @@ def split_at_separators(printed_words: Sequence[Word]) -> Iterator[PrintedName]:
     start_index = 0
     for index, word in enumerate(words):
         is_separator = SEPARATOR.fullmatch(word.text) is not None
-        if is_separator or word.text.endswith((",", ":", ";")) or index == len(words) - 1:
+        is_last = index == len(words) - 1 or OWNER.fullmatch(words[index + 1].text) is not None
+        if is_separator or is_last or word.text.endswith((",", ":", ";")):
             part = words[start_index : index if is_separator else index + 1]
             if part:
                 yield PrintedName(
                     " ".join(each.text for each in part).rstrip(",:;"), part, words[:start_index]
                 )
             start_index = index + 1
+
+
+def normalize_words(words: Sequence[Word]) -> str:
+    return "".join(f"{normalize_word(word.text)} " for word in words)
 
 
 def _clean_words(words: Sequence[Word]) -> tuple[Word, ...]:
@@ -108,8 +118,8 @@ def _is_name_word(text: str) -> bool:
 
 
 def _is_brand_word(word: Word) -> bool:
-    """Return true for the lower-case words that start a line such as "nordlicht digital GmbH"."""
-    return re.fullmatch(r"[a-zäöüß][\w.-]{2,}", word.text) is not None and not INTRODUCTION.fullmatch(
+    """Return true for the words that start a line such as "nordlicht digital GmbH"."""
+    return re.fullmatch(r"[^\W\d_][\w.-]{2,}", word.text) is not None and not INTRODUCTION.fullmatch(
         word.text
     )
 

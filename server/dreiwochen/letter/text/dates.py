@@ -23,6 +23,8 @@ MONTH_NAMES = (
     "dezember|december|dez|dec",
 )
 MONTH_BY_NAME = {name: index + 1 for index, names in enumerate(MONTH_NAMES) for name in names.split("|")}
+QUARTER_NAMES = ("1|i|ersten", "2|ii|zweiten", "3|iii|dritten", "4|iv|vierten")
+QUARTER_BY_NAME = {name: index + 1 for index, names in enumerate(QUARTER_NAMES) for name in names.split("|")}
 
 _DAY = r"(?P<day>\d{1,2})"
 _MONTH = r"(?P<month>\d{1,2})"
@@ -38,7 +40,9 @@ _END = r"(?![\d/]|[.,-]\d)"
 DATE_FORMATS = tuple(
     re.compile(_START + source + _END)
     for source in (
-        rf"{_DAY}{_SEPARATOR}{_MONTH}(?:{_SEPARATOR}| )?(?P<year>(?:19|20)\d\d)",  # 31.03.2027
+        # Only a two-digit month may touch the year: "3, 72070" is a house number and a postcode.
+        rf"{_DAY}{_SEPARATOR}{_MONTH}(?:{_SEPARATOR}| |(?<=\d\d))(?P<year>(?:19|20)\d\d)",  # 31.03.2027
+        r"(?<!\d )(?P<day>\d\d) (?P<month>\d\d) (?P<year>20\d\d)(?! \d)",  # 31 | 03 | 2027
         rf"{_DAY}[.,]{_MONTH}[.,](?P<year>\d\d)",  # 28.2.27
         rf"(?P<year>20\d\d)-{_MONTH}-{_DAY}",  # 2027-03-31
         rf"{_DAY}(?P<slash>[/-]){_MONTH}[/-](?P<year>20\d\d)",  # 31/03/2027
@@ -48,9 +52,13 @@ DATE_FORMATS = tuple(
         # Ende März, mit Ablauf des Monats März 2027
         rf"\b(?:(?:monats)?ende|ablauf|end of)(?: des)?(?: monats?)? {_MONTH_NAME}{_OPTIONAL_YEAR}",
         r"\b(?:jahresende|ende (?:des|dieses) jahres|end of (?:the|this) year)(?: (?P<year>20\d\d))?",
-        r"(?P<this_month>\bende (?:dieses|des laufenden|des) monats)(?! \w)",
+        rf"\b(?:ende|ablauf|schluss) des (?P<quarter>{'|'.join(QUARTER_BY_NAME)})\.? "
+        rf"(?:quartals?|kalendervierteljahres){_OPTIONAL_YEAR}",
+        rf"(?:{_DAY}\.|\bende) (?:des )?(?P<next_month>folgemonats|(?:nachsten|kommenden) monats)",
+        r"(?P<this_month>\bende (?:(?:dieses|des laufenden) monats|des monats(?! \w)))",
     )
 )
+NOTICE_PERIOD = re.compile(r"frist\b")
 
 
 @dataclass(frozen=True)
@@ -58,9 +66,10 @@ class DateMention:
     mention: Mention
     # None stands for the month's last day.
     day: int | None
-    # None stands for the month of the reference date.
+    # None stands for the month that lies `month_offset` after the reference date.
     month: int | None
     year: int | None
+    month_offset: int = 0
 
     def resolve(self, reference_date: date | None = None) -> date | None:
         """Return the date, or None if it does not exist.
@@ -71,8 +80,10 @@ class DateMention:
             return self._create_date(self.year, self.month)
         if reference_date is None:
             return None
-        month = reference_date.month if self.month is None else self.month
-        candidates = (self._create_date(reference_date.year + offset, month) for offset in (0, 1))
+        if self.month is None:
+            year_offset, month_index = divmod(reference_date.month - 1 + self.month_offset, 12)
+            return self._create_date(reference_date.year + year_offset, month_index + 1)
+        candidates = (self._create_date(reference_date.year + offset, self.month) for offset in (0, 1))
         return next((each for each in candidates if each and each >= reference_date), None)
 
     def _create_date(self, year: int, month: int) -> date | None:
@@ -97,12 +108,17 @@ def find_dates(sentence: Sentence) -> list[DateMention]:
 def _parse_match(sentence: Sentence, match: re.Match[str]) -> DateMention | None:
     parts = match.groupdict()
     mention = Mention(sentence, *match.span())
-    if "this_month" in parts:
-        # "Mit einer Frist von vier Wochen zum Ende des Monats" names no month.
-        return None if "frist" in sentence.text else DateMention(mention, day=None, month=None, year=None)
     day = int(parts["day"]) if parts.get("day") else None
-    month_text = parts.get("month", "dezember")
-    month = MONTH_BY_NAME.get(month_text) or int(month_text)
+    if "this_month" in parts or "next_month" in parts:
+        # "Mit einer Frist von vier Wochen zum Ende des Monats" names no month.
+        if NOTICE_PERIOD.search(sentence.text):
+            return None
+        return DateMention(mention, day, month=None, year=None, month_offset=int("next_month" in parts))
+    if "quarter" in parts:
+        month = 3 * QUARTER_BY_NAME[parts["quarter"]]
+    else:
+        month_text = parts.get("month", "dezember")
+        month = MONTH_BY_NAME.get(month_text) or int(month_text)
     year = int(parts["year"]) if parts.get("year") else None
     if year is not None and year < 100:
         year += 2000 if year < 60 else 1900

@@ -21,7 +21,9 @@ DECLARATION = compile_phrases(
     rf"{CONTRACT} … (?:beenden?|lösen?) (?:wir|ich)\b",
     rf"(?:wir|ich|und) (?:beenden?|lösen?)\b … {CONTRACT}",
     rf"{_COMPELLED} … {CONTRACT} … (?:beenden|aufzulösen|auflösen)",
-    rf"{CONTRACT} … (?:sofort|fristlos|hiermit) … beendet",
+    rf"{CONTRACT} … (?:sofort|fristlos|hiermit|von uns|arbeitgeberseitig) … (?:beendet|\w*gelöst)",
+    r"(?:dies|brief|schreiben)\w* (?:\w+ ){0,2}(?:als|ist) (?:\w+ ){0,2}kündigung\b",
+    r"hiermit (?:\w+ ){0,3}kündigung\b|kündigungsrecht … gebrauch",
     r"(?:we|i|hereby) (?:\w+ ){0,5}terminat(?:e|ing)\b",
     r"(?:is|are|will be) (?:\w+ ){0,2}(?:terminated|dismissed)",
     r"(?:give|giving|serve|serves as|constitutes) (?:\w+ ){0,3}notice",
@@ -39,25 +41,31 @@ PRESENT_NOTICE = compile_phrases(
 SUBJUNCTIVE = compile_phrases(r"(?:wuerden?|muessten?|haetten?|waeren?|werden wir|werde ich)\b")
 # Mutual, planned, possible, past or denied: no declaration by this letter.
 NO_DECLARATION = compile_phrases(
-    r"einvernehm|mutual|beabsichtig|erwägen|um\b … zu vermeiden",
+    r"einvernehm(?!en mit de)|mutual|beabsichtig|erwägen|um\b … zu vermeiden|ob (?:wir|ich)\b",
+    r"kündigen sie\b|hiermit (?:\w+ ){0,3}(?:ihre|deine)r? kündigung|bestätige\w* … kündigung",
     r"(?:kann|können|könnten?|berechtigt) … (?:gekündigt|kündigen|beenden)",
-    r"gekündigt (?:haben|hast|hat|worden)|(?:haben sie|sie haben|du hast|hast du) … gekündigt",
+    r"gekündigt (?:haben|hast|hat|worden)|(?:haben sie|sie haben|hast|hat|hatten?)\b … gekündigt",
     r"(?:nicht|keine|not) (?:\w+ ){0,2}(?:\w*kündig|terminat)|kündigen? (?:\w+ ){0,4}nicht\W*$",
 )
+INTENTION = compile_phrases(r"(?:beabsichtig|erwägen|planen)\w* … zu kündigen$")
 # "Hiermit erteile ich Ihnen eine Abmahnung und ..."
-OTHER_ACT = compile_phrases(r"(?:hiermit|hereby) (?:\w+ ){0,4}(?:abmahnung|ab\b|warn)")
+OTHER_ACT = compile_phrases(
+    r"(?:hiermit|hereby) (?:\w+ ){0,4}(?:abmahnung|ab\b|warn|darauf (?:hin|aufmerksam))"
+)
 
 
 def find_declarations(sentences: Sequence[Sentence]) -> list[Mention]:
     """Return one mention for each sentence that declares a termination."""
     declarations: dict[Sentence, Mention] = {}
     for mention in find_mentions(DECLARATION, sentences):
-        if not (_is_threat(mention.sentence) or NO_DECLARATION.search(mention.clause)):
+        is_planned = INTENTION.search(mention.text_before + mention.text) is not None
+        if not (is_planned or is_threat(mention.sentence) or NO_DECLARATION.search(mention.clause)):
             declarations.setdefault(mention.sentence, mention)
     return list(declarations.values())
 
 
-def _is_threat(sentence: Sentence) -> bool:
+def is_threat(sentence: Sentence) -> bool:
+    """Return whether `sentence` depends on a condition, so that it terminates nothing yet."""
     is_immediate = sentence.contains(IMMEDIACY) and not sentence.contains(OTHER_ACT)
     is_dated = sentence.contains(DATED_NOTICE) and not sentence.contains(SUBJUNCTIVE)
     return sentence.contains(CONDITION) and not (is_immediate or is_dated or sentence.contains(PRECAUTION))

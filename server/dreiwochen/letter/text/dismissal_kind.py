@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from dreiwochen.letter.text.declarations import is_threat
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
@@ -10,13 +11,15 @@ from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DismissalKind
 
 IMMEDIATE = compile_phrases(
-    r"fristlos\w*|außerordentlich\w*\b(?! (?:bedauer|leid|schwer))|626 (?:abs \d )?bgb",
+    r"fristlos\w*|626 (?:abs \d )?bgb",
+    r"außerordentlich\w*\b(?! (?:bedauer|leid|schwer|einsatz|engag|leistung|dank))",
     r"ohne (?:einhaltung (?:einer|der) )?(?:kündigungs)?frist",
     r"without notice|extraordinar|summar(?:y|ily)|for (?:good )?cause",
 )
 # Also said of a release from work, so it counts only in a declaration.
 IMMEDIATE_EFFECT = compile_phrases(
-    r"mit sofortiger wirkung|(?:ab|per) sofort|aus wichtigem grund|immediate effect|effective immediately"
+    r"mit sofortiger wirkung|(?:ab|per|endet) sofort|aus wichtigem grund|(?:mit dem|zum) heutigen tag",
+    r"immediate effect|effective immediately",
 )
 RELEASE = compile_phrases(r"frei(?:gestellt|stell|\b)|released|leave")
 ORDINARY = compile_phrases(
@@ -30,7 +33,7 @@ FALLBACK = compile_phrases(
     r"sicherheitshalber|zur sicherheit|und auch|sowie|gleichzeitig",
     r"spätestens|alternativ|precaution|in the event|should",
 )
-FALLBACK_DATE = compile_phrases(r".{0,80}?\b(?:zum|mit ablauf des) (?:\d|ende)")
+FALLBACK_DATE = compile_phrases(r".{0,160}?\b(?:zum|per|mit ablauf des) (?:\d|ende)|\W*\d\d?\.")
 PHASE_OUT = compile_phrases(r"auslauffrist")
 ALTERED_TERMS = compile_phrases(
     r"änderungskündigung|änderungsangebot",
@@ -41,16 +44,18 @@ ALTERED_TERMS = compile_phrases(
     r"biete … neuen (?:arbeits)?vertrag",
     r"offer … (?:continue|amended|altered|changed|new terms)",
 )
-DISMISSAL_TOPIC = compile_phrases(r"\w*kündig|termination|dismissal", ORDINARY)
+DISMISSAL_TOPIC = compile_phrases(r"\w*kündig|^hilfsweise|termination|dismissal", ORDINARY)
 
 # The letter names an option only to waive, reserve or deny it.
 WAIVER = compile_phrases(
     r"abgesehen|absehen|sehen?\b … ab[.,]|verzicht|vorbehalten|behalten? (?:wir|ich|uns|mir)",
-    r"rechtfertig|obwohl|anstelle|statt\b",
+    r"rechtfertig|obwohl|anstelle|statt\b|(?:waeren?|sind|bin)\b … berechtigt|haetten?\b|könnten?\b",
+    r"bedauer\w+ (?:dies|das|es)\w* (?:\w+ )?außerordentlich",
 )
 DENIAL_BEFORE = compile_phrases(r"(?:nicht|keine|not|no) (?:\w+ )?$")
 DENIAL_IN_CLAUSE = compile_phrases(
-    r"(?:nicht|keine?) (?:\w+ ){0,3}(?:möglich|in betracht|anbieten)|abgelehnt|nicht angenommen"
+    r"(?:nicht|keine?) (?:\w+ ){0,3}(?:möglich|in betracht|anbieten)|abgelehnt|nicht angenommen",
+    r"scheidet (?:\w+ )?aus|ausgeschlossen|besteht (?:\w+ )?nicht",
 )
 
 
@@ -61,7 +66,9 @@ def find_dismissal_kind(document: Document, declarations: Sequence[Mention]) -> 
 
     declared = [mention.sentence for mention in declarations]
     on_topic = declared + [each for each in document.message_sentences if each.contains(DISMISSAL_TOPIC)]
-    immediate = _find_chosen_option(IMMEDIATE, on_topic) or _find_immediate_effect(declared)
+    # Beside a declaration, "sonst kündigen wir fristlos" is only a threat.
+    statements = [sentence for sentence in on_topic if not (declared and is_threat(sentence))]
+    immediate = _find_chosen_option(IMMEDIATE, statements) or _find_immediate_effect(declared)
     if immediate is None:
         ordinary = find_mention(ORDINARY, on_topic)
         return Finding("ordinary", ordinary.passages if ordinary else [])

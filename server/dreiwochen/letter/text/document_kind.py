@@ -4,10 +4,12 @@ from collections.abc import Sequence
 from statistics import fmean
 
 from dreiwochen.letter.text import document_kind_patterns as patterns
-from dreiwochen.letter.text.declarations import is_explicit
+from dreiwochen.letter.text.declarations import is_explicit, is_threat
 from dreiwochen.letter.text.document import Document
+from dreiwochen.letter.text.endings import find_endings
 from dreiwochen.letter.text.findings import Finding
-from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
+from dreiwochen.letter.text.mentions import Mention, find_mention
+from dreiwochen.letter.text.other_contracts import is_about_other_contract
 from dreiwochen.letter.text.patterns import Pattern
 from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DocumentKind
@@ -28,51 +30,101 @@ SUBJECT_KINDS: KindPatterns = BODY_KINDS | {
     "warning": patterns.WARNING_TITLE,
     "other": patterns.OTHER_TITLE,
 }
+# A kind tolerates a terminating sentence only with this wording.
+EXPLANATIONS: KindPatterns = {
+    "termination_agreement": patterns.MUTUAL,
+    "resignation_confirmation": patterns.OWN_WISH,
+    "warning": patterns.THREAT,
+    "fixed_term_end": patterns.FIXED_TERM_END,
+    "other": patterns.THIRD_PERSON,
+}
+EXCLUSIONS: KindPatterns = {
+    "termination_agreement": patterns.DECLINED_AGREEMENT,
+    "resignation_confirmation": patterns.EMPLOYERS_NOTICE,
+    "fixed_term_end": patterns.EARLY_END,
+}
 
 
 def find_document_kind(document: Document, declarations: Sequence[Mention]) -> Finding[DocumentKind]:
-    if _ends_other_contract(document.message_sentences):
+    """Return another kind only if the document has its wording and no sentence contradicts it."""
+    is_own_resignation = find_mention(patterns.OWN_RESIGNATION, document.message_sentences) is not None
+    if is_own_resignation or is_about_other_contract(document, declarations):
         return Finding("other", [])
 
-    titles = find_mentions(patterns.DISMISSAL_TITLE, document.subject_sentences)
-    title = next((mention for mention in titles if mention.start == 0), None)
-    # The subject outranks the body, where a dismissal may recall a warning or a declined agreement.
-    subject_kind = None if title else _find_other_kind(document.subject_sentences, SUBJECT_KINDS)
-    if declarations and (subject_kind is None or any(map(is_explicit, declarations))):
-        return Finding("dismissal", declarations[0].passages)
-    if subject_kind:
-        return subject_kind
-    if title and not find_mention(patterns.RESIGNATION, document.message_sentences):
-        return Finding("dismissal", title.passages)
-    return _find_other_kind(document.body_sentences, BODY_KINDS) or _resolve_doubt(document)
+    title = find_mention(patterns.DISMISSAL_TITLE, document.subject_sentences)
+    other_kind = _find_claimed_kind(document, has_dismissal_title=title is not None)
+    if other_kind is None:
+        evidence = next(iter(declarations), title)
+        return Finding("dismissal", evidence.passages) if evidence else _resolve_doubt(document)
+    contradiction = _find_contradiction(other_kind.value, document, declarations)
+    return Finding("dismissal", contradiction.passages) if contradiction else other_kind
 
 
-def _ends_other_contract(sentences: Sequence[Sentence]) -> bool:
-    """Return true for the end of a lease or subscription, and for the employee's own notice."""
-    if find_mention(patterns.OWN_RESIGNATION, sentences):
-        return True
-    terminations = [sentence for sentence in sentences if sentence.contains(patterns.DISMISSAL_HINT)]
-    names_other_contract = find_mention(patterns.OTHER_CONTRACT, terminations) is not None
-    return names_other_contract and not find_mention(patterns.EMPLOYMENT_CONTEXT, sentences)
+def _find_claimed_kind(document: Document, has_dismissal_title: bool) -> Finding[DocumentKind] | None:
+    if has_dismissal_title:
+        # An employer's confirmation often repeats the subject of the employee's notice.
+        return _match_kind(document.message_sentences, {"resignation_confirmation": patterns.RESIGNATION})
+    # The subject outranks the body, which may recall a warning or a declined agreement.
+    return _match_kind(document.subject_sentences, SUBJECT_KINDS) or _match_kind(
+        document.body_sentences, BODY_KINDS
+    )
 
 
-def _find_other_kind(sentences: Sequence[Sentence], kinds: KindPatterns) -> Finding[DocumentKind] | None:
+def _match_kind(sentences: Sequence[Sentence], kinds: KindPatterns) -> Finding[DocumentKind] | None:
     for kind, pattern in kinds.items():
         if mention := find_mention(pattern, sentences):
             return Finding(kind, mention.passages)
     return None
 
 
+def _find_contradiction(
+    kind: DocumentKind, document: Document, declarations: Sequence[Mention]
+) -> Mention | None:
+    """Return wording that a document of `kind` would not contain, but a dismissal would."""
+    has_title = _has_title(document, SUBJECT_KINDS[kind])
+    for declaration in declarations:
+        if not has_title or is_explicit(declaration) or not declaration.sentence.contains(EXPLANATIONS[kind]):
+            return declaration
+
+    for ending in find_endings(document.body_sentences):
+        if not _is_ending_expected(ending, kind, document):
+            return ending
+
+    statements = [sentence for sentence in document.body_sentences if not is_threat(sentence)]
+    return find_mention(EXCLUSIONS[kind], statements) if kind in EXCLUSIONS else None
+
+
+def _has_title(document: Document, title: Pattern) -> bool:
+    return find_mention(title, document.subject_sentences) is not None
+
+
+def _is_ending_expected(ending: Mention, kind: DocumentKind, document: Document) -> bool:
+    if kind in ("resignation_confirmation", "fixed_term_end"):
+        return True
+    if kind == "other":
+        return _has_title(document, patterns.REFERENCE_TITLE)
+    # A dismissal may offer an agreement in passing, so only a title makes any end an agreed one.
+    is_contract = kind == "termination_agreement" and _has_title(document, patterns.AGREEMENT_TITLE)
+    return is_contract or ending.sentence.contains(EXPLANATIONS[kind])
+
+
 def _resolve_doubt(document: Document) -> Finding[DocumentKind]:
     if hint := find_mention(patterns.DISMISSAL_HINT, document.sentences + document.enclosure_sentences):
         return Finding("dismissal", hint.passages)
-    if _is_personal_message(document):
-        return Finding("dismissal", [])
     confidences = [word.confidence for segment in document.segments for word in segment.line.words]
     is_read_clearly = bool(confidences) and fmean(confidences) >= MIN_CONFIDENCE_FOR_OTHER
-    return Finding("other" if is_read_clearly else "dismissal", [])
+    return Finding("other" if is_read_clearly and _has_other_purpose(document) else "dismissal", [])
 
 
-def _is_personal_message(document: Document) -> bool:
-    """A text message can dismiss in any words, so their absence proves nothing."""
-    return not document.is_letter and find_mention(patterns.ADDRESSEE, document.sentences) is not None
+def _has_other_purpose(document: Document) -> bool:
+    """An employer can dismiss in any words, so the absence of the known ones is not enough."""
+    if not document.is_letter:
+        return find_mention(patterns.ADDRESSEE, document.sentences) is None
+    if _has_title(document, patterns.ROUTINE_TITLE):
+        return True
+    sentences = document.message_sentences
+    if find_mention(patterns.EMPLOYMENT_CONTEXT, sentences):
+        return False
+    return bool(find_mention(patterns.CUSTOMER_TOPIC, sentences)) or not find_mention(
+        patterns.FAREWELL, sentences
+    )

@@ -1,10 +1,12 @@
 """The wording of each kind of document. A title counts in the subject, a statement in the body."""
 
+from dreiwochen.letter.text.endings import ENDING
 from dreiwochen.letter.text.patterns import CONTRACT, EMPLOYMENT_CONTRACT, compile_phrases
 
 DISMISSAL_TITLE = compile_phrases(
-    r"(?:(?:betreff|betr|subject|re) )?(?:\w+e (?:hilfsweise |und )?){0,3}\w*(?<!eigen)kündigung\b",
-    r"(?:(?:subject|re) )?(?:notice of )?(?:termination|dismissal)(?! agreement)",
+    r"(?:^(?:(?:betreff|betr|subject|re) )?|(?:und|sowie|hier) )"
+    r"(?:(?!keine)\w+e (?:hilfsweise |und )?){0,3}\w*(?<!eigen)kündigung\b",
+    r"^(?:(?:subject|re) )?(?:notice of )?(?:termination|dismissal)(?! agreement)",
 )
 # Any wording that a dismissal could use.
 DISMISSAL_HINT = compile_phrases(
@@ -16,6 +18,21 @@ DISMISSAL_HINT = compile_phrases(
     r"brauch\w+ … nicht|ist (?:\w+ )?schluss|das war ?s|bist (?:du )?raus",
     r"jemand anderen|neuen job|andere stelle",
     r"terminat|dismiss|let you go|fired|last (?:working )?day",
+    ENDING,
+)
+# What a letter says around a dismissal, whatever words it uses for the dismissal itself.
+FAREWELL = compile_phrases(
+    r"leider|bedauer|(?:tut|tat) (?:\w+ ){1,3}leid|schweren herzens|alles gute|zukunft|lebensweg|abschied",
+    r"nicht mehr|nur noch|schlüssel|unfortunately|regret|sorry|no longer",
+)
+# The subjects of an employer's everyday mail.
+ROUTINE_TITLE = compile_phrases(
+    r"\w*(?:urlaub|ferien|zeugnis|bescheinigung|rechnung|bewerbung|jubiläum|elternzeit|arbeitszeit)",
+    r"(?:dienst|schicht)plan|(?:gehalts|lohn)(?:anpassung|erhöhung)|weihnachts|bonus|prämie|beförderung",
+    r"betriebsübergang|fortbildung|schulung",
+)
+CUSTOMER_TOPIC = compile_phrases(
+    r"miete|nebenkosten|\w*rechnung\b|zahlungs|überweisen|bestellung|lieferung|beitrag|tarif\b|invoice"
 )
 ADDRESSEE = compile_phrases(r"(?:du|dich|dir|dein\w*|sie|ihnen|ihr\w*|your?)\b")
 
@@ -24,17 +41,14 @@ EMPLOYMENT_CONTEXT = compile_phrases(
     r"arbeits?suchend|agentur für arbeit|arbeits(?:agentur|amt|zeugnis|platz|tag|papiere)|resturlaub",
     r"probezeit|betriebsrat|betriebsbedingt|freigestellt|lohn|gehalt|beschäftig",
 )
-OTHER_CONTRACT = compile_phrases(
-    r"\w*miet(?:vertrag|verhältnis)|pacht(?:vertrag|verhältnis)|wohnung\b|eigenbedarf|tenancy|lease\b",
-    r"abo(?:nnements?)?\b|mitgliedschaft|(?:mobilfunk|handy|internet|strom|gas|leasing|kredit)vertrag",
-    r"versicherungs(?:vertrag|schein)|ihrer? \w*versicherung\b|(?:giro)?konto\b|darlehen",
-)
 OWN_RESIGNATION = compile_phrases(
-    rf"kündige (?:(?:ich|hiermit) ){{0,2}}meine?n? (?:\w+ )?(?:{EMPLOYMENT_CONTRACT})\b(?! mit (?:ihnen|dir))"
+    rf"kündige (?:(?:ich|hiermit) ){{0,2}}meine?n? (?:\w+ )?(?:{EMPLOYMENT_CONTRACT})\b"
+    r"(?! mit (?:ihnen|dir|herrn|frau))"
 )
 OTHER_TITLE = compile_phrases(
     r"^(?:arbeits|zwischen|dienst)?zeugnis\W*$|^arbeitsvertrag\W*$|^arbeitsbescheinigung|^nachtrag",
     r"^(?:lohn|gehalts|entgelt)?(?:ab)?rechnung\b|^einladung|^kurzarbeit|^versetzung|^invoice",
+    r"^(?:betriebsrats)?anhörung|^(?:widerspruch|stellungnahme|zurückweisung|rücknahme|unterrichtung|ladung)\b",
 )
 
 _AGREEMENT = r"(?:aufhebungs|auflösungs|abwicklungs|beendigungs)(?:vertrag|vereinbarung)"
@@ -59,6 +73,7 @@ WARNING_STATEMENT = compile_phrases(
     r"abzumahnen|abmahnen|ermahnen?\b|mahnen? (?:wir|ich|sie|dich)\b … ab\b|hiermit … abgemahnt",
     r"(?:erteilen?|sprechen?|erhalten sie|bekommst|das ist"
     r"|dies ist)\b … (?:abmahnung|ermahnung|verwarnung)\b",
+    r"(?:hiermit|wir|ich) (?:\w+ )?(?:rügen?|missbilligen?)\b",
     r"dieser? abmahnung|wiederholungsfall|arbeitsrechtliche\w? (?:konsequenzen|schritte|maßnahmen)",
     r"(?:this|issu\w+) … (?:written|formal|final) warning",
 )
@@ -70,7 +85,8 @@ RESIGNATION = compile_phrases(
     rf"(?:wir bestätigen|bestätigen wir|ich bestätige|bestätige ich|bestätigung|^eingang)\b … {_OWN_NOTICE}",
     rf"{_OWN_NOTICE} … (?:(?:wir|ich)\b … (?:erhalten|kenntnis|an\.)|(?:uns|mir) … (?:ein|zu)gegangen)",
     rf"(?:wir haben|haben wir|ich habe|habe ich) {_OWN_NOTICE} … (?:erhalten|kenntnis)",
-    r"(?:haben sie|sie haben|du hast|hast du) … gekündigt",
+    rf"{_OWN_NOTICE} … (?:eingegangen|angekommen)",
+    r"(?:haben sie|sie haben|du hast|hast du) … gekündigt|(?:dem|der) (?:sie|du)\b … gekündigt ha",
 )
 
 FIXED_TERM_END = compile_phrases(
@@ -80,4 +96,35 @@ FIXED_TERM_END = compile_phrases(
     r"(?:\w*vertrag|ihn)\b … nicht (?:\w+ )?verlänger",
     r"\w*vertrag … endet (?:wie vereinbart|vereinbarungsgemäß|vertragsgemäß|automatisch)",
     r"fixed term … (?:end|expire|not be)",
+)
+
+# How each kind of document speaks of a termination without being one. A sentence that ends the job and
+# lacks such wording makes the document a dismissal.
+THREAT = compile_phrases(
+    r"\w*droh|rechnen|gefähr|gefahr|führen|folge\b|bis hin|nächste[rn]? (?:schritt|gelegenheit)|künftig",
+    r"(?:weitere|erneute|gleichartige|ähnliche|vergleichbare|nochmalige)\w? \w*(?:verst|vorf|verletz|fehl)",
+    r"(?:kann|können|könnte\w?|will|may)\b|(?:kündigen|beenden|entlassen) (?:werden?|müssen|muss)\b",
+)
+MUTUAL = compile_phrases(
+    AGREEMENT_STATEMENT,
+    r"einvernehm|beiderseit|gegenseitig|\w*parteien|vereinbar|vermeid|bieten?\b|schlagen?\b|vorschlag|mutual",
+    r"(?:der|die) (?:arbeitnehmer|mitarbeiter|beschäftigte)|the employee|kündigung vom",
+)
+OWN_WISH = compile_phrases(RESIGNATION, r"wunsch|requested")
+THIRD_PERSON = compile_phrases(r"(?:mit|von) (?:herrn|frau)\b|(?:arbeitnehmer|arbeitgeber)\w*|parteien")
+REFERENCE_TITLE = compile_phrases(r"^\w*zeugnis")
+
+# Wording that rules a kind out.
+DECLINED_AGREEMENT = compile_phrases(
+    r"nicht (?:\w+ )?(?:zustande|angenommen|unterzeichnet|unterschrieben)",
+    r"abgelehnt|ausgeschlagen|gescheitert|keine einigung|declined|rejected",
+)
+EMPLOYERS_NOTICE = compile_phrases(
+    r"unsererseits|meinerseits|arbeitgeberseitig|(?:unsere|meine)r? (?:\w+ )?kündigung",
+    r"von (?:uns|mir|unser\w+) … ausgesprochen|(?:betriebs|verhaltens|personen|krankheits)bedingt",
+)
+EARLY_END = compile_phrases(
+    r"vorzeitig|vor (?:dem )?(?:ablauf|ende) (?:de[rs] )?(?:befrist|vereinbart|vertrag|laufzeit)",
+    r"(?:bereits|schon) (?:am|zum|mit ablauf)\b … (?:endet|enden|beend)|endet … (?:bereits|schon) (?:am|zum)",
+    r"fristgerecht|fristgemäß|fristlos|ordentlich|sofortiger wirkung|kündigungs(?:frist|recht)|probezeit",
 )

@@ -6,17 +6,20 @@ from dataclasses import dataclass
 
 from dreiwochen.letter.layout import Word
 from dreiwochen.letter.text.addresses import RECIPIENT, find_address_in_text
+from dreiwochen.letter.text.clients import find_clients
 from dreiwochen.letter.text.company_names import (
     LEGAL_FORM,
+    OWNER,
     TRADE,
     PrintedName,
     find_company_names,
+    normalize_words,
     split_at_separators,
 )
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.patterns import compile_phrases
-from dreiwochen.letter.text.segments import Segment, find_segment_above, find_segment_below, is_below
-from dreiwochen.letter.text.spelling import normalize_word, remove_diacritics
+from dreiwochen.letter.text.segments import Segment, find_segment_above, is_below
+from dreiwochen.letter.text.spelling import remove_diacritics
 
 CLIENT_WEIGHT = 20
 RETURN_ADDRESS_WEIGHT = 4
@@ -25,25 +28,22 @@ HEAD_WEIGHT = 3
 LOW_WEIGHT = 1
 MAX_LINES_IN_CLOSING = 10
 LINES_IN_CHAT_HEADER = 3
+MIN_CONFIDENCE_FOR_PREFIX = 85
 
-# A law firm or an insolvency administrator names the employer after these words.
-CLIENT_INTRODUCTION = compile_phrases(
-    r"(?:mandant\w*|vermögen|namens?|vollmacht|auftrag|interessen|arbeitgeber\w*|insolvenzverwalter\w*|client"
-    r"|behalf of) (?:(?:der|die|des|von|firma|fa|your employer) )*$",
-    r"(?:wir sind|ich bin|sind wir) von (?:der )?(?:firma )?$|(?:wir|ich) für die $",
-    r"(?:vertreten?|wir|ich|uns) (?:\w+ )?die (?:firma )?$",
-)
-LAWYER = compile_phrases(r"rechtsanw[aä]lt|fachanw[aä]lt|insolvenzverwalt")
 # A bank, a general partner or a parent company.
 OTHER_COMPANY = compile_phrases(
     r"\w*bank\b|bankverbindung|sparkasse|iban|komplementär|haftende|phg\b|unternehmen der|mitglied der"
+)
+# "Die Backstube GmbH", "Wohnen mit Herz gGmbH", "Müller, Schmidt & Partner GmbH"
+NAME_PREFIX = re.compile(
+    r"D(?:er|ie|as)|(?:[A-ZÄÖÜ][a-zäöüß]+ ){1,2}(?:mit|bei|of|for|the)|[A-ZÄÖÜ][a-zäöüß]+,"
 )
 # Lines of the head that name no sender.
 NO_SENDER = compile_phrases(
     r"\w*kündigung|beendigung|abmahnung|einschreiben|\w+verhältnis",
     r"\w*vertrag|betreff|chef|fachbereich|\w*abteilung",
+    r"^(?:ihre? |(?:meister|fach|innungs)betrieb (?:de[rs]|für|seit)\b)",
 )
-STREET = re.compile(r"\D+ \d{1,4}\w?")
 
 
 @dataclass(frozen=True)
@@ -59,7 +59,8 @@ class NameMention:
 
 
 def find_name_mentions(document: Document) -> list[NameMention]:
-    companies = [*_find_clients(document), *_find_companies(document)]
+    companies = [NameMention(name, segment, CLIENT_WEIGHT) for name, segment in find_clients(document)]
+    companies += _find_companies(document)
     if any(company.weight >= HEAD_WEIGHT for company in companies):
         return companies
     # A logo that shortens a company's name in the footer is no second candidate.
@@ -74,9 +75,16 @@ def _find_companies(document: Document) -> Iterator[NameMention]:
     for segment in document.segments:
         for name in find_company_names(_get_words_with_wrapped_name(segment, document)):
             weight = _weigh_position(segment, document)
-            is_other_company = OTHER_COMPANY.search(_normalize_words(name.words_before + name.words))
+            is_other_company = OTHER_COMPANY.search(normalize_words(name.words_before + name.words))
             if weight > LOW_WEIGHT or not is_other_company:
-                yield NameMention(name, segment, weight)
+                is_sender_line = _is_sender_line(segment, document)
+                yield NameMention(_extend_to_line_start(name) if is_sender_line else name, segment, weight)
+
+
+def _is_sender_line(segment: Segment, document: Document) -> bool:
+    """A contract has no greeting, and names its parties in a sentence at the top."""
+    has_address = segment in document.head and find_address_in_text(segment.line.text) is not None
+    return document.greeting is not None and (has_address or segment in document.head[:1])
 
 
 def _get_words_with_wrapped_name(segment: Segment, document: Document) -> tuple[Word, ...]:
@@ -93,14 +101,13 @@ def _weigh_position(segment: Segment, document: Document) -> int:
     return LOW_WEIGHT
 
 
-def _find_clients(document: Document) -> Iterator[NameMention]:
-    is_from_lawyer = any(LAWYER.search(segment.text) for segment in document.head + document.trailer)
-    for sentence in document.message_sentences:
-        for name in find_company_names([token.printed_word for token in sentence.tokens]):
-            is_other_company = is_from_lawyer and not LAWYER.search(_normalize_words(name.words))
-            if is_other_company or CLIENT_INTRODUCTION.search(_normalize_words(name.words_before)):
-                last_token = sentence.tokens[len(name.words_before) + len(name.words) - 1]
-                yield NameMention(name, last_token.sources[-1][0], CLIENT_WEIGHT)
+def _extend_to_line_start(name: PrintedName) -> PrintedName:
+    """On the sender's own line, a name includes the words that would end it in a sentence."""
+    prefix = " ".join(word.text for word in name.words_before)
+    is_clear = all(word.confidence >= MIN_CONFIDENCE_FOR_PREFIX for word in name.words_before)
+    if not (is_clear and NAME_PREFIX.fullmatch(prefix)):
+        return name
+    return PrintedName(f"{prefix} {name.text}", name.words_before + name.words, ())
 
 
 def _find_names_without_legal_form(document: Document) -> Iterator[NameMention]:
@@ -108,36 +115,28 @@ def _find_names_without_legal_form(document: Document) -> Iterator[NameMention]:
     # The top of a chat shows the name under which the employee saved the contact.
     for segment in document.segments[0 if document.is_letter else LINES_IN_CHAT_HEADER :]:
         for name in split_at_separators(segment.line.words):
-            if not _is_proper_name(name):
+            is_first_line = segment in document.head[:1] and document.is_letter
+            if not _is_proper_name(name) or (OTHER_COMPANY.search(segment.text) and not is_first_line):
                 continue
             starts_line = not name.words_before
             if starts_line and segment in document.head and find_address_in_text(segment.line.text):
                 yield NameMention(name, segment, RETURN_ADDRESS_WEIGHT)
             elif TRADE.search(name.text):
                 yield NameMention(name, segment, HEAD_WEIGHT if segment in document.head[:2] else LOW_WEIGHT)
-            elif starts_line and _is_above_sender_address(segment, document):
+            elif starts_line and is_first_line:
                 yield NameMention(name, segment, LOW_WEIGHT)
 
 
 def _is_proper_name(name: PrintedName) -> bool:
-    text = _normalize_words(name.words)
+    text = normalize_words(name.words)
     if (
         len(name.words) < 2
         or re.search(r"[\d@]", text)
         or RECIPIENT.match(name.text)
+        or OWNER.match(name.text)
         or LEGAL_FORM.search(name.text)
     ):
         return False
     capitalised_count = sum(word.text[0].isupper() for word in name.words)
     is_capitalised = name.text[0].isupper() and capitalised_count > len(name.words) / 2
-    return is_capitalised and not NO_SENDER.search(text) and not OTHER_COMPANY.search(text)
-
-
-def _is_above_sender_address(segment: Segment, document: Document) -> bool:
-    """A private letter starts with the sender's name and street."""
-    below = find_segment_below(segment, document.head) if segment in document.head[:1] else None
-    return below is not None and STREET.fullmatch(below.text) is not None
-
-
-def _normalize_words(words: tuple[Word, ...]) -> str:
-    return "".join(f"{normalize_word(word.text)} " for word in words)
+    return is_capitalised and not NO_SENDER.search(text)

@@ -10,14 +10,17 @@ from dreiwochen.letter.text import end_date_patterns as patterns
 from dreiwochen.letter.text.dates import DateMention, find_dates
 from dreiwochen.letter.text.dismissal_kind import FALLBACK, PHASE_OUT
 from dreiwochen.letter.text.document import Document
+from dreiwochen.letter.text.endings import AGREED_END
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.mentions import CLAUSE_BOUNDARY, Mention, find_mention
+from dreiwochen.letter.text.other_contracts import names_only_other_contract
 from dreiwochen.letter.text.patterns import Pattern
 from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DismissalKind
 
 # Collective agreements reach 12 months to the end of a quarter.
 MAX_NOTICE_PERIOD = timedelta(days=550)
+MIN_FALLBACK_PERIOD = timedelta(days=7)
 # A notice that a fixed term ends comes this long before or after that end at most.
 MAX_FIXED_TERM_DISTANCE = timedelta(days=200)
 # Nearly all end dates are a 15th or a month's last day, so another day needs a clearer reading.
@@ -45,6 +48,8 @@ def find_effective_date(
         return None
     candidates = list(_find_candidates(sentences, declarations, notice_date))
     candidates = candidates or list(_find_referenced_candidates(sentences, declarations, notice_date))
+    if kind == "extraordinary_with_ordinary_fallback":
+        candidates = [each for each in candidates if not _is_too_early(each.value, notice_date)]
     best_rank = min((candidate.rank for candidate in candidates), default=DECLARED)
     best = [candidate for candidate in candidates if candidate.rank == best_rank]
     # A precautionary date ("hilfsweise zum ...") neither contradicts nor replaces the main date.
@@ -69,6 +74,11 @@ def find_fixed_term_end_date(sentences: Sequence[Sentence], notice_date: date | 
     return _select_unanimous(findings)
 
 
+def _is_too_early(value: date | None, notice_date: date | None) -> bool:
+    """Return true for the end of the immediate dismissal, which no notice period precedes."""
+    return value is not None and notice_date is not None and value < notice_date + MIN_FALLBACK_PERIOD
+
+
 def _select_unanimous(findings: Sequence[Finding[date]]) -> Finding[date] | None:
     return findings[0] if len({finding.value for finding in findings}) == 1 else None
 
@@ -80,8 +90,10 @@ def _find_candidates(
     follows_notice = False
     for sentence in sentences:
         is_declaration = sentence in declaring_sentences
+        if not is_declaration and names_only_other_contract(sentence):
+            continue
         is_declared = is_declaration or (
-            sentence.contains(patterns.END_STATEMENT) and not sentence.contains(patterns.AGREED_END)
+            sentence.contains(patterns.END_STATEMENT) and not sentence.contains(AGREED_END)
         )
         is_declared = is_declared or (follows_notice and sentence.contains(patterns.CALCULATION))
         follows_notice = is_declared or sentence.contains(patterns.NOTICE_TOPIC)
@@ -121,6 +133,8 @@ def _find_end_dates(sentence: Sentence) -> Iterator[tuple[DateMention, Mention]]
 def _rank_date(mention: Mention, is_declaration: bool, is_declared: bool) -> int | None:
     is_fixed_term = patterns.FIXED_TERM_PARTICIPLE.match(mention.text_after.lstrip())
     if is_fixed_term or _is_immediate_end(mention) or patterns.OTHER_DISMISSAL.search(mention.clause):
+        return None
+    if patterns.CAUSAL_CLAUSE.search(mention.text_before) or patterns.START_VERB.search(mention.clause):
         return None
     is_plain_date = patterns.PLAIN_PREPOSITION.match(mention.text)
     if is_plain_date and not is_declared and not patterns.END_NOUN.search(mention.text_before):

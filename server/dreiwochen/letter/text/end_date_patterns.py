@@ -3,6 +3,7 @@
 import re
 
 from dreiwochen.letter.text.dismissal_kind import FALLBACK, ORDINARY, PHASE_OUT
+from dreiwochen.letter.text.other_contracts import OTHER_CONTRACT
 from dreiwochen.letter.text.patterns import CONTRACT, compile_phrases
 
 # Directly before or after the date
@@ -10,9 +11,9 @@ from dreiwochen.letter.text.patterns import CONTRACT, compile_phrases
 _WEEKDAY = r"(?:(?:\w+tag|mittwoch|\w+day) (?:de[mn] )?)?"
 END_PREPOSITION = compile_phrases(
     rf"(?:mit (?:wirkung|ablauf) (?:zum|vom|des|am)|(?:zum )?(?:ablauf|ende) des|bis zum) {_WEEKDAY}$",
-    rf"(?:zum|zu|per|auf den|am|de[rmn]|mit|bis|also|somit|mithin|d ?h) {_WEEKDAY}$",
+    rf"(?:zum|zu?|per|auf den|hilfsweise|am|de[rmn]|mit|bis|also|somit|mithin|d ?h) {_WEEKDAY}$",
     rf"(?:with effect from|effective(?: as of| on| from)?|as (?:of|at)|on|is|be|at the|to|i ?e) {_WEEKDAY}$",
-    r"\w*(?:datum|termin|zeitpunkt|ende|arbeitstag|date) $",
+    r"\w*(?:datum|termin|zeitpunkt|ende|austritt|arbeitstag|date) $",
 )
 START_PREPOSITION = compile_phrases(r"(?:seit|ab|vor|nach) (?:dem )?$")
 # "Das zum 1. April 2019 begonnene Arbeitsverhältnis"
@@ -24,7 +25,7 @@ START_PARTICIPLE = re.compile(
 
 # "Bis zum" mostly sets a time limit, and gives an end date only after a duration.
 LIMIT_PREPOSITION = compile_phrases(r"(?:bis|to)\b")
-DURATION = compile_phrases(r"(?:kündigungs|auslauf)frist|läuft|besteht|notice period")
+DURATION = compile_phrases(r"(?:kündigungs|auslauf)frist|läuft|besteht|gelten|gilt|notice period")
 
 # These date any event: "Die Kündigung wurde am ... übergeben".
 PLAIN_PREPOSITION = compile_phrases(r"(?:am|bis|de[rmn]|on|is|be|to)\b")
@@ -33,7 +34,7 @@ PLAIN_PREPOSITION = compile_phrases(r"(?:am|bis|de[rmn]|on|is|be|to)\b")
 
 NOTICE_VERB = compile_phrases(r"(?:ge)?kündig(?:en|e|t)\b|beenden?\b|entlassen?\b|terminate")
 NOTICE_TOPIC = compile_phrases(
-    r"\w*kündig|ordentlich|fristgerecht|fristgemäß|auslauffrist|terminat|notice", NOTICE_VERB
+    r"\w*kündig|ordentlich|fristgerecht|fristgemäß|hilfsweise|auslauffrist|terminat|notice", NOTICE_VERB
 )
 END_STATEMENT = compile_phrases(
     rf"{CONTRACT} … (?:endet|enden|beendet|ende\b|läuft|aufgelöst|ends?\b|expires?\b|cease|terminat)",
@@ -41,16 +42,12 @@ END_STATEMENT = compile_phrases(
     r"(?:e[rs]|sie|dieses?) (?:endet|läuft)",
     r"(?:kündigungs|auslauf)?frist\b … (?:endet|läuft)",
     r"kündigung\b … (?:wirksam|wirkt|erfolgt|gilt)",
-    r"(?:beendigungs|austritts|kündigungs|end)(?:datum|termin|zeitpunkt)|vertragsende",
-    r"scheide\w+ … aus\b",
+    r"(?:beendigungs|austritts|kündigungs|end)(?:datum|termin|zeitpunkt)|vertragsende|^austritt",
+    r"bisherigen \w*bedingungen … (?:gelten|enden)",
+    r"scheide\w+ … aus\b|trennen?\b",
     r"(?:termination|end) date|notice period … (?:end|expire)",
 )
 FIXED_TERM_PARTICIPLE = compile_phrases(r"befristete")
-# The end that the contract itself sets, which a dismissal may bring forward.
-AGREED_END = compile_phrases(
-    r"(?:durch|aufgrund|wegen) (?:\w+ )?(?:befristung|fristablauf|zeitablauf)",
-    r"ohnehin|eigentlich|regulär|wuerde",
-)
 # Spells out the date of the sentence before it: "Das ist nach unserer Berechnung der ...".
 CALCULATION = compile_phrases(
     r"(?:dies|das|dieser|es) (?:ist|wäre|dürfte|entspricht|fällt)|(?:ist|wäre) (?:dies|das)\b",
@@ -62,7 +59,7 @@ BACK_REFERENCE = compile_phrases(
 )
 LAST_DAY = compile_phrases(r"letzte[rn]? (?:arbeits|beschäftigungs)?tag|last (?:working )?day")
 END_NOUN = compile_phrases(LAST_DAY, r"kündigungsfrist|beendigung|ausscheiden|notice period")
-FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist", END_STATEMENT)
+FIXED_TERM_STATEMENT = compile_phrases(r"\w*befrist|verlänger", END_STATEMENT)
 
 # The clause
 
@@ -76,19 +73,26 @@ OTHER_TOPIC = compile_phrases(
     r"angebot|annahme|annehmen|bieten|biete\b|fortzusetzen|neuen? (?:bedingungen|stelle)",
     r"\w*(?:still(?:ge)?leg|schließung)|schließen|eingestellt",
     r"einstell|einzustellen|entfällt|wegfall|aufgegeben",
-    r"melden|agentur|zeugnis|abfindung|gehalt|lohn|vergütung|abmahnung|abgemahnt|eröffnet|elternzeit",
-    r"(?:die|ihre|deine) probezeit|probezeit (?:endet|läuft)|befrist|\w*wohnung|auftrag|kunde|wettbewerb",
+    r"(?<!wir\s)melden|agentur|zeugnis|abfindung|gehalt|lohn|vergütung|abmahnung|abgemahnt|eröffnet|elternzeit",
+    r"(?:die|ihre|deine) probezeit|probezeit (?:endet|läuft)|befrist|\w*vollmacht|auftrag|kunde|wettbewerb",
     r"return|leave|vacation|holiday|released|council|offer|severance|salary|clos(?:e|ing|ure)",
+    OTHER_CONTRACT,
 )
 # The clause's own verb comes after the date: "da der Standort zum 31. März geschlossen wird".
 OTHER_VERB = compile_phrases(
     r"geschlossen|schließ|still(?:ge)?leg|eingestellt|einstellen|entfällt|wegfällt|frei(?:gestellt)?\b",
     r"zurück|abzugeben|räumen|verlager|aufge(?:ben|geben)|angehört|erschienen",
 )
+# "Da der Kunde zum 31. März kündigt, ...": up to the main clause, a date belongs to the cause.
+CAUSAL_CLAUSE = compile_phrases(
+    r"(?:da|weil|nachdem) (?:(?!kündigen? (?:wir|ich)|müssen wir|muss ich)[^,])*$"
+)
+START_VERB = compile_phrases(r"beginnt|begins|starts")
 # The employee's own notice, or an earlier one.
 OTHER_DISMISSAL = compile_phrases(
     r"(?:ihre|deine)r? (?:eigen)?kündigung … (?:erhalten|eingegangen)",
     r"kündigung vom \d … (?:zurück|unwirksam|gegenstandslos)",
+    r"(?:hat(?! ihr| ihnen| dein| dir)|hatten?|hast|haben sie|sie haben)\b … gekündigt",
 )
 OPEN_DATE = compile_phrases(r"nächst|frühest|next possible")
 IMMEDIATE_END = compile_phrases(

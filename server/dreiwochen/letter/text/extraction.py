@@ -14,9 +14,11 @@ from dreiwochen.letter.text.document import Document, parse_document
 from dreiwochen.letter.text.document_kind import find_document_kind
 from dreiwochen.letter.text.employer import find_employer
 from dreiwochen.letter.text.end_date import find_effective_date, find_fixed_term_end_date
+from dreiwochen.letter.text.endings import find_endings
 from dreiwochen.letter.text.findings import Finding, Flags, TextFindings
 from dreiwochen.letter.text.mentions import Mention
 from dreiwochen.letter.text.notice_date import find_notice_date
+from dreiwochen.letter.text.other_contracts import has_other_object
 from dreiwochen.letter.text.reason import find_reason
 from dreiwochen.letter.text.works_council import find_works_council_flags
 from dreiwochen.rules.facts import LetterFacts
@@ -60,6 +62,7 @@ def _find_dismissal_facts(
     document: Document, declarations: Sequence[Mention], notice_date: date | None
 ) -> Findings:
     sentences = document.message_sentences
+    declarations = [each for each in declarations if not has_other_object(each)] or find_endings(sentences)
     dismissal_kind = find_dismissal_kind(document, declarations)
     return {
         "dismissal_kind": dismissal_kind,

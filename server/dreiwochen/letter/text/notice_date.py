@@ -23,7 +23,7 @@ DATE_LABEL = compile_phrases(r"(?:brief|rechnungs)?datum\W*$", r"(?:date|gesende
 # "Hamburg, den", "Frankfurt am Main,"
 PLACE = re.compile(r"[a-z)][,.](?: den| d\.| am)? ?$|[a-z] den ?$")
 OTHER_DATE_LABEL = compile_phrases(
-    r"(?:vom|zum|seit|bis|ab|am|per|des|dated|since|on|of|from|effective|az|nr|stand)\W*$",
+    r"(?:vom|zum|seit|bis|ab|(?<!,\s)am|per|des|dated|since|on|of|from|effective|az|nr|stand)\W*$",
     r"geb\b|geboren|geburts|eintritt|austritt|beginn|beendigung|eingang|eingegangen|erhalten|fällig|zeitraum",
     r"aktenzeichen\W*$|zeichen\W*$|ihre? (?:nachricht|schreiben)",
 )

@@ -46,8 +46,8 @@ def _translate_element(element: str) -> str:
 
 
 EMPLOYMENT_CONTRACT = (
-    r"(?:\w*arbeits|anstellungs|dienst|beschäftigungs|\w*ausbildungs|angestellten|aushilfs)"
-    r"(?:verhältnis|vertrag)\w*|employment|minijob"
+    r"(?:\w*arbeits(?:rechts)?|werkstudenten|anstellungs|dienst|beschäftigungs|\w*ausbildungs|angestellten|aushilfs)"
+    r"(?:verhältnis|vertrag(?!lich))\w*|employment|minijob"
 )
 CONTRACT = (
     rf"(?:{EMPLOYMENT_CONTRACT}|(?:jahres|zeit|saison|teilzeit)?vertrag"
@@ -59,7 +59,8 @@ NEGATION = compile_phrases(r"(?:nicht|kein\w{0,2}|ohne|weder|nie|not|no|without|
 CONDITION = compile_phrases(
     r"(?:sollte\w{0,2}|falls|wenn|sofern|andernfalls|anderenfalls"
     r"|ansonsten|sonst|wuerden?|muessten?|waeren?)\b",
-    r"wiederholung",
+    r"(?<!um\seinen\s)wiederholung|zuwiderhandlung|nichtbeachtung|^(?:verstoßen|verletzen) sie\b",
+    r"^(?:wiederholt|passiert|geschieht|kommt|ändert) (?:sich|das|dies|es|so)\b",
     r"(?:im|für den) falle?\b",
     r"beim? (?:einem |einer )?(?:weitere|erneute|nochmalige|nächste|fortsetzung|fortgesetzt)",
     r"nächste[sn]? mal",

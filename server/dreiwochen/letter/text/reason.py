@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 
 from dreiwochen.letter.text import reason_patterns as patterns
+from dreiwochen.letter.text.causes import classify_cause
+from dreiwochen.letter.text.declarations import is_threat
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.mentions import Mention, find_mentions, reject_sentences
 from dreiwochen.letter.text.patterns import Pattern
@@ -35,13 +37,19 @@ SUGGESTED_IMMEDIATE_REASONS: ReasonPatterns = (
 def find_reason(
     sentences: Sequence[Sentence], declarations: Sequence[Mention], kind: DismissalKind
 ) -> Finding[DismissalReason] | None:
-    statements = reject_sentences(patterns.ADVICE, sentences)
+    statements = [each for each in reject_sentences(patterns.ADVICE, sentences) if not _is_hypothetical(each)]
     suggested = (
         SUGGESTED_IMMEDIATE_REASONS if kind.startswith("extraordinary") else SUGGESTED_ORDINARY_REASONS
     )
-    return _match_reason(STATED_REASONS, statements) or _match_reason(
-        suggested, _select_explanations(statements, declarations)
+    return (
+        _match_reason(STATED_REASONS, statements)
+        or _match_reason(suggested, _select_explanations(statements, declarations))
+        or classify_cause(statements, declarations)
     )
+
+
+def _is_hypothetical(sentence: Sentence) -> bool:
+    return patterns.HYPOTHESIS.match(sentence.text) is not None and is_threat(sentence)
 
 
 def _select_explanations(sentences: Sequence[Sentence], declarations: Sequence[Mention]) -> list[Sentence]:
@@ -67,5 +75,7 @@ def _match_reason(reasons: ReasonPatterns, sentences: Sequence[Sentence]) -> Fin
 
 def _is_denied(mention: Mention) -> bool:
     return bool(
-        patterns.DENIAL.search(mention.text_before) or patterns.TRAILING_DENIAL.match(mention.text_after)
+        patterns.DENIAL.search(mention.text_before)
+        or patterns.DENIED_CLOSURE.search(mention.text)
+        or patterns.TRAILING_DENIAL.match(mention.text_after)
     )

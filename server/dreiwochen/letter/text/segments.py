@@ -2,10 +2,10 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import groupby, pairwise
 from statistics import median
 
-from dreiwochen.letter.layout import Box, Line, TextPage, Word
+from dreiwochen.letter.layout import Box, Line, TextPage, Word, enclose_boxes
 from dreiwochen.letter.text.spelling import normalize_word
 
 # A gap wider than this many word heights separates two columns.
@@ -18,6 +18,7 @@ MIN_LOWER_CASE_WORDS_IN_PROSE = 4
 # OCR reads the grain of a table as a few letters with a confidence below this.
 NOISE_CONFIDENCE = 65
 MAX_NOISE_LENGTH = 4
+MIN_SPACED_LETTER_COUNT = 5
 
 
 @dataclass(frozen=True, eq=False)
@@ -50,7 +51,7 @@ def split_segments(page: TextPage, page_index: int) -> list[Segment]:
     lines = [line for line in page.lines if line.words and not _is_noise(line)][:MAX_SEGMENTS_PER_PAGE]
     segments = []
     for line in _join_fragments(lines):
-        for words in _split_columns(line):
+        for words in map(_join_spaced_letters, _split_columns(line)):
             text = " ".join(filter(None, (normalize_word(word.text) for word in words)))
             if text:
                 column = Line(tuple(words))
@@ -133,3 +134,15 @@ def _split_columns(line: Line) -> Iterator[list[Word]]:
             column = []
         column.append(word)
     yield column
+
+
+def _join_spaced_letters(words: Sequence[Word]) -> list[Word]:
+    """Read a letter-spaced title ("K Ü N D I G U N G") as one word."""
+    joined: list[Word] = []
+    for is_letter, group in groupby(words, key=lambda word: len(word.text) == 1 and word.text.isalpha()):
+        run = list(group)
+        if is_letter and len(run) >= MIN_SPACED_LETTER_COUNT:
+            box = enclose_boxes([word.box for word in run])
+            run = [Word("".join(word.text for word in run), box, min(word.confidence for word in run))]
+        joined += run
+    return joined

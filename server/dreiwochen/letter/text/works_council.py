@@ -8,7 +8,7 @@ from dreiwochen.letter.text.patterns import NEGATION, compile_phrases
 from dreiwochen.letter.text.sentences import Sentence
 
 COUNCIL = compile_phrases(
-    r"(?:gesamt|konzern|haupt|bezirks)?(?:betriebs|personal)r[aä]t(?:e?s|e)?\b",
+    r"\w*(?:betriebs|personal)r[aä]t(?:e?s|e)?\b",
     r"(?:betriebsrats|personalrats)(?:anhörung|beteiligung)",
     r"(?:mitarbeiter|mitarbeitenden|personal|arbeitnehmer|betriebs)vertretung|mav\b|br\b|sprecherausschuss",
     r"102 (?:abs \d )?betrvg",

@@ -57,6 +57,9 @@ def test_arbitrary_characters_give_only_real_dates_or_none(text):
         ("31.3.", date(2027, 3, 31)),
         ("15. Januar", date(2027, 1, 15)),
         ("Ende dieses Monats", date(2026, 12, 31)),
+        ("Ende des nächsten Monats", date(2027, 1, 31)),
+        ("15. des Folgemonats", date(2027, 1, 15)),
+        ("Ende des ersten Quartals", date(2027, 3, 31)),
         ("Jahresende", date(2026, 12, 31)),
     ],
 )
@@ -69,7 +72,7 @@ def test_date_without_a_year_needs_a_reference_date():
 
 
 @pytest.mark.parametrize(
-    "text", ["Az. 70203311/14.12.2026", "1.250,00 Euro", "Version 3.1.2.27", "04/05/2027"]
+    "text", ["Az. 70203311/14.12.2026", "1.250,00 Euro", "Version 3.1.2.27", "04/05/2027", "Weg 3, 72070 Ort"]
 )
 def test_other_numbers_and_ambiguous_dates_are_no_dates(text):
     assert parse_dates(text) == []

@@ -31,6 +31,9 @@ def test_end_date_survives_line_breaks_and_misread_characters(body):
         "Bitte geben Sie den Schlüssel zum 31.01.2027 zurück.",
         "Gegen die Kündigung können Sie bis zum 02.02.2027 klagen.",
         "Ihre Probezeit endet am 31.01.2027.",
+        "Die Kündigungsfrist beginnt am 15.01.2027.",
+        "Der Vertrag mit der Stadt endet am 31.03.2027.",
+        "Unser Vermieter hat uns zum 31.03.2027 gekündigt.",
         "Der Betriebsrat hat der Kündigung am 14.01.2027 zugestimmt.",
         "Grund der Kündigung ist die Schließung der Filiale zum 31.01.2027.",
     ],
@@ -48,6 +51,23 @@ def test_implausible_date_is_dropped(printed_date):
 
 def test_precautionary_date_does_not_replace_an_unreadable_main_date():
     assert read_facts("wir kündigen zum 38.02.2027, hilfsweise zum 31.03.2027.").effective_date is None
+
+
+def test_date_of_the_cause_is_no_end_date():
+    facts = read_facts("da ein Großabnehmer zum 31.03.2027 aussteigt, kündigen wir Ihnen fristgerecht.")
+
+    assert facts.effective_date is None
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "wir kündigen zum 13.01.2027, hilfsweise zum 31.03.2027.",
+        "wir kündigen fristlos. Ihr Vertrag endet am 13.01.2027. Hilfsweise kündigen wir zum 31.03.2027.",
+    ],
+)
+def test_end_of_the_immediate_dismissal_does_not_replace_the_fallback_date(body):
+    assert read_facts(body, subject="Fristlose Kündigung").effective_date == date(2027, 3, 31)
 
 
 def test_unusual_day_with_a_low_confidence_is_dropped():
