@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from dreiwochen.core.errors import DamagedFileError, FileTooLargeError
 
@@ -28,7 +28,7 @@ def decode_image(content: bytes, max_side: int) -> Image.Image:
         require_pixel_count(image.width * image.height)
         scale = min(1.0, max_side / max(image.size))
         image.draft("RGB", (max(1, round(image.width * scale)), max(1, round(image.height * scale))))
-        ImageOps.exif_transpose(image, in_place=True)
+        _apply_exif_orientation(image)
         image = _convert_to_rgb(image)
     except (OSError, SyntaxError, ValueError) as error:
         raise DamagedFileError("content is not a complete JPEG or PNG image") from error
@@ -41,6 +41,14 @@ def encode_jpeg(image: Image.Image, quality: int = 90) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=quality)
     return output.getvalue()
+
+
+def _apply_exif_orientation(image: Image.Image) -> None:
+    # exif_transpose serialises the other tags again, and raises if one of them is malformed.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -133,3 +133,14 @@ def test_failed_storage_write_gets_503_and_adds_no_page(context, employee, case_
 
     assert get_error(response) == (503, "storage_unavailable")
     assert len(employee.get(case_path).json()["pages"]) == 1
+
+
+def test_photo_with_a_malformed_exif_tag_is_still_turned_upright(employee, case_path):
+    exif = create_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Make] = "Phone"
+    # Renumbers Make as XResolution, so a tag that must be a fraction holds text.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    stored_image = upload_and_open(employee, case_path, create_image(size=(80, 60), exif=malformed_exif))
+
+    assert stored_image.size == (60, 80)
