@@ -1,5 +1,6 @@
 """Settings from the environment; .env.example describes each."""
 
+import re
 from pathlib import Path
 from typing import Literal, TypeVar
 
@@ -15,8 +16,8 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def normalise_scheme(cls, database_url: str) -> str:
-        """Accept the `postgres://` that hosting providers print; SQLAlchemy knows only `postgresql://`."""
-        return database_url.replace("postgres://", "postgresql://", 1)
+        """`postgresql://` is the only spelling that both SQLAlchemy and the event listener accept."""
+        return re.sub(r"^(postgres|postgresql\+psycopg)://", "postgresql://", database_url)
 
 
 class OperatorSettings(BaseSettings):
