@@ -5,6 +5,8 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
+from email_validator import validate_email
+
 from dreiwochen.core.errors import UnavailableError
 from dreiwochen.core.settings import SmtpSettings
 
@@ -60,7 +62,8 @@ class SmtpMailSender:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.sender
-        message["To"] = mail.to
+        # Not every relay supports SMTPUTF8, which only a local part outside ASCII needs.
+        message["To"] = validate_email(mail.to, check_deliverability=False).ascii_email or mail.to
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=parseaddr(self._settings.sender)[1].rpartition("@")[2])

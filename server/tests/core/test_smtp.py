@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from dev.smtp_server import run_smtp_server
@@ -20,6 +22,13 @@ def test_mail_arrives_with_its_umlauts():
     (message,) = server.messages
     assert (message["To"], message["Subject"]) == ("jana@example.com", "Ihr Code für Dreiwochen")
     assert message.get_content().strip() == "Grüße"
+
+
+def test_domain_with_an_umlaut_needs_no_smtputf8():
+    with run_smtp_server() as server:
+        create_sender(server, security="none").send_mail(replace(MAIL, to="jana@müller.example.com"))
+
+    assert server.messages[0]["To"] == "jana@xn--mller-kva.example.com"
 
 
 def test_default_sends_nothing_to_a_server_without_tls():
