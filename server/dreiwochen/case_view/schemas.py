@@ -59,7 +59,7 @@ class Handover(ApiModel):
     accepted_by_name: str | None
     closed_at: datetime | None
     outcome: Outcome | None
-    # The case that continues this one after a second handover.
+    # The case that continues this one after a second handover. The earlier firm gets None.
     successor_case_id: UUID | None
 
 

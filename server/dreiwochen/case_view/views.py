@@ -34,7 +34,7 @@ def get_case_view(session: Session, reader: Identity, case_id: UUID, today: date
     row = session.execute(_select_cases(reader).where(Case.id == case_id)).one_or_none()
     if row is None:
         raise NotFoundError(f"case {case_id} does not exist")
-    return _build_views(session, [row], today, locale)[0]
+    return _build_views(session, reader, [row], today, locale)[0]
 
 
 def list_case_views(
@@ -45,7 +45,7 @@ def list_case_views(
     rows, next_cursor = fetch_page(
         session, _select_cases(reader), sort_keys, cursor, limit, is_descending=True
     )
-    return CursorPage(items=_build_views(session, rows, today, locale), next_cursor=next_cursor)
+    return CursorPage(items=_build_views(session, reader, rows, today, locale), next_cursor=next_cursor)
 
 
 def _select_cases(reader: Identity) -> Select[*tuple[Any, ...]]:
@@ -66,16 +66,18 @@ def _select_cases(reader: Identity) -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_views(session: Session, rows: Sequence[CaseRow], today: date, locale: Locale) -> list[CaseView]:
+def _build_views(
+    session: Session, reader: Identity, rows: Sequence[CaseRow], today: date, locale: Locale
+) -> list[CaseView]:
     pages_by_case_id = defaultdict(list)
     for page in session.scalars(
         select(Page).where(Page.case_id.in_(row.Case.id for row in rows)).order_by(Page.position)
     ):
         pages_by_case_id[page.case_id].append(page)
-    return [_build_view(row, pages_by_case_id[row.Case.id], today, locale) for row in rows]
+    return [_build_view(reader, row, pages_by_case_id[row.Case.id], today, locale) for row in rows]
 
 
-def _build_view(row: CaseRow, pages: list[Page], today: date, locale: Locale) -> CaseView:
+def _build_view(reader: Identity, row: CaseRow, pages: list[Page], today: date, locale: Locale) -> CaseView:
     case: Case = row.Case
     analysis = row.Analysis if row.Analysis and row.Analysis.assessment else None
     facts = get_corrected_facts(case, analysis) if analysis else None
@@ -101,13 +103,13 @@ def _build_view(row: CaseRow, pages: list[Page], today: date, locale: Locale) ->
             CaseStep(**dict(step), is_done=step.code in case.completed_steps)
             for step in list_next_steps(get_rule_answers(case), facts, today, locale)
         ],
-        handover=_build_handover(case, row.firm_name, row.firm_count, today),
+        handover=_build_handover(reader, case, row.firm_name, row.firm_count, today),
         unread_count=row.unread_count,
     )
 
 
 def _build_handover(
-    case: Case, firm_name: str | None, firm_count: int | None, today: date
+    reader: Identity, case: Case, firm_name: str | None, firm_count: int | None, today: date
 ) -> Handover | None:
     if case.handed_over_at is None:
         return None
@@ -129,5 +131,5 @@ def _build_handover(
         accepted_by_name=case.accepted_by_name,
         closed_at=case.closed_at,
         outcome=case.outcome,
-        successor_case_id=case.successor_case_id,
+        successor_case_id=case.successor_case_id if reader.role == "employee" else None,
     )

@@ -113,6 +113,16 @@ class TestSecondHandover:
         assert get_item_ids(lawyer.get("/pool")) == []
         assert lawyer.post(f"/cases/{second_case['id']}/accept").status_code == 409
 
+    def test_first_case_names_its_successor_only_to_the_owner(
+        self, employee, lawyer, first_case_id, second_case
+    ):
+        successor_ids = [
+            reader.get(f"/cases/{first_case_id}").json()["handover"]["successorCaseId"]
+            for reader in (employee, lawyer)
+        ]
+
+        assert successor_ids == [second_case["id"], None]
+
     def test_is_offered_to_other_firms(self, scenario, second_case):
         assert get_item_ids(scenario.create_lawyer().get("/pool")) == [second_case["id"]]
 
