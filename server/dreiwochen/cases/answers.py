@@ -20,14 +20,15 @@ from dreiwochen.rules.filing_deadline import compute_filing_deadline
 ANSWER_FIELDS = set(CaseAnswers.model_fields)
 ONE_YEAR = relativedelta(years=1)
 LONGEST_SERVICE = relativedelta(years=70)
+PROTECTIONS_BY_STEP = {"pregnancy_notice": "pregnancy", "disability_notice": "severe_disability"}
 
 
 class ConsentRequiredError(ForbiddenError):
     code = "consent_required"
 
 
-def create_case(session: Session, context: Context, new_case: NewCase) -> Case:
-    """Create the case. A repeated request returns the existing case unchanged."""
+def create_case(session: Session, context: Context, new_case: NewCase) -> None:
+    """Create the case. A repeated request leaves the existing case unchanged."""
     if not has_required_consents(session):
         raise ConsentRequiredError("the terms and the disclaimer must be accepted first")
     is_created = session.scalar(
@@ -49,7 +50,6 @@ def create_case(session: Session, context: Context, new_case: NewCase) -> Case:
         if case.special_protections:
             _record_special_protection_consent(session, case, new_case.has_special_protection_consent)
         record_usage(session, "case", context.settings.cases_per_day)
-    return case
 
 
 def change_answers(session: Session, case: Case, changes: AnswerChanges, today: date) -> None:
@@ -64,6 +64,12 @@ def change_answers(session: Session, case: Case, changes: AnswerChanges, today: 
     for name, value in values.items():
         setattr(case, name, value)
     _validate_employment_start(case)
+    # Removing a protection withdraws the consent, and the done mark of its step would still reveal it.
+    case.completed_steps = [
+        step
+        for step in case.completed_steps
+        if step not in PROTECTIONS_BY_STEP or PROTECTIONS_BY_STEP[step] in case.special_protections
+    ]
 
 
 def get_rule_answers(case: Case) -> Answers:

@@ -78,3 +78,17 @@ def test_waiting_risk_after_a_handover_on_friday(today, deadline_date, firm_coun
     handed_over_at = datetime(2025, 3, 7, 12, tzinfo=UTC)
 
     assert is_waiting_risky(handed_over_at, deadline_date, firm_count, today) is expected
+
+
+def test_removed_protection_leaves_no_done_mark_in_the_database(scenario, employee, owner_connection):
+    case_id = scenario.create_analysed_case(
+        employee, specialProtections=["pregnancy", "severe_disability"], hasSpecialProtectionConsent=True
+    )
+    for code in ("pregnancy_notice", "disability_notice"):
+        set_step(employee, case_id, code, True)
+
+    employee.patch(f"/cases/{case_id}", json={"specialProtections": ["severe_disability"]})
+
+    assert owner_connection.execute("SELECT completed_steps FROM cases").fetchone() == (
+        ["disability_notice"],
+    )
