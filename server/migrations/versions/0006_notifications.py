@@ -51,7 +51,10 @@ CREATE FUNCTION list_operator_ids() RETURNS uuid[] LANGUAGE sql STABLE
 CREATE FUNCTION delete_notifications() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    DELETE FROM notifications WHERE subject_id = OLD.id OR recipient_id = OLD.id;
+    DELETE FROM notifications WHERE subject_id = OLD.id;
+    IF TG_TABLE_NAME = 'users' THEN
+        DELETE FROM notifications WHERE recipient_id = OLD.id;
+    END IF;
     RETURN NULL;
 END $$;
 CREATE TRIGGER delete_notifications AFTER DELETE ON cases

@@ -4,6 +4,7 @@ import pytest
 
 from dreiwochen.admin.services.firms import set_firm_revocation
 from dreiwochen.admin.services.lawyers import set_lawyer_revocation, verify_credential
+from tests.support.scenario import DEFAULT_ANSWERS
 
 
 def test_new_case_is_announced_only_in_its_region(scenario, employee, lawyer, mailbox):
@@ -163,3 +164,13 @@ def test_recipient_can_turn_mail_off(scenario, employee, lawyer, mailbox):
     scenario.create_pooled_case(employee)
 
     assert mailbox.deliver_mails() == []
+
+
+def test_deleting_a_case_with_the_id_of_a_user_keeps_that_users_mail(scenario, employee, lawyer, mailbox):
+    scenario.create_pooled_case(employee)
+    case_id = str(lawyer.identity.user_id)
+    employee.post("/cases", json={"id": case_id, **DEFAULT_ANSWERS}).raise_for_status()
+
+    employee.delete(f"/cases/{case_id}").raise_for_status()
+
+    assert mailbox.deliver_recipients() == [lawyer.email]
