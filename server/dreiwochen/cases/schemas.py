@@ -1,17 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from dreiwochen.core.schemas import ApiModel, SingleLineText
-from dreiwochen.rules.answers import EmployerSize, MonthlyGross, SpecialProtection, YesNoUnknown
+from dreiwochen.rules.answers import EmployerSize, MonthlyGross, SpecialProtections, YesNoUnknown
 from dreiwochen.rules.dates import CalendarDate
 
 MAX_EMPLOYER_NAME_LENGTH = 200
 
 EmployerName = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_EMPLOYER_NAME_LENGTH)]
 Age = Annotated[int, Field(ge=14, le=100)]
-SpecialProtections = Annotated[list[SpecialProtection], AfterValidator(lambda items: sorted(set(items)))]
 
 
 class OptionalAnswers(ApiModel):

@@ -1,6 +1,7 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from pydantic import Field
 
 from dreiwochen.accounts import consents, email_change, profile
 from dreiwochen.accounts.schemas import Account, AccountChanges, EmailAddress, OneTimeCode
@@ -18,7 +19,7 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 
 class ConsentRequest(ApiModel):
-    kinds: list[Literal["terms", "disclaimer"]]
+    kinds: list[Literal["terms", "disclaimer"]] = Field(max_length=2)
 
 
 class EmailChangeRequest(ApiModel):

@@ -1,7 +1,7 @@
 """What the employee enters in the form. An omitted answer is unknown."""
 
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 
@@ -13,15 +13,23 @@ SpecialProtection = Literal[
     "pregnancy", "parental_leave", "care_leave", "severe_disability", "works_council_member", "apprentice"
 ]
 
+CENT = Decimal("0.01")
 
-def _reject_ambiguous_amount(amount: Decimal) -> Decimal:
-    """Reject "4.200", which is 4200 in German notation and 4.2 in JSON."""
+
+def _normalise_amount(amount: Decimal) -> Decimal:
+    """Return `amount` with two decimals. Reject "4.200", which is 4200 in German and 4.2 in JSON."""
     if int(amount.as_tuple().exponent) < -2:
         raise ValueError(f"expected at most 2 decimal places and no thousands separator, got {amount}")
-    return amount
+    return amount.quantize(CENT)
 
 
-MonthlyGross = Annotated[Decimal, Field(ge=0, le=100_000), AfterValidator(_reject_ambiguous_amount)]
+MonthlyGross = Annotated[Decimal, Field(ge=0, le=100_000), AfterValidator(_normalise_amount)]
+# Distinct and sorted, so that equal selections compare equal.
+SpecialProtections = Annotated[
+    list[SpecialProtection],
+    Field(max_length=len(get_args(SpecialProtection))),
+    AfterValidator(lambda items: sorted(set(items))),
+]
 
 
 class Answers(BaseModel):

@@ -2,7 +2,7 @@
 
 from decimal import ROUND_HALF_UP, Decimal
 
-_CENT = Decimal("0.01")
+from dreiwochen.rules.answers import CENT
 
 
 def compute_severance_years(service_months: int) -> int:
@@ -19,4 +19,4 @@ def compute_severance_range(
     maximum = monthly_gross * compute_severance_years(service_months)
     if maximum == 0:
         return None, None
-    return (maximum / 2).quantize(_CENT, ROUND_HALF_UP), maximum.quantize(_CENT, ROUND_HALF_UP)
+    return (maximum / 2).quantize(CENT, ROUND_HALF_UP), maximum.quantize(CENT, ROUND_HALF_UP)

@@ -33,12 +33,17 @@ def test_today_is_the_date_in_berlin(context, employee):
         ("monthlyGross", "100000.01", "out_of_range"),
         ("monthlyGross", "-1", "out_of_range"),
         ("monthlyGross", "4.200", "invalid"),
+        ("specialProtections", ["unknown"] * 1000, "too_long"),
         ("age", 7, "out_of_range"),
         ("employerName", "x" * 201, "too_long"),
     ],
 )
 def test_invalid_answer_names_its_field(employee, field, value, expected_code):
     assert get_field_errors(create_case(employee, **{field: value})) == {field: expected_code}
+
+
+def test_salary_with_an_exponent_beyond_the_database_is_stored_in_cents(employee):
+    assert create_case(employee, monthlyGross="0e99999999999").json()["monthlyGross"] == "0.00"
 
 
 def test_letter_received_a_year_ago_is_accepted(employee):

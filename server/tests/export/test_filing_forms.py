@@ -78,3 +78,8 @@ def test_unusable_value_raises_a_field_error(kind, values, expected_field, expec
 def test_form_refuses_a_value_outside_its_limits(kind, values, expected_type):
     with pytest.raises(ValidationError, match=expected_type):
         build_form(kind, **values)
+
+
+def test_salary_with_a_thousands_separator_is_refused():
+    with pytest.raises(ValidationError, match="thousands separator"):
+        build_form("claim", monthly_gross="4.200")

@@ -1,14 +1,13 @@
 """What the employee confirms for each document. A document states nothing that is not in its form."""
 
 from datetime import date
-from decimal import Decimal
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from dreiwochen.core.schemas import ApiModel, SingleLineText
 from dreiwochen.export.pdf.letter import Address
-from dreiwochen.rules.answers import EmployerSize, SpecialProtection, YesNoUnknown
+from dreiwochen.rules.answers import EmployerSize, MonthlyGross, SpecialProtections, YesNoUnknown
 from dreiwochen.rules.facts import DismissalKind
 
 FilingKind = Literal["claim", "authority_rejection", "pregnancy_notice", "disability_notice"]
@@ -22,12 +21,6 @@ Street = Annotated[SingleLineText, Field(min_length=1, max_length=100)]
 Postcode = Annotated[SingleLineText, Field(min_length=1, max_length=10)]
 City = Annotated[SingleLineText, Field(min_length=1, max_length=60)]
 CalendarDate = Annotated[date, Field(ge=date(1940, 1, 1), le=date(2099, 12, 31))]
-MonthlyGross = Annotated[Decimal, Field(ge=0, le=10_000_000, decimal_places=2)]
-SpecialProtections = Annotated[
-    tuple[SpecialProtection, ...],
-    Field(max_length=6),
-    AfterValidator(lambda items: tuple(dict.fromkeys(items))),
-]
 
 
 class BaseFilingForm(ApiModel):
@@ -73,7 +66,7 @@ class ClaimForm(BaseFilingForm):
     employer_size: EmployerSize | None = None
     works_council: YesNoUnknown = "unknown"
 
-    special_protections: SpecialProtections = ()
+    special_protections: SpecialProtections = []  # noqa: RUF012
     official_consent_mentioned: bool = False
     is_signed_original_missing: bool = False
     # The date of the rejection under § 174 BGB; None unless the employee sent one.
