@@ -31,7 +31,7 @@ export class ApiError extends Error {
 
   /** Whether the same request may succeed later without any change. */
   get isTransient(): boolean {
-    return this.code === 'network' || (this.status ?? 0) >= 500;
+    return this.code === 'network' || this.status === 408 || (this.status ?? 0) >= 500;
   }
 }
 

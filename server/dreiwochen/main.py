@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from dreiwochen.admin.app import create_console
 from dreiwochen.admin.pages import CONSOLE_PATH
@@ -29,9 +28,10 @@ from dreiwochen.routers import (
     pages,
     reports,
 )
+from dreiwochen.routers.body_limit import BodyLimitMiddleware
 from dreiwochen.routers.errors import ErrorResponse, add_error_handlers
-from dreiwochen.routers.files import MAX_CONCURRENT_UPLOADS, MAX_UPLOAD_BODY_BYTES
 from dreiwochen.routers.headers import PrivateResponseMiddleware
+from dreiwochen.routers.uploads import UploadSlots
 
 ROUTERS = (
     health.router,
@@ -64,12 +64,12 @@ def create_app(context: Context) -> FastAPI:
     )
     app.state.context = context
     app.state.event_bus = EventBus(context.settings.database_url)
-    app.state.upload_slots = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
+    app.state.upload_slots = UploadSlots()
     for router in ROUTERS:
         app.include_router(router)
     app.mount(CONSOLE_PATH, create_console(context))
     add_error_handlers(app)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_UPLOAD_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(PrivateResponseMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -7,7 +7,6 @@ from fastapi import Depends, FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.staticfiles import StaticFiles
 from starlette.exceptions import HTTPException
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import Scope
 
 from dreiwochen.admin.pages import Page, redirect_to
@@ -20,7 +19,6 @@ from dreiwochen.routers.dependencies import get_locale
 from dreiwochen.routers.errors import DATABASE_OUTAGES
 
 ROUTERS = (sign_in.router, overview.router, firms.router, invites.router, lawyers.router, reports.router)
-MAX_BODY_BYTES = 2**16
 
 # Forms show their own errors, so an invalid parameter can only come from a wrong address.
 ERROR_PAGES: dict[type[Exception], tuple[int, str]] = {
@@ -57,7 +55,6 @@ def create_console(context: Context) -> FastAPI:
     console.add_exception_handler(UnauthorizedError, _redirect_to_sign_in)
     for error_type in ERROR_PAGES:
         console.add_exception_handler(error_type, _render_error_page)
-    console.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     return console
 
 

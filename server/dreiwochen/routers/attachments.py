@@ -9,12 +9,8 @@ from dreiwochen.documents import attachments
 from dreiwochen.documents.schemas import AttachmentInfo
 from dreiwochen.documents.storage_names import FileVariant
 from dreiwochen.routers.dependencies import AppContext, CurrentEmployee, CurrentParty, Cursor, PageLimit
-from dreiwochen.routers.files import (
-    UPLOAD_OPENAPI,
-    UploadedFile,
-    create_download_response,
-    describe_file_response,
-)
+from dreiwochen.routers.downloads import create_download_response, describe_file_response
+from dreiwochen.routers.uploads import UPLOAD_OPENAPI, UploadedFile
 
 router = APIRouter(prefix="/cases/{case_id}/attachments", tags=["attachments"])
 

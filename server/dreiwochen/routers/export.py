@@ -10,7 +10,11 @@ from dreiwochen.export.case_archive import iterate_case_entries
 from dreiwochen.export.case_file import load_case_file
 from dreiwochen.export.case_summary import get_case_title, render_case_summary
 from dreiwochen.routers.dependencies import AppContext, CurrentParty, RequestLocale
-from dreiwochen.routers.files import create_download_headers, create_download_response, describe_file_response
+from dreiwochen.routers.downloads import (
+    create_download_headers,
+    create_download_response,
+    describe_file_response,
+)
 
 PDF_TYPE = "application/pdf"
 ZIP_TYPE = "application/zip"

@@ -9,7 +9,8 @@ from dreiwochen.documents.schemas import PageInfo
 from dreiwochen.documents.storage_names import FileVariant
 from dreiwochen.letter.reading import MAX_PAGE_COUNT
 from dreiwochen.routers.dependencies import AppContext, CurrentEmployee, CurrentParty
-from dreiwochen.routers.files import UPLOAD_OPENAPI, UploadedFile, describe_file_response
+from dreiwochen.routers.downloads import describe_file_response
+from dreiwochen.routers.uploads import UPLOAD_OPENAPI, UploadedFile
 
 router = APIRouter(prefix="/cases/{case_id}", tags=["pages"])
 
