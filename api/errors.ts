@@ -58,8 +58,11 @@ export function toApiError(error: unknown): ApiError {
   const { status, data } = error.response;
   if (typeof data?.code !== 'string') return createStatusError(status);
   const { code, message, fieldErrors = [] }: ErrorResponse = data;
-  const codesByField = Object.fromEntries(fieldErrors.map((item) => [item.field, item.code]));
-  return new ApiError(code, message, { status, fieldErrors: codesByField });
+  // `satisfies` fails the type check if the server has a code without a sentence in locales/.
+  const codesByField = Object.fromEntries(
+    fieldErrors.map((item) => [item.field, item.code satisfies ErrorCode]),
+  );
+  return new ApiError(code satisfies ErrorCode, message, { status, fieldErrors: codesByField });
 }
 
 /** The rejection handler of a background request that the next synchronisation repeats anyway. */

@@ -116,7 +116,7 @@ describe('sending', () => {
   test('a rejected message says why and can be sent again', async () => {
     await openChat();
     sendText('Hello');
-    const error = { code: 'too_many_messages', message: '', fieldErrors: [] };
+    const error = { code: 'too_many_messages' as const, message: '', fieldErrors: [] };
     await act(async () =>
       app.server.emit({ event: 'message:rejected', id: app.listSentMessages()[0].id, error }),
     );

@@ -4,6 +4,7 @@ export const errors = {
   already_taken: 'Schon vergeben. Jemand war schneller, oder der Fall wurde zurückgezogen.',
   attachment_file_missing:
     'Diese Datei ist nicht mehr auf dem Telefon. Bitte hängen Sie sie erneut an.',
+  bad_request: 'Die Anfrage ist fehlgeschlagen. Bitte aktualisieren Sie die App.',
   camera_denied:
     'Die Kamera ist gesperrt. Erlauben Sie sie in den Einstellungen Ihres Telefons, oder wählen Sie ein Foto.',
   case_deleted: 'Dieser Fall wurde gelöscht.',
@@ -18,6 +19,7 @@ export const errors = {
     'Sie sind das letzte geprüfte Mitglied Ihrer Kanzlei. Bitte schließen Sie zuerst deren offene Fälle.',
   forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
   image_too_large: 'Das Bild ist zu groß. Bitte wählen Sie eine kleinere Auflösung.',
+  internal_error: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',
   invalid_code:
     'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn, oder fordern Sie einen neuen an.',
   invalid_input: 'Bitte prüfen Sie Ihre Angaben.',
@@ -49,6 +51,7 @@ export const errors = {
   unavailable: 'Der Dienst ist gerade gestört. Bitte versuchen Sie es gleich noch einmal.',
   unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es noch einmal.',
   unsupported_file_type: 'Dieser Dateityp geht nicht. Bitte wählen Sie ein PDF, JPEG oder PNG.',
+  upload_interrupted: 'Das Hochladen wurde unterbrochen. Bitte prüfen Sie Ihre Verbindung.',
   verification_required: 'Ihr Konto muss erst geprüft und freigeschaltet werden.',
 
   // Fields

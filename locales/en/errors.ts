@@ -4,6 +4,7 @@ export const errors: typeof de.errors = {
   // Requests
   already_taken: 'Already taken. Someone else was first, or the case was withdrawn.',
   attachment_file_missing: 'This file is no longer on the phone. Please attach it again.',
+  bad_request: 'The request failed. Please update the app.',
   camera_denied: 'The camera is blocked. Allow it in your phone’s settings, or choose a photo.',
   case_deleted: 'This case was deleted.',
   chat_closed: 'This chat doesn’t take new messages.',
@@ -17,6 +18,7 @@ export const errors: typeof de.errors = {
     'You are the last verified member of your firm. Please close its open cases first.',
   forbidden: 'Your account isn’t allowed to do that.',
   image_too_large: 'The picture is too large. Please choose a lower resolution.',
+  internal_error: 'Something went wrong on our side. Please try again.',
   invalid_code: 'The code is wrong or has expired. Check it, or ask for a new one.',
   invalid_input: 'Please check what you entered.',
   invalid_invite: 'This law firm code is invalid, has expired or was already used.',
@@ -40,6 +42,7 @@ export const errors: typeof de.errors = {
   unavailable: 'The service is having trouble. Please try again in a moment.',
   unknown: 'Something went wrong. Please try again.',
   unsupported_file_type: 'This file type won’t work. Please choose a PDF, JPEG or PNG.',
+  upload_interrupted: 'The upload was interrupted. Please check your connection.',
   verification_required: 'Your account has to be verified first.',
 
   // Fields

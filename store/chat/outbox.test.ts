@@ -90,7 +90,7 @@ test('a failed message that the server had stored leaves the outbox on the next 
 test.each([
   ['chat_closed', false],
   ['too_many_messages', true],
-])('a rejection with %s has isRetryable %p', async (code, isRetryable) => {
+] as const)('a rejection with %s has isRetryable %p', async (code, isRetryable) => {
   const delivery = sendText();
 
   const error = { code, message: '', fieldErrors: [] };

@@ -17,10 +17,6 @@ class EmailInUseError(ConflictError):
     code = "email_in_use"
 
 
-class NoOperatorError(ForbiddenError):
-    code = "no_operator"
-
-
 def request_sign_in_code(
     context: Context, email: str, invite_code: str | None, locale: Locale, client_address: str
 ) -> None:
@@ -47,7 +43,7 @@ def sign_in_operator(context: Context, email: str, code: str) -> Identity:
     with context.database.open_service_session("app_auth") as session:
         user = find_user(session, email)
         if user is None or user.role != "admin":
-            raise NoOperatorError("the address belongs to no operator")
+            raise ForbiddenError("the address belongs to no operator")
         return create_session(session, user)
 
 

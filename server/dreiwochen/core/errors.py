@@ -2,40 +2,42 @@
 
 from typing import ClassVar
 
+from dreiwochen.core.error_codes import ErrorCode, FieldErrorCode
+
 
 class ApplicationError(Exception):
     status_code: ClassVar[int]
-    code: ClassVar[str]
+    code: ClassVar[ErrorCode]
 
 
 class UnauthorizedError(ApplicationError):
     status_code = 401
-    code = "unauthorized"
+    code: ClassVar[ErrorCode] = "unauthorized"
 
 
 class ForbiddenError(ApplicationError):
     status_code = 403
-    code = "forbidden"
+    code: ClassVar[ErrorCode] = "forbidden"
 
 
 class NotFoundError(ApplicationError):
     status_code = 404
-    code = "not_found"
+    code: ClassVar[ErrorCode] = "not_found"
 
 
 class ConflictError(ApplicationError):
     status_code = 409
-    code = "invalid_state"
+    code: ClassVar[ErrorCode] = "invalid_state"
 
 
 class FileTooLargeError(ApplicationError):
     status_code = 413
-    code = "file_too_large"
+    code: ClassVar[ErrorCode] = "file_too_large"
 
 
 class UnsupportedFileError(ApplicationError):
     status_code = 415
-    code = "unsupported_file_type"
+    code: ClassVar[ErrorCode] = "unsupported_file_type"
 
 
 class DamagedFileError(UnsupportedFileError):
@@ -44,9 +46,9 @@ class DamagedFileError(UnsupportedFileError):
 
 class InvalidFieldError(ApplicationError):
     status_code = 422
-    code = "invalid_input"
+    code: ClassVar[ErrorCode] = "invalid_input"
 
-    def __init__(self, field: str, field_code: str, message: str) -> None:
+    def __init__(self, field: str, field_code: FieldErrorCode, message: str) -> None:
         super().__init__(message)
         self.field = field
         self.field_code = field_code
@@ -54,9 +56,9 @@ class InvalidFieldError(ApplicationError):
 
 class LimitReachedError(ApplicationError):
     status_code = 429
-    code = "too_many_requests"
+    code: ClassVar[ErrorCode] = "too_many_requests"
 
 
 class UnavailableError(ApplicationError):
     status_code = 503
-    code = "unavailable"
+    code: ClassVar[ErrorCode] = "unavailable"

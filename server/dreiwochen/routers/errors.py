@@ -11,12 +11,13 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from dreiwochen.core.error_codes import ErrorCode, FieldErrorCode
 from dreiwochen.core.errors import ApplicationError, InvalidFieldError, UnavailableError
 from dreiwochen.core.schemas import ApiModel
 
 DATABASE_OUTAGES = (OperationalError, PoolTimeoutError)
 
-FIELD_CODES_BY_PYDANTIC_TYPE = {
+FIELD_CODES_BY_PYDANTIC_TYPE: dict[str, FieldErrorCode] = {
     "missing": "required",
     "string_too_short": "required",
     "too_short": "required",
@@ -25,19 +26,19 @@ FIELD_CODES_BY_PYDANTIC_TYPE = {
     "greater_than_equal": "out_of_range",
     "less_than_equal": "out_of_range",
 }
-CODES_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "file_too_large"}
+CODES_BY_STATUS: dict[int, ErrorCode] = {404: "not_found", 413: "file_too_large"}
 
 logger = structlog.get_logger()
 
 
 class FieldError(ApiModel):
     field: str
-    code: str
+    code: FieldErrorCode
     message: str
 
 
 class ErrorResponse(ApiModel):
-    code: str
+    code: ErrorCode
     message: str
     field_errors: list[FieldError] = []  # noqa: RUF012
 

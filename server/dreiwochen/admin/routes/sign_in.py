@@ -7,7 +7,7 @@ from dreiwochen.accounts.codes import CodeLimitError, InvalidCodeError
 from dreiwochen.accounts.profile import update_account
 from dreiwochen.accounts.schemas import AccountChanges
 from dreiwochen.accounts.sessions import encode_token, end_session
-from dreiwochen.accounts.sign_in import NoOperatorError, request_sign_in_code, sign_in_operator
+from dreiwochen.accounts.sign_in import request_sign_in_code, sign_in_operator
 from dreiwochen.admin.forms import AddressForm, CodeForm, describe_errors
 from dreiwochen.admin.pages import Page, PublicPage, redirect_to
 from dreiwochen.admin.security import (
@@ -18,7 +18,7 @@ from dreiwochen.admin.security import (
     set_cookie,
 )
 from dreiwochen.admin.texts import translate
-from dreiwochen.core.errors import ApplicationError
+from dreiwochen.core.errors import ApplicationError, ForbiddenError
 from dreiwochen.core.locale import Locale
 from dreiwochen.core.mail import MailUnavailableError
 from dreiwochen.routers.dependencies import AppContext, ClientAddress
@@ -55,7 +55,7 @@ def verify_code(values: FormValues, page: PublicPage, context: AppContext) -> Re
         return page.render("code.html", 422, values=values, errors=describe_errors(error, page.locale))
     except InvalidCodeError as error:
         return _render_refusal(page, "code.html", values, "code", error)
-    except NoOperatorError as error:
+    except ForbiddenError as error:
         return _render_refusal(page, "sign_in.html", values, "email", error)
     response = redirect_to("/")
     set_cookie(response, SESSION_COOKIE, encode_token(context.settings, operator), SESSION_COOKIE_LIFETIME)

@@ -70,7 +70,7 @@ COMMON_TEXTS = {
         "“{entry}” is not a region. Enter two digits such as 04, or an ascending range such as 20-22.",
     ),
     "error.invalid_code": Text("Der Code ist falsch oder abgelaufen.", "The code is wrong or has expired."),
-    "error.no_operator": Text(
+    "error.forbidden": Text(
         "Diese Adresse hat keinen Zugang zur Konsole.", "This address has no access to the console."
     ),
     "error.too_many_code_requests": Text(

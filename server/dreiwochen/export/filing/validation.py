@@ -4,6 +4,7 @@ from datetime import date
 
 from pydantic.alias_generators import to_camel
 
+from dreiwochen.core.error_codes import FieldErrorCode
 from dreiwochen.core.errors import InvalidFieldError
 from dreiwochen.export.filing.forms import ClaimForm, FilingForm, PregnancyNoticeForm
 from dreiwochen.export.pdf.fonts import find_unsupported_characters
@@ -44,5 +45,5 @@ def _validate_maternity_date(form: PregnancyNoticeForm) -> None:
         raise _create_error("maternity_date", "after_receipt", "must not be after received_date")
 
 
-def _create_error(field_name: str, field_code: str, reason: str) -> InvalidFieldError:
+def _create_error(field_name: str, field_code: FieldErrorCode, reason: str) -> InvalidFieldError:
     return InvalidFieldError(to_camel(field_name), field_code, f"{field_name} {reason}")
