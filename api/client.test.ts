@@ -41,6 +41,13 @@ test('an unreachable server is a transient network error', async () => {
   });
 });
 
+test('an interrupted upload is transient', async () => {
+  const { client, server } = createTestApi();
+  server.on('GET /account', () => new FakeFailure(408, { code: 'upload_interrupted' }));
+
+  await expect(getAccount({ client })).rejects.toMatchObject({ isTransient: true });
+});
+
 test("the server's code and field errors are kept", async () => {
   const { client, server } = createTestApi();
   const body = { code: 'invalid_input', fieldErrors: [{ field: 'age', code: 'out_of_range' }] };
