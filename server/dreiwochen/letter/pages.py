@@ -1,6 +1,5 @@
 """Reads the text of each page of a letter."""
 
-import os
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 
@@ -12,19 +11,19 @@ from dreiwochen.core.pdf import extract_pdf_words, render_pdf_page
 from dreiwochen.letter.imaging.recognition import RecognizedPage, recognize_page
 from dreiwochen.letter.reading import PageSource
 
-MAX_PHOTO_SIDE = 3000
+MAX_PHOTO_SIDE = 2600
 # About 200 dpi for A4.
 PDF_PAGE_SIDE = 2340
-# Bounds the memory of one letter.
-MAX_PARALLEL_PAGE_COUNT = 3
+MAX_PARALLEL_PAGE_COUNT = 2
 
 # Pages run in parallel; OpenCV's own threads would only compete with them.
 cv2.setNumThreads(1)
+# One pool for all letters bounds the memory of the process, at about 150 MB a page.
+_executor = ThreadPoolExecutor(MAX_PARALLEL_PAGE_COUNT)
 
 
 def read_pages(sources: Sequence[PageSource]) -> list[RecognizedPage]:
-    with ThreadPoolExecutor(min(MAX_PARALLEL_PAGE_COUNT, os.cpu_count() or 1)) as executor:
-        return list(executor.map(_read_page, sources))
+    return list(_executor.map(_read_page, sources))
 
 
 def _read_page(source: PageSource) -> RecognizedPage:

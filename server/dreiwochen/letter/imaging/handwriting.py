@@ -8,8 +8,8 @@ from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel
 # Capital height of the letter's print in the images that this module receives.
 CAP_HEIGHT = 20
 MIN_SIGNATURE_HEIGHT = 1.45 * CAP_HEIGHT
-MIN_SIGNATURE_WIDTH = 2.6 * CAP_HEIGHT
-MAX_STROKE_WIDTH = 0.42 * CAP_HEIGHT
+MIN_SIGNATURE_WIDTH = 2.8 * CAP_HEIGHT
+MAX_STROKE_WIDTH = 0.5 * CAP_HEIGHT
 MIN_WINDING_LENGTH = 1.5 * CAP_HEIGHT
 
 
@@ -30,7 +30,9 @@ def find_pen_strokes(ink: ByteImage, print_mask: ByteImage) -> ByteImage | None:
     if winding_length < MIN_WINDING_LENGTH or heights[pen_labels].max() < MIN_SIGNATURE_HEIGHT:
         return None
     strokes = np.where(np.isin(labels, pen_labels), mask, 0)
-    return strokes if cv2.boundingRect(strokes)[2] > MIN_SIGNATURE_WIDTH else None
+    # Measured along its own axes, a tilted printed word is no taller than a level one.
+    short_side, long_side = sorted(cv2.minAreaRect(cv2.findNonZero(strokes))[1])
+    return strokes if short_side > MIN_SIGNATURE_HEIGHT and long_side > MIN_SIGNATURE_WIDTH else None
 
 
 def _binarize_strokes(ink: ByteImage) -> ByteImage:

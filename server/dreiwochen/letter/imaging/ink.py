@@ -33,7 +33,7 @@ def binarize_ink(ink: ByteImage, min_threshold: float = 0) -> ByteImage:
     peak = cv2.blur(cv2.dilate(smooth[::2, ::2], create_kernel(9)), (5, 5))
     noise = cv2.blur(cv2.erode(resize_by(smooth, 1 / 8), create_kernel(9)), (7, 7))
     noise_limit = resize_like(cv2.convertScaleAbs(noise, alpha=NOISE_FACTOR, beta=MIN_CONTRAST), peak)
-    threshold = cv2.max(cv2.convertScaleAbs(peak, alpha=0.55), noise_limit)
+    threshold = cv2.max(cv2.convertScaleAbs(peak, alpha=0.5), noise_limit)
     threshold = np.maximum(threshold, np.uint8(min_threshold))
     return cv2.compare(smooth, resize_like(threshold, smooth), cv2.CMP_GT)
 

@@ -7,17 +7,16 @@ from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel, resize_by
 from dreiwochen.letter.imaging.transcript import Transcript
 from dreiwochen.letter.reading import PageProblem
 
-MIN_SURE_SHARE = 0.35
-MIN_SURE_CHARACTER_COUNT = 25
+# A page is legible if it reaches one of these pairs of sure characters and sure share. The share alone
+# would accept a blurred page for its large letterhead, and refuse a sharp one for the clutter around it.
+LEGIBLE_MINIMUMS = ((25, 0.6), (100, 0.35), (300, 0.2))
 MIN_BRIGHTNESS = 60
 MIN_LINE_COUNT = 3
 
 
 def find_page_problem(gray: ByteImage, transcript: Transcript) -> PageProblem | None:
-    if (
-        transcript.sure_share >= MIN_SURE_SHARE
-        and transcript.sure_character_count >= MIN_SURE_CHARACTER_COUNT
-    ):
+    count, share = transcript.sure_character_count, transcript.sure_share
+    if any(count >= min_count and share >= min_share for min_count, min_share in LEGIBLE_MINIMUMS):
         return "cut_off" if _is_cut_off(transcript) else None
     thumbnail = resize_by(gray, min(1, 600 / max(gray.shape)))
     if np.percentile(thumbnail, 95) < MIN_BRIGHTNESS:

@@ -40,7 +40,7 @@ class LineTrack:
 
     def find_cut_ends(self, geometry: PageGeometry) -> tuple[bool, bool]:
         """Return whether the line's start and its end touch the border of the source image."""
-        margin = 0.5 * self.cap_height
+        margin = 0.3 * self.cap_height
         start, end = (self.xs[0] - margin, self.ys[0] - margin), (self.xs[-1] + margin, self.ys[-1] - margin)
         return not geometry.is_inside_source(start), not geometry.is_inside_source(end)
 
@@ -82,7 +82,7 @@ def _group_components(statistics: IndexArray, shape: tuple[int, ...]) -> tuple[I
     members = np.flatnonzero(is_character)
     middles = tops + heights // 2
     reaches = np.minimum(1.1 * heights, 0.4 * heights + 1.2 * size)
-    half_bands = np.maximum(1, 0.17 * heights).astype(int)
+    half_bands = np.maximum(2, 0.17 * heights).astype(int)
     corners = np.column_stack(
         [lefts - reaches, middles - half_bands, lefts + widths + reaches, middles + half_bands]
     )

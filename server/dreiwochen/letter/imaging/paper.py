@@ -37,7 +37,7 @@ def find_paper(gray: ByteImage, ink: ByteImage) -> PaperMasks:
     likely = [_fill_hull(compress(areas, levels >= share * levels.max())) for share in (0.75, 0.3)]
     possible = _fill_hull(areas)
     # What lies outside is dropped only if it is rough throughout; paper shows between lines of print.
-    is_table = not possible.all() and np.percentile(roughness[possible == 0], 25) > 2 * noise + 3
+    is_table = not possible.all() and np.percentile(roughness[possible == 0], 25) > 1.5 * noise + 2
     return PaperMasks(
         resize_like(possible, gray) if is_table else everything, [resize_like(mask, gray) for mask in likely]
     )

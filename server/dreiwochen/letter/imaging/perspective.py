@@ -64,7 +64,7 @@ def _fit_line_slopes(
 def _fit_stem_slants(glyphs: Glyphs, homography: FloatArray) -> tuple[float, float]:
     """Return the slant and convergence for which stems run along dx/dy = slant + convergence * x."""
     slants = np.linspace(-0.6, 0.6, 41)
-    centers = transform_points(glyphs.centers, np.linalg.inv(homography))[:: len(glyphs.centers) // 400 + 1]
+    centers = transform_points(glyphs.centers, np.linalg.inv(homography))[:: len(glyphs.centers) // 300 + 1]
     columns, rows = np.linspace(-1, 1, 21) * glyphs.size, np.linspace(-0.6, 0.6, 7) * glyphs.size
     offsets = np.stack(
         np.broadcast_arrays(columns + slants[:, None, None] * rows[:, None], rows[:, None]), -1

@@ -1,5 +1,6 @@
 """Turns one page image into lines of words."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -20,13 +21,16 @@ from dreiwochen.letter.imaging.reading_order import sort_lines
 from dreiwochen.letter.imaging.strips import Strip, cut_strip, select_printed_strips
 from dreiwochen.letter.imaging.text_layer import read_strips_with_text_layer
 from dreiwochen.letter.imaging.transcript import LineReading, Transcript, read_strips
-from dreiwochen.letter.layout import Line, TextPage
+from dreiwochen.letter.layout import Line, TextPage, Word
 from dreiwochen.letter.reading import PageProblem
 
 # Larger print, as in a close-up, is reduced first.
 MAX_GLYPH_SIZE = 26
 # Below this sure share the ascenders may have misled, as in a text in capitals, and the page is turned over.
 MIN_SHARE_FOR_UPRIGHT = 0.3
+MIN_CONFIDENCES_BY_LENGTH = (100, 100, 90, 65, 35)
+# What Tesseract makes of the remains of a fold or a rule.
+STRAY_MARK = re.compile(r"[—_~.'‘\"]+")
 
 
 @dataclass(frozen=True)
@@ -44,7 +48,7 @@ def recognize_page(gray: ByteImage, pdf_words: Sequence[PdfWord] = ()) -> Recogn
     if problem is None:
         transcript = verify_dates(transcript)
     geometry = transcript.geometry
-    lines = [_convert_line(line, geometry) for line in transcript.lines if _holds_text(line)]
+    lines = [_convert_line(line, geometry) for line in transcript.lines if any(map(_is_text, line.words))]
     text = TextPage(sort_lines(lines), geometry.width, geometry.height)
     return RecognizedPage(text, geometry, transcript.ink, problem)
 
@@ -78,19 +82,16 @@ def _cut_strips(ink: ByteImage, glyphs: Glyphs, geometry: PageGeometry) -> list[
     return select_printed_strips([cut_strip(ink, geometry, track) for track in tracks])
 
 
-def _holds_text(line: LineReading) -> bool:
-    """Tesseract reads any mark as something, but without confidence and rarely with digits."""
-    return any(
-        (word.confidence > 40 and sum(map(str.isalnum, word.text)) >= 2)
-        or sum(map(str.isdigit, word.text)) >= 4
-        for word in line.words
-    )
+def _is_text(word: Word) -> bool:
+    """Tesseract reads any mark as a few letters, so the shorter a word, the more confidence it needs."""
+    length = min(sum(map(str.isalnum, word.text)), 4)
+    return word.confidence > MIN_CONFIDENCES_BY_LENGTH[length] or sum(map(str.isdigit, word.text)) >= 4
 
 
 def _convert_line(line: LineReading, geometry: PageGeometry) -> Line:
-    """Distrust a word at the image's border, where 31.03.2027 may have become 1.03.2027."""
     words = list(line.words)
+    # At the image's border, 31.03.2027 may have become 1.03.2027.
     for index, is_cut in zip((0, -1), line.track.find_cut_ends(geometry), strict=True):
         if is_cut:
             words[index] = replace(words[index], confidence=0)
-    return Line(tuple(words))
+    return Line(tuple(word for word in words if not STRAY_MARK.fullmatch(word.text)))

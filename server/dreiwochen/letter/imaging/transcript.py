@@ -51,10 +51,20 @@ class Transcript:
 
     @property
     def sure_share(self) -> float:
-        """The share of the print that was read with confidence. Small and faint lines count little."""
-        lines = [line for line in self.lines if line.track.is_long]
-        weights = [line.strip.prominence * line.track.cap_height for line in lines]
-        return float(np.average([line.sure_share for line in lines], weights=weights)) if lines else 0
+        """The share of all that looks like print which was read with confidence."""
+        return _average_sure_share(self.lines)
+
+    @property
+    def sharpness(self) -> float:
+        """The sure share of the lines that are certainly text. Clutter around the page does not lower it."""
+        return _average_sure_share([line for line in self.lines if line.sure_character_count])
+
+
+def _average_sure_share(lines: list[LineReading]) -> float:
+    """Small and faint lines, such as a footer, count little."""
+    lines = [line for line in lines if line.track.is_long]
+    weights = [line.strip.prominence * line.track.cap_height for line in lines]
+    return float(np.average([line.sure_share for line in lines], weights=weights)) if lines else 0
 
 
 def is_sure(word: Word) -> bool:
