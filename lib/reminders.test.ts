@@ -81,7 +81,6 @@ describe('listCaseDeadlines', () => {
   });
 
   test.each([
-    ['an accepted case', { status: 'accepted', handover: POOLED }],
     ['a settled case', { status: 'closed', handover: { ...POOLED, outcome: 'settled' } }],
     [
       'a case with a successor',
@@ -91,12 +90,15 @@ describe('listCaseDeadlines', () => {
     expect(listCaseDeadlines([{ ...OPEN_CASE, ...changes }], [])).toEqual([]);
   });
 
-  test('a recorded claim ends the filing deadline but not an open step', () => {
+  test.each([
+    ['a recorded claim', { claimFiledDate: '2027-01-07' }],
+    ['an acceptance', { status: 'accepted', handover: POOLED }],
+  ])('%s ends the filing deadline but not an open step', (_title, changes) => {
     const nextSteps = [{ date: '2027-01-19', isDone: false }];
 
-    expect(
-      listCaseDeadlines([{ ...OPEN_CASE, claimFiledDate: '2027-01-07', nextSteps }], []),
-    ).toEqual([{ caseId: 'case-1', deadlineDate: null, stepDates: ['2027-01-19'] }]);
+    expect(listCaseDeadlines([{ ...OPEN_CASE, ...changes, nextSteps }], [])).toEqual([
+      { caseId: 'case-1', deadlineDate: null, stepDates: ['2027-01-19'] },
+    ]);
   });
 
   test('skips steps that are done, undated or due after the filing deadline', () => {

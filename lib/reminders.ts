@@ -4,6 +4,7 @@ import { i18n, type Language } from '@/locales';
 
 import type { Reminder } from './adapters/types';
 import { addCalendarDays } from './calendarDate';
+import { isCaseFinished } from './cases';
 import { type ClaimProgress, isOwnerResponsible } from './claimProgress';
 import { formatDate } from './format';
 
@@ -22,7 +23,7 @@ interface RemindedCase extends ClaimProgress {
 /** Holds dates only, so that nothing personal can reach the lock screen. */
 export interface CaseDeadlines {
   caseId: string;
-  /** Null once the claim is at the court. */
+  /** Null while a firm holds the case, and once the claim is at the court. */
   deadlineDate: string | null;
   stepDates: string[];
 }
@@ -43,11 +44,11 @@ export function listCaseDeadlines(
   const handedOverIds = cases.filter(({ handover }) => handover).map(({ id }) => id);
   const openDrafts = drafts.filter(({ caseId }) => !handedOverIds.includes(caseId));
   const storedDeadlines = cases
-    .filter((item) => isOwnerResponsible(item))
+    .filter((item) => !isCaseFinished(item))
     .filter(({ id }) => !openDrafts.some(({ caseId }) => caseId === id))
     .map((item) => ({
       caseId: item.id,
-      deadlineDate: item.claimFiledDate ? null : item.deadlineDate,
+      deadlineDate: isOwnerResponsible(item) && !item.claimFiledDate ? item.deadlineDate : null,
       stepDates: listShortStepDates(item),
     }));
   return [...storedDeadlines, ...openDrafts.map((draft) => ({ ...draft, stepDates: [] }))];
