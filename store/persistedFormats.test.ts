@@ -1,0 +1,90 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+
+import { serveCase } from '@/test/fakeCaseServer';
+import { startTestApp } from '@/test/testApp';
+
+// These literals are what released apps have stored. Never edit one: when a test fails, raise the
+// store's `version` and add a `migrate`, since the server has no copy of this data.
+
+const DRAFTS_V1 = {
+  draftsById: {
+    'case-1': {
+      id: 'case-1',
+      pages: [{ kind: 'image', id: 'page-1', mimeType: 'image/jpeg', width: 1800, height: 2400 }],
+      values: {
+        receivedDate: '05.03.2025',
+        employerName: '',
+        employmentStart: '',
+        employerSize: 'over_20',
+        worksCouncil: 'yes',
+        signerIsPrincipal: 'no',
+        monthlyGross: '',
+        age: '',
+        specialProtections: [],
+        hasSpecialProtectionConsent: false,
+        hasLegalInsurance: null,
+      },
+      deadlineDate: '2025-03-26',
+      mayExistOnServer: false,
+      status: {
+        kind: 'submitted',
+        requestId: 'request-1',
+        answers: {
+          receivedDate: '2025-03-05',
+          employerName: null,
+          employmentStart: null,
+          employerSize: 'over_20',
+          worksCouncil: 'yes',
+          signerIsPrincipal: 'no',
+          monthlyGross: null,
+          age: null,
+          specialProtections: [],
+          hasSpecialProtectionConsent: false,
+          hasLegalInsurance: 'unknown',
+        },
+      },
+    },
+  },
+};
+
+const OUTGOING_MESSAGE_V1 = {
+  id: 'message-1',
+  caseId: 'case-1',
+  body: 'My contract',
+  file: { name: 'Vertrag.pdf', mimeType: 'application/pdf' },
+  isFileUploaded: false,
+};
+
+const HANDOVER_TEXTS_V1 = { name: 'Jana Beispiel', postcode: '20257', phone: '', note: 'Urgent' };
+
+const writeVersion1 = (name: string, state: object) =>
+  AsyncStorage.setItem(`accounts/account-1/${name}`, JSON.stringify({ version: 1, state }));
+
+test('a draft of version 1 is uploaded and analysed', async () => {
+  const app = await startTestApp();
+  const backend = serveCase(app);
+  await writeVersion1('drafts', DRAFTS_V1);
+  app.device.files.set('accounts/account-1/drafts/case-1/page-1.jpg', 'file:///page.jpg');
+
+  await app.signIn();
+
+  await waitFor(() => expect(backend.startedRequestIds).toEqual(['request-1']));
+  expect(backend.storedCase).toMatchObject({ worksCouncil: 'yes', pages: [{ id: 'page-1' }] });
+});
+
+test.each([
+  ['composer', 'chat-composer', { textsByCaseId: { 'case-1': 'Not sent yet' } }],
+  ['outbox', 'chat-outbox', { outgoingMessages: [OUTGOING_MESSAGE_V1] }],
+  ['handover', 'handover', { textsByCaseId: { 'case-1': HANDOVER_TEXTS_V1 } }],
+  ['filing', 'filing', { editsByCaseId: { 'case-1': { employeeStreet: 'Hafenweg 1' } } }],
+  ['appLock', 'appLock', { isEnabled: true }],
+  ['reminders', 'reminders', { isEnabled: false, isPromptAnswered: true }],
+] as const)('the %s store opens version 1', async (storeName, storageName, state) => {
+  const app = await startTestApp();
+  await writeVersion1(storageName, state);
+
+  await app.signIn();
+
+  expect(app.getAccountStores()[storeName].getState()).toMatchObject(state);
+});
