@@ -7,7 +7,7 @@ import { createClient, type Client } from './generated/client';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface ApiOptions {
+interface ApiOptions {
   baseUrl: string;
   /** Null for the routes that need no session. */
   token: string | null;
@@ -19,7 +19,7 @@ export interface ApiOptions {
   httpAdapter?: AxiosAdapter;
 }
 
-export interface FileSource {
+interface FileSource {
   uri: string;
   headers: Record<string, string>;
 }

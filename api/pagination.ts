@@ -1,4 +1,4 @@
-interface CursorPage<Item> {
+export interface CursorPage<Item> {
   items: Item[];
   nextCursor: string | null;
 }

@@ -10,9 +10,9 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 export type SocketState = 'closed' | 'connecting' | 'ready';
 
 type EventName = ServerFrame['event'];
-export type FrameOf<Name extends EventName> = ServerFrame & { event: Name };
+type FrameOf<Name extends EventName> = ServerFrame & { event: Name };
 
-export interface EventSocketOptions {
+interface EventSocketOptions {
   baseUrl: string;
   token: string | null;
   onStateChange(state: SocketState): void;

@@ -1,7 +1,7 @@
 import type { Language } from '@/locales';
 import type { ErrorCode } from '@/locales/translateError';
 
-export type AmountInputResult =
+type AmountInputResult =
   { amount: string; errorCode?: undefined } | { amount?: undefined; errorCode: ErrorCode };
 
 // Euros have at most two decimals, so a separator before exactly three digits groups thousands.

@@ -1,18 +1,12 @@
 import { z } from 'zod';
 
-import { countCharacters } from './textLength';
+import { createRequiredText } from './fieldSchemas';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_REPORT_LENGTH = 2000;
 const MAX_DOCUMENT_NAME_LENGTH = 120;
 
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .min(1, 'required')
-    .refine((text) => countCharacters(text) <= maxLength, 'too_long');
-}
-
-export const reportSchema = z.object({ text: createTextSchema(MAX_REPORT_LENGTH) });
-export const documentRequestSchema = z.object({ name: createTextSchema(MAX_DOCUMENT_NAME_LENGTH) });
+export const reportSchema = z.object({ text: createRequiredText(MAX_REPORT_LENGTH) });
+export const documentRequestSchema = z.object({
+  name: createRequiredText(MAX_DOCUMENT_NAME_LENGTH),
+});

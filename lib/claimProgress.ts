@@ -9,7 +9,7 @@ export interface ClaimProgress extends CaseProgress {
   handover: (CaseProgress['handover'] & { isSelfFilingUrged: boolean }) | null;
 }
 
-export type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
+type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
 
 /** Whether the case is open and no firm holds it, which includes a case closed with `no_mandate`. */
 export function isOwnerResponsible(progress: ClaimProgress): boolean {

@@ -4,7 +4,7 @@ import type { ErrorCode } from '@/locales/translateError';
 
 import { toCalendarDate } from './calendarDate';
 
-export type DateInputResult =
+type DateInputResult =
   { date: string; errorCode?: undefined } | { date?: undefined; errorCode: ErrorCode };
 
 /** Dates are `yyyy-MM-dd`. */

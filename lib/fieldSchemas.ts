@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ErrorCode } from '@/locales/translateError';
 
 import { type DateInputOptions, parseDateInput } from './dateInput';
+import { countCharacters } from './textLength';
 
 export function addIssue(context: z.RefinementCtx, errorCode: ErrorCode): never {
   context.addIssue(errorCode);
@@ -16,6 +17,17 @@ export function parseDate(
 ): string {
   const result = parseDateInput(text, options);
   return result.errorCode ? addIssue(context, result.errorCode) : result.date;
+}
+
+function createLimitedText(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => countCharacters(text) <= maxLength, 'too_long');
+}
+
+export function createRequiredText(maxLength: number) {
+  return createLimitedText(maxLength).min(1, 'required');
 }
 
 export function createOptionalText<Value>(

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
+import type { CaseProgress } from './cases';
+import { createRequiredText } from './fieldSchemas';
 import { countCharacters } from './textLength';
 
 export const MAX_NOTE_LENGTH = 1000;
 const MAX_NAME_LENGTH = 100;
 
-export const personNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'required')
-  .refine((name) => countCharacters(name) <= MAX_NAME_LENGTH, 'too_long');
+export const personNameSchema = createRequiredText(MAX_NAME_LENGTH);
 
 export const postcodeSchema = z
   .string()
@@ -43,9 +41,8 @@ export type HandoverValues = z.infer<typeof handoverSchema>;
 /** What the owner typed. The consent is never kept: each handover asks for it anew. */
 export type HandoverTexts = Omit<HandoverValues, 'hasConsent'>;
 
-interface HandoverProgress {
+interface HandoverProgress extends Pick<CaseProgress, 'handover'> {
   status: string;
-  handover: { outcome: string | null; successorCaseId: string | null } | null;
 }
 
 export function canHandOver({ status, handover }: HandoverProgress): boolean {

@@ -1,6 +1,4 @@
-interface Identified {
-  id: string;
-}
+import type { Identified } from './records';
 
 /**
  * Returns `next` with the items that left `previous` put back at their indices. If `hasMore`, the

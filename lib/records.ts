@@ -2,3 +2,7 @@ export function omitKey<Value>(record: Record<string, Value>, key: string): Reco
   const { [key]: _omitted, ...rest } = record;
   return rest;
 }
+
+export interface Identified {
+  id: string;
+}

@@ -7,7 +7,7 @@ import { createCoalescedTask } from './coalescedTask';
 import { createPagedList, type PagedList, type PagedListState } from './pagedList';
 import { createPersistedStore } from './persistence';
 
-export interface FirmCaseFilter {
+interface FirmCaseFilter {
   search: string;
   mine: boolean;
 }

@@ -1,24 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { toApiError, type ApiError } from '@/api/errors';
+import type { CursorPage } from '@/api/pagination';
+import type { Identified } from '@/lib/records';
 
 import { createCoalescedTask } from './coalescedTask';
 
 const PAGE_SIZE = 50;
 
-interface Identified {
-  id: string;
-}
-
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-type FetchPage<Item> = (query: { cursor?: string; limit: number }) => Promise<{ data: Page<Item> }>;
+type FetchPage<Item> = (query: {
+  cursor?: string;
+  limit: number;
+}) => Promise<{ data: CursorPage<Item> }>;
 
 /** No action rejects; a failure sets `error` and keeps `items`. */
-export interface PagedListState<Item> extends Page<Item> {
+export interface PagedListState<Item> extends CursorPage<Item> {
   /** `idle` until the first `refresh`, then `loading` until the first response. */
   status: 'idle' | 'loading' | 'loaded';
   error: ApiError | null;
@@ -51,7 +47,7 @@ export function createPagedList<Item extends Identified>(
   let resetCount = 0;
   let isLoadingMore = false;
 
-  async function fetchNextPage({ items, nextCursor }: Page<Item>): Promise<Page<Item>> {
+  async function fetchNextPage({ items, nextCursor }: CursorPage<Item>): Promise<CursorPage<Item>> {
     const { data } = await fetchPage({ cursor: nextCursor ?? undefined, limit: PAGE_SIZE });
     // An item whose sort key changes between two requests can be on both pages.
     const newIds = new Set(data.items.map(({ id }) => id));
@@ -59,14 +55,16 @@ export function createPagedList<Item extends Identified>(
     return { items: [...keptItems, ...data.items], nextCursor: data.nextCursor };
   }
 
-  async function fetchLoadedRange({ items }: Page<Item>): Promise<Page<Item>> {
+  async function fetchLoadedRange({ items }: CursorPage<Item>): Promise<CursorPage<Item>> {
     let page = await fetchNextPage({ items: [], nextCursor: null });
     while (page.nextCursor && page.items.length < items.length) page = await fetchNextPage(page);
     return { ...page, items: reuseUnchangedItems(items, page.items) };
   }
 
   /** Runs updates one at a time, so that an older response never replaces a newer one. */
-  function enqueueUpdate(update: (page: Page<Item>) => Promise<Page<Item>>): Promise<void> {
+  function enqueueUpdate(
+    update: (page: CursorPage<Item>) => Promise<CursorPage<Item>>,
+  ): Promise<void> {
     const expectedResetCount = resetCount;
     queue = queue.then(async () => {
       const changes = await update(store.getState()).then(

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import type { Account, CaseView } from '@/api/generated';
 import HomeScreen from '@/app/(employee)/home';
@@ -24,8 +24,6 @@ const ROUTES = {
   'cases/[caseId]/filing/form': FilingFormRoute,
 };
 
-afterEach(() => jest.useRealTimers());
-
 /** Signs in on 7 January 2027, to a server that holds `cases`. */
 export async function startAppWithCases(cases: CaseView[], account: Partial<Account> = {}) {
   const app = await startTestApp();
@@ -41,9 +39,4 @@ export async function renderCaseScreens(app: TestApp, initialUrl: string) {
   const view = renderRouter(ROUTES, { wrapper: app.Providers, initialUrl });
   await act(async () => {});
   return view;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = screen.getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }

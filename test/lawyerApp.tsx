@@ -34,8 +34,6 @@ const ROUTES = {
   'settings/index': EmptyScreen,
 };
 
-afterEach(() => jest.useRealTimers());
-
 export function buildFirm(overrides: Partial<FirmMembership> = {}): FirmMembership {
   return {
     name: 'Kanzlei am Hafen',

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import type { CaseView } from '@/api/generated';
 import HomeScreen from '@/app/(employee)/home';
@@ -19,13 +19,6 @@ const ROUTES = {
   'scan/details': DetailsScreen,
   'cases/[caseId]/index': CaseScreen,
 };
-
-afterEach(() => jest.useRealTimers());
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
 
 /** Starts the app on 10 March 2025, signed in, on a server that knows `case-1` only. */
 export async function startScanApp(initialCase?: CaseView) {

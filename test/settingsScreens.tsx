@@ -26,8 +26,6 @@ const ROUTES = {
   'settings/profile': ProfileScreen,
 };
 
-afterEach(() => jest.useRealTimers());
-
 /** Renders the settings and legal screens, and lets their first requests settle. */
 export async function renderSettingsScreens(app: TestApp, initialUrl: string) {
   const view = renderRouter(ROUTES, { wrapper: app.Providers, initialUrl });

@@ -18,6 +18,8 @@ const stopStores = () => act(() => runningStores.splice(0).forEach((stores) => s
 
 afterEach(async () => {
   stopStores();
+  // `renderRouter` installs fake timers.
+  jest.useRealTimers();
   await AsyncStorage.clear();
 });
 

@@ -5,7 +5,8 @@ import { buildAnalysedCase } from '@/test/caseFixtures';
 import { buildPage } from '@/test/fakeCaseServer';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildCase } from '@/test/fixtures';
-import { pressControl, startScanApp } from '@/test/scanApp';
+import { startScanApp } from '@/test/scanApp';
+import { pressButton } from '@/test/userActions';
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -77,7 +78,7 @@ describe('a failed analysis', () => {
   test('can be tried again with the same pages', async () => {
     const { backend } = await openCase({ status: 'analysis_failed' });
 
-    await pressControl('button', /^Try again/);
+    await pressButton(/^Try again/);
 
     expect(await screen.findByText('Waiting in the queue')).toBeVisible();
     expect(backend.listPageIds()).toEqual(['page-1']);
@@ -88,7 +89,7 @@ describe('a failed analysis', () => {
     const failure = new FakeFailure(429, { code: 'retry_limit_reached' });
     app.server.on('POST /cases/case-1/analyse', () => failure);
 
-    await pressControl('button', /^Try again/);
+    await pressButton(/^Try again/);
 
     expect(await screen.findByText(/already repeated the check three times today/)).toBeVisible();
   });
@@ -97,8 +98,8 @@ describe('a failed analysis', () => {
 test('a case that another phone left unfinished can be analysed', async () => {
   const { backend } = await openCase({ status: 'draft' });
 
-  await pressControl('button', /^Add or change pages/);
-  await pressControl('button', 'Check letter');
+  await pressButton(/^Add or change pages/);
+  await pressButton('Check letter');
 
   expect(await screen.findByText('Waiting in the queue')).toBeVisible();
   expect(backend.startedRequestIds).toHaveLength(1);

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, startAppWithCases } from '@/test/caseScreens';
+import { startAppWithCases } from '@/test/caseScreens';
 import { renderSettingsScreens } from '@/test/settingsScreens';
+import { pressButton } from '@/test/userActions';
 
 /** Starts a locked app whose first prompt is cancelled. */
 async function renderLockedApp(): Promise<void> {

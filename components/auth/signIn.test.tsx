@@ -33,8 +33,6 @@ const createSession = () => ({
   account: buildAccount(),
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('Welcome', () => {
   test('switches to the other language', async () => {
     await openWelcome();

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
-import { ConfirmDialog, useAsyncAction, useToast } from '@/components/ui';
+import { ActionDialog, useToast } from '@/components/ui';
 import { isDeadlineRunning } from '@/lib/cases';
-import { translateError } from '@/locales/translateError';
 import { useCaseStore, useTodayStore } from '@/store';
 
 interface DeleteCaseDialogProps {
@@ -18,11 +17,12 @@ export function DeleteCaseDialog({ caseView, isOpen, onClose }: DeleteCaseDialog
   const showToast = useToast();
   const today = useTodayStore((state) => state.today);
   const deleteCase = useCaseStore((state) => state.deleteCase);
-  const deletion = useAsyncAction(async () => {
+
+  async function confirmDeletion() {
     await deleteCase(caseView.id);
     router.dismissTo('/home');
     showToast(t('caseScreen.deleted'));
-  });
+  }
 
   const firmName = caseView.handover?.firmName;
   const paragraphs = [
@@ -33,19 +33,14 @@ export function DeleteCaseDialog({ caseView, isOpen, onClose }: DeleteCaseDialog
   ];
 
   return (
-    <ConfirmDialog
+    <ActionDialog
       isOpen={isOpen}
       isDestructive
       title={t('caseScreen.deleteTitle')}
       message={paragraphs.filter(Boolean).join('\n\n')}
       confirmLabel={t('caseScreen.deleteConfirm')}
-      isLoading={deletion.isPending}
-      error={deletion.error ? translateError(t, deletion.error) : undefined}
-      onConfirm={deletion.run}
-      onCancel={() => {
-        deletion.clearError();
-        onClose();
-      }}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
     />
   );
 }

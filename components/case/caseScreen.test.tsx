@@ -2,8 +2,9 @@ import { act, screen } from 'expo-router/testing-library';
 
 import type { CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
+import { pressButton } from '@/test/userActions';
 
 async function openCaseScreen(overrides: Partial<CaseView> = {}) {
   const app = await startAppWithCases([buildAnalysedCase(overrides)]);

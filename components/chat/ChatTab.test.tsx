@@ -45,7 +45,6 @@ function sendText(text: string): void {
 }
 
 beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true));
-afterEach(() => jest.useRealTimers());
 
 describe('the history', () => {
   test('an empty chat names the firm and warns of a second dismissal', async () => {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { CaseView, ChatMessage } from '@/api/generated';
 import { useSessionStore } from '@/store';
 
-export type PartyRole = ChatMessage['senderRole'];
+type PartyRole = ChatMessage['senderRole'];
 
 export function useOwnRole(): PartyRole {
   return useSessionStore(({ account }) => (account?.role === 'lawyer' ? 'lawyer' : 'employee'));

@@ -2,7 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Account, CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildAnalysis, buildFacts } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { pressButton } from '@/test/userActions';
 
 const PATCH_ROUTE = 'PATCH /cases/case-1';
 const CORRECTED_ANALYSIS = buildAnalysis({

@@ -3,7 +3,7 @@ import type { facts as texts } from '@/locales/de';
 
 export type Facts = CorrectableFactsOutput;
 export type FactName = keyof Facts;
-export type ChoiceCode = keyof typeof texts.choices;
+type ChoiceCode = keyof typeof texts.choices;
 type FlagName = { [Name in FactName]: Facts[Name] extends boolean ? Name : never }[FactName];
 
 export interface FactChoice {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { EMPTY_ANSWER_VALUES } from '@/lib/answers';
 import { PHOTO } from '@/test/draftFixtures';
 import { FakeFailure } from '@/test/fakeServer';
-import { pressControl, startScanApp } from '@/test/scanApp';
+import { startScanApp } from '@/test/scanApp';
+import { pressButton, pressControl, typeText } from '@/test/userActions';
 
 const COMPLETE_VALUES = {
   ...EMPTY_ANSWER_VALUES,
@@ -13,15 +14,12 @@ const COMPLETE_VALUES = {
   signerIsPrincipal: 'no',
 } as const;
 
-const typeText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-
 async function openStep(stepNumber: number, values: typeof EMPTY_ANSWER_VALUES = COMPLETE_VALUES) {
   const scan = await startScanApp();
   await scan.getDrafts().addPage('case-1', PHOTO);
   await scan.getDrafts().saveValues('case-1', values);
   await scan.openRoute('/scan/details?caseId=case-1');
-  for (let step = 1; step < stepNumber; step++) await pressControl('button', 'Continue');
+  for (let step = 1; step < stepNumber; step++) await pressButton('Continue');
   return scan;
 }
 
@@ -60,7 +58,7 @@ test('a half-typed answer survives a restart', async () => {
 
 test('names an ambiguous salary, until it is fixed', async () => {
   await openStep(2, { ...COMPLETE_VALUES, monthlyGross: '4.200.50' });
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   expect(screen.getByText(/unclear where the cents begin/)).toBeVisible();
 
   await typeText('Monthly gross salary', '4.200,50 €');
@@ -72,7 +70,7 @@ test('sends no special protection without explicit consent', async () => {
   const { backend } = await openStep(3);
 
   await pressControl('checkbox', /^Pregnancy/);
-  await pressControl('button', 'Check letter');
+  await pressButton('Check letter');
 
   expect(screen.getByText('Please give your consent, or remove your selection.')).toBeVisible();
   expect(backend.storedCase).toBeUndefined();
@@ -83,7 +81,7 @@ test('submits the parsed answers and shows the analysis', async () => {
 
   await pressControl('checkbox', /^Pregnancy/);
   await pressControl('checkbox', /^I explicitly consent/);
-  await pressControl('button', 'Check letter');
+  await pressButton('Check letter');
 
   expect(await screen.findByText('Waiting in the queue')).toBeVisible();
   expect(backend.storedCase).toMatchObject({
@@ -97,9 +95,9 @@ test('opens at the field that the server refused', async () => {
   const { app } = await openStep(3);
   const fieldErrors = [{ field: 'age', code: 'out_of_range' }];
   app.server.on('POST /cases', () => new FakeFailure(422, { code: 'invalid_input', fieldErrors }));
-  await pressControl('button', 'Check letter');
+  await pressButton('Check letter');
 
-  await pressControl('button', 'Open draft');
+  await pressButton('Open draft');
 
   expect(await screen.findByLabelText('Age')).toHaveProp(
     'accessibilityHint',

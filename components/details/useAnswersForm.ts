@@ -9,7 +9,7 @@ import {
 } from '@/lib/answers';
 import { useTodayStore } from '@/store';
 
-export type AnswersForm = UseFormReturn<AnswerValues, unknown, Answers>;
+type AnswersForm = UseFormReturn<AnswerValues, unknown, Answers>;
 export type AnswersControl = Control<AnswerValues, unknown, Answers>;
 
 /** Pass `savedReceivedDate` when the answers of a stored case are corrected. */

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AttachmentInfo, CaseView } from '@/api/generated';
 import { getAuthorName, useOwnId } from '@/components/chat/parties';
-import { ConfirmDialog, IconButton, ListRow, useAsyncAction } from '@/components/ui';
+import { ActionDialog, IconButton, ListRow } from '@/components/ui';
 import { formatDate, formatFileSize } from '@/lib/format';
-import { translateError } from '@/locales/translateError';
 import { useLanguage } from '@/locales/useLanguage';
 import { useDocumentStore } from '@/store';
 
@@ -52,27 +51,22 @@ export function AttachmentRow({ caseView, attachment }: AttachmentRowProps) {
 function RemoveButton({ attachment: { id, caseId, fileName } }: { attachment: AttachmentInfo }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const remove = useAsyncAction(useDocumentStore((state) => state.deleteAttachment));
+  const deleteAttachment = useDocumentStore((state) => state.deleteAttachment);
   return (
     <View style={styles.remove}>
       <IconButton
         icon="trash-2"
         label={t('documents.remove', { name: fileName })}
-        onPress={() => {
-          remove.clearError();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <ActionDialog
         isOpen={isConfirming}
         isDestructive
         title={t('documents.removeTitle')}
         message={t('documents.removeMessage', { name: fileName })}
         confirmLabel={t('documents.removeConfirm')}
-        isLoading={remove.isPending}
-        error={remove.error ? translateError(t, remove.error) : undefined}
-        onConfirm={() => remove.run(caseId, id)}
-        onCancel={() => setIsConfirming(false)}
+        onConfirm={() => deleteAttachment(caseId, id)}
+        onClose={() => setIsConfirming(false)}
       />
     </View>
   );

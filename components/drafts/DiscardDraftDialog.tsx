@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, useAsyncAction } from '@/components/ui';
-import { translateError } from '@/locales/translateError';
+import { ActionDialog } from '@/components/ui';
 import { useDraftStore } from '@/store';
 import type { Draft } from '@/store/drafts/draft';
 
@@ -22,26 +21,15 @@ export function DiscardDraftDialog({
   const discardDraft = useDraftStore((state) => state.discardDraft);
   const topic = draft.values ? 'discard' : 'discardRescan';
 
-  const { run, isPending, error, clearError } = useAsyncAction(async () => {
-    await discardDraft(draft.id);
-    onClose();
-    onDiscarded();
-  });
-
   return (
-    <ConfirmDialog
+    <ActionDialog
       isOpen={isOpen}
       title={t(`drafts.${topic}.title`)}
       message={t(`drafts.${topic}.message`)}
       confirmLabel={t('drafts.confirmDiscard')}
       isDestructive
-      isLoading={isPending}
-      error={error ? translateError(t, error) : undefined}
-      onConfirm={run}
-      onCancel={() => {
-        clearError();
-        onClose();
-      }}
+      onConfirm={() => discardDraft(draft.id).then(onDiscarded)}
+      onClose={onClose}
     />
   );
 }

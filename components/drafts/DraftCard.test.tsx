@@ -4,7 +4,8 @@ import { toAnswerValues } from '@/lib/answers';
 import { ANSWERS, PDF, PHOTO } from '@/test/draftFixtures';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildCase } from '@/test/fixtures';
-import { pressControl, startScanApp } from '@/test/scanApp';
+import { startScanApp } from '@/test/scanApp';
+import { pressButton } from '@/test/userActions';
 
 async function startWithDraft() {
   const scan = await startScanApp();
@@ -53,8 +54,8 @@ test('a waiting draft leaves the queue when it is edited', async () => {
   await getDrafts().submitDraft('case-1', ANSWERS);
   await openRoute('/home');
 
-  await pressControl('button', 'New letter, 16 days left, Waiting to upload');
-  await pressControl('button', 'Edit');
+  await pressButton('New letter, 16 days left, Waiting to upload');
+  await pressButton('Edit');
 
   expect(getDraft()?.status.kind).toBe('editing');
   expect(screen.getByRole('heading', { name: 'Your pages' })).toBeVisible();
@@ -64,9 +65,9 @@ test('a draft is discarded after a question', async () => {
   const { app, openRoute } = await startWithDraft();
   await openRoute('/home');
 
-  await pressControl('button', /^New letter/);
-  await pressControl('button', 'Discard draft');
-  await pressControl('button', 'Discard');
+  await pressButton(/^New letter/);
+  await pressButton('Discard draft');
+  await pressButton('Discard');
 
   expect(await screen.findByText('No dismissal recorded yet')).toBeVisible();
   expect(app.device.files.size).toBe(0);

@@ -2,10 +2,11 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { FilingDefaults } from '@/api/generated';
 import { buildAnalysedCase } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildFilingOverview } from '@/test/filingFixtures';
 import type { TestApp } from '@/test/testApp';
+import { pressButton, typeText } from '@/test/userActions';
 
 const DOCUMENT_ROUTE = 'POST /cases/case-1/filing/document';
 
@@ -15,9 +16,6 @@ async function openForm(kind: string, defaults: Partial<FilingDefaults> = {}) {
   app.server.on('GET /cases/case-1/filing', () => buildFilingOverview(defaults));
   return renderCaseScreens(app, `/cases/case-1/filing/form?kind=${kind}`);
 }
-
-const typeText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function chooseAnswer(question: string, answer: string) {
   const group = within(screen.getByLabelText(question));

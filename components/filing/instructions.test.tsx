@@ -3,8 +3,9 @@ import { Linking } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { buildFilingOverview } from '@/test/filingFixtures';
+import { pressButton } from '@/test/userActions';
 
 async function openInstructions(changes: Partial<CaseView> = {}, kind = 'claim') {
   const caseView = buildAnalysedCase(changes);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
-import { ConfirmDialog, useAsyncAction, useToast } from '@/components/ui';
-import { translateError } from '@/locales/translateError';
+import { ActionDialog, useToast } from '@/components/ui';
 import { useHandoverStore } from '@/store';
 
 interface LeaveFirmDialogProps {
@@ -15,26 +14,21 @@ export function LeaveFirmDialog({ caseView, isOpen, onClose }: LeaveFirmDialogPr
   const { t } = useTranslation();
   const showToast = useToast();
   const leaveFirm = useHandoverStore((state) => state.leaveFirm);
-  const leaving = useAsyncAction(async () => {
+
+  async function confirmLeaving() {
     await leaveFirm(caseView.id);
-    onClose();
     showToast(t('handover.leaving.done'));
-  });
+  }
 
   return (
-    <ConfirmDialog
+    <ActionDialog
       isOpen={isOpen}
       isDestructive
       title={t('handover.leaving.title')}
       message={t('handover.leaving.message', { firmName: caseView.handover?.firmName })}
       confirmLabel={t('handover.leaving.confirm')}
-      isLoading={leaving.isPending}
-      error={leaving.error ? translateError(t, leaving.error) : undefined}
-      onConfirm={leaving.run}
-      onCancel={() => {
-        leaving.clearError();
-        onClose();
-      }}
+      onConfirm={confirmLeaving}
+      onClose={onClose}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '@/api/errors';
-import { ConfirmDialog, useAsyncAction, useToast } from '@/components/ui';
-import { translateError } from '@/locales/translateError';
+import { ActionDialog, useToast } from '@/components/ui';
 import { useHandoverStore } from '@/store';
 
 interface WithdrawDialogProps {
@@ -16,7 +15,7 @@ export function WithdrawDialog({ caseId, isOpen, onClose }: WithdrawDialogProps)
   const showToast = useToast();
   const withdrawHandover = useHandoverStore((state) => state.withdrawHandover);
 
-  const withdrawal = useAsyncAction(async () => {
+  async function confirmWithdrawal() {
     try {
       await withdrawHandover(caseId);
       showToast(t('handover.withdrawal.done'));
@@ -24,22 +23,16 @@ export function WithdrawDialog({ caseId, isOpen, onClose }: WithdrawDialogProps)
       if (toApiError(error).code !== 'invalid_state') throw error;
       showToast(t('handover.withdrawal.tooLate'), 'info');
     }
-    onClose();
-  });
+  }
 
   return (
-    <ConfirmDialog
+    <ActionDialog
       isOpen={isOpen}
       title={t('handover.withdrawal.title')}
       message={t('handover.withdrawal.message')}
       confirmLabel={t('handover.withdrawal.confirm')}
-      isLoading={withdrawal.isPending}
-      error={withdrawal.error ? translateError(t, withdrawal.error) : undefined}
-      onConfirm={withdrawal.run}
-      onCancel={() => {
-        withdrawal.clearError();
-        onClose();
-      }}
+      onConfirm={confirmWithdrawal}
+      onClose={onClose}
     />
   );
 }

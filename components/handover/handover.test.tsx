@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { CaseView, Handover } from '@/api/generated';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
+import { pressButton, typeText } from '@/test/userActions';
 
 const ACCEPTANCE = { firmName: 'Kanzlei am Hafen', acceptedAt: '2027-01-07T12:00:00Z' };
 const POOLED_CASE = buildAnalysedCase({ status: 'handed_over', handover: buildHandover() });
@@ -29,9 +30,6 @@ async function openSheet(caseView = buildAnalysedCase()) {
   await pressButton('Hand over to lawyer');
   return result;
 }
-
-const typeText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function submitWithConsent() {
   fireEvent.press(screen.getByRole('checkbox', { name: /^I consent/ }));

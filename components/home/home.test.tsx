@@ -2,9 +2,10 @@ import { act, screen } from 'expo-router/testing-library';
 
 import type { CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import { startTestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 async function openHome(...cases: CaseView[]) {
   const app = await startAppWithCases(cases);

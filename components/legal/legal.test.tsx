@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import { renderSettingsScreens } from '@/test/settingsScreens';
 import { startTestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 const section = { heading: 'Provider', paragraphs: ['Beispiel gGmbH'], items: [] };
 const documents = { en: { imprint: { updatedDate: '2027-01-10', sections: [section] } } };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LegalLinks } from '@/components/auth/LegalLinks';
 import { Checkbox } from '@/components/ui';
 
-export interface Consents {
+interface Consents {
   terms: boolean;
   disclaimer: boolean;
 }

@@ -15,7 +15,7 @@ import {
 
 const CAPTION_ICONS = { deadline: 'bell', privacy: 'lock', disclaimer: 'briefcase' } as const;
 
-export type OnboardingTopic = keyof typeof CAPTION_ICONS;
+type OnboardingTopic = keyof typeof CAPTION_ICONS;
 
 export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
   const { t } = useTranslation();

@@ -16,8 +16,6 @@ async function openLastCard() {
   return app;
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('the settings, with sign-out and deletion, open without any consent', async () => {
   const app = await startTestApp();
   await app.signIn({ hasRequiredConsents: false });

@@ -3,8 +3,9 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import StartScreen from '@/app/index';
 import { GroupStack } from '@/components/shell/GroupStack';
 import { buildAnalysedCase } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { startTestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 import { ReminderRow } from './ReminderRow';
 import { ReminderTapHandler } from './ReminderTapHandler';

@@ -2,7 +2,8 @@ import { screen, within } from 'expo-router/testing-library';
 
 import type { CaseAnalysis, CaseView, ReportKind } from '@/api/generated';
 import { buildAnalysedCase, buildAnalysis, buildFacts, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { pressButton } from '@/test/userActions';
 
 async function openResult(overrides: Partial<CaseView> = {}) {
   const app = await startAppWithCases([buildAnalysedCase(overrides)]);

@@ -5,7 +5,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { reencodeImage, transformImage } from '@/lib/images';
 import { PHOTO } from '@/test/draftFixtures';
-import { pressControl, startScanApp } from '@/test/scanApp';
+import { startScanApp } from '@/test/scanApp';
+import { pressButton } from '@/test/userActions';
 
 jest.mock('expo-camera', () => {
   const { Component } = jest.requireActual('react');
@@ -60,7 +61,7 @@ describe('the camera', () => {
   test('saves a photo at once, re-encoded and outside the cache', async () => {
     const { app } = await openWithPages(0, '/scan');
 
-    await pressControl('button', 'Take photo');
+    await pressButton('Take photo');
 
     expect([...app.device.files.values()]).toEqual(['file:///cache/capture.heic.jpg']);
     expect(screen.getByRole('heading', { name: 'Page 2 of 6' })).toBeVisible();
@@ -69,7 +70,7 @@ describe('the camera', () => {
   test('ends with the sixth page', async () => {
     await openWithPages(5, '/scan');
 
-    await pressControl('button', 'Take photo');
+    await pressButton('Take photo');
 
     expect(await screen.findByText(/Six pages is the maximum/)).toBeOnTheScreen();
   });
@@ -78,7 +79,7 @@ describe('the camera', () => {
     const { app, getDraft } = await openWithPages(0, '/scan');
     jest.mocked(app.adapters.files.persistFile).mockRejectedValueOnce(new Error('Disk full'));
 
-    await pressControl('button', 'Take photo');
+    await pressButton('Take photo');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
     expect(getDraft()).toBeUndefined();
@@ -88,7 +89,7 @@ describe('the camera', () => {
     setCameraPermission(false);
     const { app } = await openWithPages(0, '/scan');
 
-    await pressControl('button', 'Open settings');
+    await pressButton('Open settings');
 
     expect(app.adapters.openSystemSettings).toHaveBeenCalled();
   });
@@ -104,7 +105,7 @@ describe('importing', () => {
       .mockResolvedValue({ assets: [{ uri: 'file:///x', ...file }] } as any);
     const { getDraft } = await openWithPages(0);
 
-    await pressControl('button', 'Choose a PDF');
+    await pressButton('Choose a PDF');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(getDraft()).toBeUndefined();
@@ -115,7 +116,7 @@ describe('importing', () => {
     jest.mocked(reencodeImage).mockRejectedValueOnce(new Error('Decoding failed'));
     const { listPageIds } = await openWithPages(0);
 
-    await pressControl('button', 'Choose from gallery');
+    await pressButton('Choose from gallery');
 
     expect(listPageIds()).toHaveLength(2);
     expect(screen.getByRole('alert')).toHaveTextContent(/This file is damaged/);
@@ -125,7 +126,7 @@ describe('importing', () => {
     jest.mocked(launchImageLibraryAsync).mockResolvedValue(createSelection(3));
     const { listPageIds } = await openWithPages(4);
 
-    await pressControl('button', 'Add a page: Gallery');
+    await pressButton('Add a page: Gallery');
 
     expect(listPageIds()).toHaveLength(6);
     expect(screen.getByRole('alert')).toHaveTextContent(/six pages at most/);
@@ -135,7 +136,7 @@ describe('importing', () => {
     jest.mocked(getPendingResultAsync).mockResolvedValueOnce(createSelection(1));
     const { listPageIds } = await openWithPages(0);
 
-    await pressControl('button', 'Choose from gallery');
+    await pressButton('Choose from gallery');
 
     expect(listPageIds()).toHaveLength(1);
     expect(launchImageLibraryAsync).not.toHaveBeenCalled();
@@ -147,8 +148,8 @@ describe('the page review', () => {
     const { listPageIds } = await openWithPages(2);
     const [firstId, secondId] = listPageIds();
 
-    await pressControl('button', 'Actions for page 2');
-    await pressControl('button', 'Move earlier');
+    await pressButton('Actions for page 2');
+    await pressButton('Move earlier');
 
     expect(listPageIds()).toEqual([secondId, firstId]);
   });
@@ -157,9 +158,9 @@ describe('the page review', () => {
     const { app, listPageIds } = await openWithPages(2);
     const [, secondId] = listPageIds();
 
-    await pressControl('button', 'Actions for page 1');
-    await pressControl('button', 'Remove');
-    await pressControl('button', 'Remove');
+    await pressButton('Actions for page 1');
+    await pressButton('Remove');
+    await pressButton('Remove');
 
     expect(listPageIds()).toEqual([secondId]);
     expect(app.device.files.size).toBe(1);
@@ -167,13 +168,13 @@ describe('the page review', () => {
 
   test('replaces a page with its cropped and rotated image', async () => {
     const { app } = await openWithPages(1);
-    await pressControl('button', 'Crop and rotate page 1');
+    await pressButton('Crop and rotate page 1');
 
-    await pressControl('button', 'Rotate');
+    await pressButton('Rotate');
     fireEvent(screen.getByRole('slider', { name: 'Top left corner' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
     const expectedArea = { left: 0.05, top: 0.05, right: 1, bottom: 1 };
     expect(transformImage).toHaveBeenCalledWith(expect.anything(), 90, expectedArea);

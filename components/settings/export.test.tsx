@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, startAppWithCases } from '@/test/caseScreens';
+import { startAppWithCases } from '@/test/caseScreens';
 import { renderSettingsScreens } from '@/test/settingsScreens';
 import type { TestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 const SIZE_BYTES = 4_000_000;
 

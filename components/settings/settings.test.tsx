@@ -1,18 +1,15 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildHandover } from '@/test/caseFixtures';
-import { pressButton, startAppWithCases } from '@/test/caseScreens';
+import { startAppWithCases } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildAccount, buildCase } from '@/test/fixtures';
 import { renderSettingsScreens } from '@/test/settingsScreens';
 import type { TestApp } from '@/test/testApp';
+import { pressButton, pressControl, typeText } from '@/test/userActions';
 
 let app: TestApp;
 
-const typeText = (label: RegExp, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressControl = (role: 'switch' | 'radio', name: RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const getAccountChanges = () => app.server.getRequests('PATCH /account').map(({ body }) => body);
 
 beforeEach(async () => {

@@ -43,7 +43,6 @@ const openUrl = (initialUrl: string) =>
   renderRouter(routes, { initialUrl, wrapper: app.Providers });
 
 beforeEach(async () => {
-  jest.useRealTimers();
   app = await startTestApp();
 });
 

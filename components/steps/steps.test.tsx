@@ -2,8 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import type { CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
-import { pressButton, renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
+import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { buildStep } from '@/test/filingFixtures';
+import { pressButton } from '@/test/userActions';
 
 import { DraftSteps } from './DraftSteps';
 

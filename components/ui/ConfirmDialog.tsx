@@ -10,7 +10,7 @@ import { Notice } from './Notice';
 import { Heading, Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   isOpen: boolean;
   title: string;
   /** Says what will happen, and what is lost. */

@@ -1,3 +1,4 @@
+export { ActionDialog } from './ActionDialog';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AnalysisIllustration } from './AnalysisIllustration';
 export { Badge, type BadgeProps } from './Badge';

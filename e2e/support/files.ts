@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface TestFile {
+interface TestFile {
   name: string;
   mimeType: string;
   buffer: Buffer;

@@ -15,7 +15,7 @@ import { sendWithAcknowledgement } from './acknowledgement';
 import type { ComposerState } from './composer';
 import type { ChatHistoryState } from './history';
 
-export interface MessageContent {
+interface MessageContent {
   caseId: string;
   body: string;
   kind?: ChatMessage['kind'];

@@ -10,7 +10,7 @@ export type LocalPage =
   | { kind: 'pdf'; id: string; name: string };
 
 /** A page that the case already has on the server. */
-export type StoredPage = { kind: 'stored' } & Pick<CasePage, 'id' | 'problem'>;
+type StoredPage = { kind: 'stored' } & Pick<CasePage, 'id' | 'problem'>;
 
 export type DraftPage = LocalPage | StoredPage;
 
@@ -21,7 +21,7 @@ export interface Submission {
   answers: Answers | null;
 }
 
-export interface Refusal {
+interface Refusal {
   kind: 'refused';
   code: string;
   /** The page whose upload was refused. */

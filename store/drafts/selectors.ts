@@ -1,6 +1,6 @@
 import type { DraftState } from './store';
 
-export interface DraftDeadline {
+interface DraftDeadline {
   caseId: string;
   deadlineDate: string;
 }

@@ -39,8 +39,6 @@ async function submitPages(...files: (typeof PHOTO)[]) {
   return pageIds;
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('a new case', () => {
   beforeEach(() => startApp());
 

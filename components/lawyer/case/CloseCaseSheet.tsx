@@ -15,6 +15,7 @@ import {
   useAsyncAction,
   useToast,
 } from '@/components/ui';
+import { isDeadlineRunning } from '@/lib/cases';
 import { useCaseStore, useFirmCaseStore, useTodayStore } from '@/store';
 
 type Outcome = CaseClosing['outcome'];
@@ -35,7 +36,6 @@ export function CloseCaseSheet({ caseView, isOpen, onClose }: CloseCaseSheetProp
   const loadCase = useCaseStore((state) => state.loadCase);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isDeadlineRunning = !caseView.claimFiledDate && caseView.deadlineDate >= today;
 
   const closing = useAsyncAction(async () => {
     setIsSubmitted(true);
@@ -63,7 +63,7 @@ export function CloseCaseSheet({ caseView, isOpen, onClose }: CloseCaseSheetProp
         </View>
       </Card>
       {isSubmitted && !outcome && <FieldMessage error={t('errors.choice_required')} />}
-      {isDeadlineRunning && outcome && outcome !== 'no_mandate' && (
+      {isDeadlineRunning(caseView, today) && outcome && outcome !== 'no_mandate' && (
         <Notice tone="issue" message={t('lawyer.closing.deadlineRunning')} />
       )}
       <Text variant="small" color="textMuted">

@@ -5,8 +5,8 @@ import type { FirmCase } from '@/api/generated';
 import { DeadlineBanner } from '@/components/case/DeadlineBanner';
 import { FiledClaimBanner } from '@/components/case/FiledClaimBanner';
 import {
+  ActionDialog,
   Button,
-  ConfirmDialog,
   ErrorNotice,
   Header,
   Heading,
@@ -17,7 +17,6 @@ import {
   Text,
   useAsyncAction,
 } from '@/components/ui';
-import { translateError } from '@/locales/translateError';
 import { useFirmCaseStore } from '@/store';
 
 /** Names the two parties and asks about a conflict of interest (§ 43a(4) BRAO). */
@@ -28,7 +27,6 @@ export function ConflictCheck({ firmCase }: { firmCase: FirmCase }) {
   const clearConflict = useFirmCaseStore((state) => state.clearConflict);
   const closeCase = useFirmCaseStore((state) => state.closeCase);
   const clearance = useAsyncAction(() => clearConflict(id));
-  const closing = useAsyncAction(() => closeCase(id, 'no_mandate'));
 
   const footer = (
     <>
@@ -70,19 +68,14 @@ export function ConflictCheck({ firmCase }: { firmCase: FirmCase }) {
       ) : (
         <DeadlineBanner deadlineDate={deadlineDate} />
       )}
-      <ConfirmDialog
+      <ActionDialog
         isOpen={isDialogOpen}
         isDestructive
         title={t('lawyer.conflict.confirmTitle')}
         message={t('lawyer.conflict.confirmMessage', { clientName })}
         confirmLabel={t('lawyer.conflict.confirm')}
-        isLoading={closing.isPending}
-        error={closing.error ? translateError(t, closing.error) : undefined}
-        onConfirm={closing.run}
-        onCancel={() => {
-          closing.clearError();
-          setIsDialogOpen(false);
-        }}
+        onConfirm={() => closeCase(id, 'no_mandate')}
+        onClose={() => setIsDialogOpen(false)}
       />
     </Screen>
   );

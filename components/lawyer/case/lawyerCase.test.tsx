@@ -3,7 +3,6 @@ import { Linking } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { buildAnalysedCase, buildAnalysis, buildFacts, buildHandover } from '@/test/caseFixtures';
-import { pressButton } from '@/test/caseScreens';
 import { buildAccount } from '@/test/fixtures';
 import {
   buildFirm,
@@ -13,6 +12,7 @@ import {
   startLawyerApp,
 } from '@/test/lawyerApp';
 import type { TestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 const ACCEPTED_AT = '2027-01-07T12:00:00Z';
 const CLEARED_CASE = buildFirmCase({ conflictClearedAt: ACCEPTED_AT });

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import {
   advanceTime,
@@ -11,6 +10,7 @@ import {
   startLawyerApp,
 } from '@/test/lawyerApp';
 import type { TestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 let app: TestApp;
 

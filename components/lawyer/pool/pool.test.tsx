@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { PoolCase } from '@/api/generated';
 import * as format from '@/lib/format';
-import { pressButton } from '@/test/caseScreens';
 import { FakeFailure } from '@/test/fakeServer';
 import {
   advanceTime,
@@ -14,6 +13,7 @@ import {
   startLawyerApp,
 } from '@/test/lawyerApp';
 import type { TestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 const FIRST_CASE = buildPoolCase({ id: 'case-1', region: '20' });
 const SECOND_CASE = buildPoolCase({ id: 'case-2', region: '21' });

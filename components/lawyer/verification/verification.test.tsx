@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton } from '@/test/caseScreens';
 import { buildAccount } from '@/test/fixtures';
 import { buildFirm, emitFrame, renderLawyerScreens, startLawyerApp } from '@/test/lawyerApp';
 import type { TestApp } from '@/test/testApp';
+import { pressButton } from '@/test/userActions';
 
 const PENDING_FIRM = buildFirm({ verificationStatus: 'pending', isSpecialistTitleVerified: false });
 
