@@ -32,7 +32,7 @@ test('a pregnant employee gets from the scan to the notice for her employer', as
   await submitDetails(page);
 
   await page
-    .getByRole('button', { name: 'Report your pregnancy, Must arrive by 19 March 2025' })
+    .getByRole('button', { name: 'Report your pregnancy, By 19 Mar at the latest' })
     .click({ timeout: 60_000 });
   await pressButton(page, 'Create the letter');
   await pressButton(page, 'Fill in the template');

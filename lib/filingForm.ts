@@ -100,6 +100,8 @@ function createFormSchemas(context: FilingContext) {
       .refine((form) => form.dismissalKind !== 'altered_terms' || form.isAcceptedUnderReservation, {
         path: ['isAcceptedUnderReservation'],
         error: 'choice_required',
+        // Without `when`, the rule would be skipped while another field is invalid.
+        when: () => true,
       })
       .transform((form) => ({
         ...form,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CourtFinderLinks } from './CourtFinderLinks';
-import { type StepFieldsProps, TextInput } from './fields';
+import { type StepFieldsProps, FilingTextField } from './fields';
 import type { FilingControl } from './useFilingForm';
 
 interface AddressProps {
@@ -14,19 +14,19 @@ function Address({ control, party }: AddressProps) {
   const isOwn = party === 'employee';
   return (
     <>
-      <TextInput
+      <FilingTextField
         control={control}
         name={`${party}Street`}
         autoComplete={isOwn ? 'street-address' : 'off'}
       />
-      <TextInput
+      <FilingTextField
         control={control}
         name={`${party}Postcode`}
         autoComplete={isOwn ? 'postal-code' : 'off'}
         autoCapitalize="characters"
         keyboardType="numbers-and-punctuation"
       />
-      <TextInput
+      <FilingTextField
         control={control}
         name={`${party}City`}
         textContentType={isOwn ? 'addressCity' : 'none'}
@@ -38,7 +38,7 @@ function Address({ control, party }: AddressProps) {
 export function EmployeeFields({ control }: StepFieldsProps) {
   return (
     <>
-      <TextInput control={control} name="employeeName" autoComplete="name" />
+      <FilingTextField control={control} name="employeeName" autoComplete="name" />
       <Address control={control} party="employee" />
     </>
   );
@@ -48,9 +48,9 @@ export function EmployerFields({ control, instructions }: StepFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
-      <TextInput control={control} name="employerName" />
+      <FilingTextField control={control} name="employerName" />
       {instructions.kind === 'claim' && (
-        <TextInput
+        <FilingTextField
           control={control}
           name="employerRepresentative"
           hint={t('filing.hints.employerRepresentative')}
@@ -66,7 +66,11 @@ export function CourtFields({ control, instructions }: StepFieldsProps) {
   return (
     <>
       <CourtFinderLinks links={instructions.links} />
-      <TextInput control={control} name="courtName" placeholder={t('filing.hints.courtName')} />
+      <FilingTextField
+        control={control}
+        name="courtName"
+        placeholder={t('filing.hints.courtName')}
+      />
       <Address control={control} party="court" />
     </>
   );

@@ -10,10 +10,10 @@ import { useTodayStore } from '@/store';
 import {
   LetterDates,
   LongChoice,
-  OptionalDateInput,
+  OptionalDateField,
   ShortChoice,
   type StepFieldsProps,
-  TextInput,
+  FilingTextField,
 } from './fields';
 
 export function JobFields(props: StepFieldsProps) {
@@ -21,9 +21,15 @@ export function JobFields(props: StepFieldsProps) {
   const { control } = props;
   return (
     <>
-      <TextInput control={control} name="jobTitle" hint={t('filing.hints.jobTitle')} />
-      <OptionalDateInput control={control} name="employmentStart" />
-      <TextInput control={control} name="monthlyGross" isOptional inputMode="decimal" suffix="€" />
+      <FilingTextField control={control} name="jobTitle" hint={t('filing.hints.jobTitle')} />
+      <OptionalDateField control={control} name="employmentStart" />
+      <FilingTextField
+        control={control}
+        name="monthlyGross"
+        isOptional
+        inputMode="decimal"
+        suffix="€"
+      />
       <ShortChoice
         control={control}
         name="employerSize"
@@ -90,7 +96,7 @@ export function DismissalFields(props: StepFieldsProps) {
         />
       )}
       <LetterDates {...props} />
-      <OptionalDateInput
+      <OptionalDateField
         control={control}
         name="effectiveDate"
         hint={isFallback ? t('filing.hints.effectiveDate') : undefined}
@@ -101,7 +107,7 @@ export function DismissalFields(props: StepFieldsProps) {
         options={yesNoOptions}
         hint={t('filing.hints.isSignedOriginalMissing')}
       />
-      <OptionalDateInput
+      <OptionalDateField
         control={control}
         name="authorityRejectionDate"
         maximumDate={today}

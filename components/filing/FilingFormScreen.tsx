@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -37,7 +38,8 @@ export function FilingFormScreen(props: FilingScreenProps) {
   const form = useFilingForm(props);
   const { step, stepIndex, firstInvalidName, submit, showPreviousStep } = form;
   const Fields = FIELDS_BY_STEP[step];
-  useAndroidBack(showPreviousStep, stepIndex > 0);
+  // The correction screen can lie on top of the form, and needs the back button then.
+  useAndroidBack(showPreviousStep, useIsFocused() && stepIndex > 0);
 
   const header = (
     <Header

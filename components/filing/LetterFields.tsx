@@ -7,9 +7,9 @@ import {
   Confirmation,
   LetterDates,
   LongChoice,
-  OptionalDateInput,
+  OptionalDateField,
   type StepFieldsProps,
-  TextInput,
+  FilingTextField,
 } from './fields';
 
 export function AuthorityFields(props: StepFieldsProps) {
@@ -22,7 +22,7 @@ export function AuthorityFields(props: StepFieldsProps) {
         name="isOriginalPowerOfAttorneyMissing"
         hint={t('filing.hints.isOriginalPowerOfAttorneyMissing')}
       />
-      <TextInput control={control} name="signerName" isOptional />
+      <FilingTextField control={control} name="signerName" isOptional />
       <LetterDates {...props} />
     </>
   );
@@ -43,7 +43,7 @@ export function MaternityFields(props: StepFieldsProps) {
         }))}
       />
       {status && (
-        <OptionalDateInput
+        <OptionalDateField
           control={control}
           name="maternityDate"
           label={t(`filing.maternityDates.${status}`)}

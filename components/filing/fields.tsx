@@ -37,7 +37,7 @@ interface FieldProps<Value> {
 }
 
 type ChoiceProps = FieldProps<string | null> & { options: SegmentOption<string>[] };
-type TextInputProps = FieldProps<string> &
+type FilingTextFieldProps = FieldProps<string> &
   Omit<ComponentProps<typeof FormTextField>, 'control' | 'name' | 'label'>;
 
 function useField<Name extends keyof FilingValues>(control: FilingControl, name: Name) {
@@ -51,12 +51,12 @@ function useLabel(name: keyof FilingValues): string {
   return useTranslation().t(`filing.labels.${name}`);
 }
 
-export function TextInput(props: TextInputProps) {
+export function FilingTextField(props: FilingTextFieldProps) {
   const label = useLabel(props.name);
   return <FormTextField autoCapitalize="words" autoCorrect={false} {...props} label={label} />;
 }
 
-export function OptionalDateInput(
+export function OptionalDateField(
   props: FieldProps<string> & { label?: string; maximumDate?: string },
 ) {
   return <FormDateField label={useLabel(props.name)} {...props} isOptional />;
@@ -104,7 +104,7 @@ export function LetterDates({ control, caseView }: StepFieldsProps) {
   const canCorrect = useCanCorrect(caseView);
   return (
     <>
-      <OptionalDateInput control={control} name="noticeDate" />
+      <OptionalDateField control={control} name="noticeDate" hint={t('filing.hints.noticeDate')} />
       <ListGroup>
         <ListRow
           icon="inbox"
@@ -119,5 +119,5 @@ export function LetterDates({ control, caseView }: StepFieldsProps) {
 
 const styles = StyleSheet.create({
   choice: { gap: 6 },
-  confirmation: { paddingVertical: spacing.xs },
+  confirmation: { paddingVertical: spacing.sm },
 });

@@ -61,6 +61,15 @@ test('a missing value is reported beside its field', async () => {
   expect(screen.getByText('Please check: Street and number')).toBeOnTheScreen();
 });
 
+test('typing removes the error of that field', async () => {
+  await openForm('claim');
+  await pressButton('Continue');
+
+  await typeText('Street and number', 'L');
+
+  expect(screen.getByText('Please check: Town')).toBeOnTheScreen();
+});
+
 test('a typed value outlasts a restart and appears in another document', async () => {
   const view = await openForm('claim');
   await typeText('Street and number', 'Lindenweg 12');
@@ -151,7 +160,6 @@ test('a letter that was not read as a dismissal needs its kind', async () => {
 test('altered terms need an answer about the reservation', async () => {
   await openForm('claim', { dismissalKind: 'altered_terms' });
   await reachLastClaimStep();
-  await chooseAnswer('Is a signed original missing?', 'No');
 
   await pressButton('Create PDF');
 

@@ -37,7 +37,6 @@ export const STEP_FIELDS = {
 export type FormStep = keyof typeof STEP_FIELDS;
 
 export const FORM_STEPS: Record<FilingKind, FormStep[]> = {
-  // `dismissal` is last, because a rule across fields runs only once all fields are valid.
   claim: ['employee', 'employer', 'court', 'job', 'dismissal'],
   authority_rejection: ['employee', 'employer', 'authority'],
   pregnancy_notice: ['employee', 'employer', 'maternity'],

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui';
+import { useLanguage } from '@/locales/useLanguage';
 import { useTodayStore } from '@/store';
 
-import { getStepDateText, getStepTile, type StepContent } from './stepDisplay';
+import { getShortStepDateText, getStepTile, type StepContent } from './stepDisplay';
 
 interface StepRowProps {
   step: StepContent;
@@ -13,12 +14,13 @@ interface StepRowProps {
 
 export function StepRow({ step, isPressing, onPress }: StepRowProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = useTodayStore((state) => state.today);
   return (
     <ListRow
       {...getStepTile(step, isPressing)}
       title={step.title}
-      subtitle={getStepDateText(t, step, today)}
+      subtitle={getShortStepDateText(t, step, today, language)}
       onPress={onPress}
     />
   );

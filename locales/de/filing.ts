@@ -121,6 +121,7 @@ export const filing = {
     isDisabilityProofEnclosed: 'Ich lege einen Nachweis bei',
   },
   hints: {
+    noticeDate: 'Nur leer lassen, wenn das Schreiben kein Datum trägt.',
     employerRepresentative:
       'Zum Beispiel „Geschäftsführerin“ und ihr Name; steht meist unten auf dem Briefbogen. Bei einer Einzelperson leer lassen.',
     courtName: 'Arbeitsgericht …',

@@ -1,7 +1,10 @@
 export const steps = {
   title: 'Nächste Schritte',
-  forCase: 'Für Ihren dringendsten Fall: {{name}}',
+  forCase: 'Für den Fall {{name}}',
   done: 'Erledigt',
+  dueBy: 'Spätestens am {{date}}',
+  dueToday: 'Heute, spätestens am {{date}}',
+  dueImmediately: 'Sofort, spätestens am {{date}}',
   passed: 'Jetzt trotzdem erledigen',
   reason: 'Warum das zählt',
   markDone: 'Als erledigt markieren',

@@ -122,6 +122,7 @@ export const filing: typeof de.filing = {
     isDisabilityProofEnclosed: 'I am enclosing proof',
   },
   hints: {
+    noticeDate: 'Leave it empty only if the letter has no date.',
     employerRepresentative:
       'Role in German and name, such as “Geschäftsführer …”; usually at the foot of the letterhead. Leave it empty for a sole trader.',
     courtName: 'Arbeitsgericht …',

@@ -2,8 +2,11 @@ import type * as de from '../de';
 
 export const steps: typeof de.steps = {
   title: 'Next steps',
-  forCase: 'For your most urgent case: {{name}}',
+  forCase: 'For the case {{name}}',
   done: 'Completed',
+  dueBy: 'By {{date}} at the latest',
+  dueToday: 'Today, by {{date}} at the latest',
+  dueImmediately: 'Now, by {{date}} at the latest',
   passed: 'Do it now anyway',
   reason: 'Why it matters',
   markDone: 'Mark as done',
