@@ -87,7 +87,7 @@ def _create_analysed_case(
 def _start_chat(context: Context, employee: Identity, lawyer: Identity, case_id: UUID) -> None:
     with context.database.open_session(lawyer) as session:
         accept_case(session, case_id)
-        clear_conflict(session, lawyer, case_id)
+        clear_conflict(session, case_id)
     greeting = (
         "Guten Tag Frau Beispiel, ich habe Ihr Schreiben gelesen. Haben Sie eine Rechtsschutzversicherung?"
     )

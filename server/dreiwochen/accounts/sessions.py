@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import LoginSession, User
@@ -17,6 +17,13 @@ IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, which keeps reads free of writes.
 LAST_USE_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
+
+# Built once, because every request runs it.
+SELECT_SESSION = (
+    select(User.id, User.role, LoginSession.last_used_at)
+    .join(LoginSession)
+    .where(LoginSession.id == bindparam("session_id"))
+)
 
 
 def create_session(session: Session, user: User) -> Identity:
@@ -35,11 +42,7 @@ def authenticate_token(context: Context, token: str) -> Identity:
     session_id = _decode_session_id(context.settings, token)
     now = context.clock()
     with context.database.open_service_session("app_auth") as session:
-        row = session.execute(
-            select(User.id, User.role, LoginSession.last_used_at)
-            .join(LoginSession)
-            .where(LoginSession.id == session_id)
-        ).one_or_none()
+        row = session.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
         if row is None or now - row.last_used_at > IDLE_TIMEOUT:
             raise UnauthorizedError("the session has ended")
         if now - row.last_used_at > LAST_USE_RESOLUTION:

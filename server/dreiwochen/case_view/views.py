@@ -1,6 +1,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -18,7 +19,7 @@ from dreiwochen.cases.models import Case
 from dreiwochen.cases.progress import is_waiting_risky
 from dreiwochen.chat.read_markers import select_unread_count
 from dreiwochen.core.errors import NotFoundError
-from dreiwochen.core.identity import Identity
+from dreiwochen.core.identity import Identity, UserRole
 from dreiwochen.core.locale import Locale
 from dreiwochen.core.pagination import CursorPage, fetch_page
 from dreiwochen.documents.models import Page
@@ -31,7 +32,7 @@ CaseRow = Row[*tuple[Any, ...]]
 
 
 def get_case_view(session: Session, reader: Identity, case_id: UUID, today: date, locale: Locale) -> CaseView:
-    row = session.execute(_select_cases(reader).where(Case.id == case_id)).one_or_none()
+    row = session.execute(_select_cases(reader.role).where(Case.id == case_id)).one_or_none()
     if row is None:
         raise NotFoundError(f"case {case_id} does not exist")
     return _build_views(session, reader, [row], today, locale)[0]
@@ -43,12 +44,13 @@ def list_case_views(
     """List the reader's cases, newest first."""
     sort_keys = (Case.created_at, Case.id)
     rows, next_cursor = fetch_page(
-        session, _select_cases(reader), sort_keys, cursor, limit, is_descending=True
+        session, _select_cases(reader.role), sort_keys, cursor, limit, is_descending=True
     )
     return CursorPage(items=_build_views(session, reader, rows, today, locale), next_cursor=next_cursor)
 
 
-def _select_cases(reader: Identity) -> Select[*tuple[Any, ...]]:
+@cache
+def _select_cases(reader_role: UserRole) -> Select[*tuple[Any, ...]]:
     firm_count = sql_case(
         (Case.status == "handed_over", func.count_region_firms(Case.region, Case.excluded_firm_ids))
     )
@@ -58,7 +60,7 @@ def _select_cases(reader: Identity) -> Select[*tuple[Any, ...]]:
             Analysis,
             select(Firm.name).where(Firm.id == Case.accepted_firm_id).scalar_subquery().label("firm_name"),
             firm_count.label("firm_count"),
-            select_unread_count(reader, Case.id).label("unread_count"),
+            select_unread_count(reader_role, Case.id).label("unread_count"),
         )
         .outerjoin(Analysis)
         # A transition changes the row behind the session's back.

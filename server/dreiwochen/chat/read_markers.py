@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from dreiwochen.cases.access import get_case
 from dreiwochen.chat.models import Message, ReadMarker
-from dreiwochen.core.identity import Identity
+from dreiwochen.core.identity import UserRole
 
 
 def mark_messages_read(session: Session, case_id: UUID, sequence: int) -> None:
@@ -31,11 +31,11 @@ def get_counterpart_read_sequence(session: Session, case_id: UUID) -> int:
     ).scalar_one()
 
 
-def select_unread_count(reader: Identity, case_id: SQLColumnExpression[UUID]) -> ScalarSelect[int]:
+def select_unread_count(reader_role: UserRole, case_id: SQLColumnExpression[UUID]) -> ScalarSelect[int]:
     """Build a subquery that counts the other party's messages after the reader's own marker."""
     read_sequence = (
         select(ReadMarker.sequence)
-        .where(ReadMarker.case_id == case_id, ReadMarker.user_id == reader.user_id)
+        .where(ReadMarker.case_id == case_id, ReadMarker.user_id == func.get_user_id())
         .correlate_except(ReadMarker)
         .scalar_subquery()
     )
@@ -45,7 +45,7 @@ def select_unread_count(reader: Identity, case_id: SQLColumnExpression[UUID]) ->
         .where(
             Message.case_id == case_id,
             Message.sequence > func.coalesce(read_sequence, 0),
-            Message.sender_role != reader.role,
+            Message.sender_role != reader_role,
         )
         .correlate_except(Message)
         .scalar_subquery()

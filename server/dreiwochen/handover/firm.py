@@ -1,9 +1,9 @@
 """The cases that a lawyer's firm has accepted."""
 
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.models import Outcome
@@ -14,6 +14,8 @@ from dreiwochen.core.pagination import CursorPage, fetch_page
 from dreiwochen.core.schemas import ApiModel, SingleLineText
 from dreiwochen.handover.models import DeletedCaseNotice, firm_cases
 from dreiwochen.handover.schemas import DeletedCase, FirmCase
+
+SELECT_FIRM_CASES = select(firm_cases, select_unread_count("lawyer", firm_cases.c.id).label("unread_count"))
 
 
 class FirmCaseFilter(ApiModel):
@@ -28,7 +30,7 @@ def list_firm_cases(
 ) -> CursorPage[FirmCase]:
     """List open cases by nearest deadline, or closed ones by latest deadline."""
     columns = firm_cases.c
-    query = _select_firm_cases(lawyer).where(columns.status == case_filter.status)
+    query = SELECT_FIRM_CASES.where(columns.status == case_filter.status)
     if case_filter.is_mine:
         query = query.where(columns.accepted_by_user_id == lawyer.user_id)
     searched_columns = (columns.client_name, columns.employer_name, func.format_case_reference(columns.id))
@@ -41,16 +43,16 @@ def list_firm_cases(
     return CursorPage(items=[FirmCase.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
-def get_firm_case(session: Session, lawyer: Identity, case_id: UUID) -> FirmCase:
-    row = session.execute(_select_firm_cases(lawyer).where(firm_cases.c.id == case_id)).one_or_none()
+def get_firm_case(session: Session, case_id: UUID) -> FirmCase:
+    row = session.execute(SELECT_FIRM_CASES.where(firm_cases.c.id == case_id)).one_or_none()
     if row is None:
         raise NotFoundError(f"case {case_id} does not exist")
     return FirmCase.model_validate(row)
 
 
-def count_unread_messages(session: Session, lawyer: Identity) -> int:
+def count_unread_messages(session: Session) -> int:
     """Count the messages in the firm's open cases that this lawyer has not read."""
-    open_cases = _select_firm_cases(lawyer).where(firm_cases.c.status == "accepted").subquery()
+    open_cases = SELECT_FIRM_CASES.where(firm_cases.c.status == "accepted").subquery()
     return int(session.scalar(select(func.sum(open_cases.c.unread_count))) or 0)
 
 
@@ -62,17 +64,13 @@ def list_deleted_cases(session: Session, cursor: str | None, limit: int) -> Curs
     return CursorPage(items=[DeletedCase.model_validate(row[0]) for row in rows], next_cursor=next_cursor)
 
 
-def clear_conflict(session: Session, lawyer: Identity, case_id: UUID) -> None:
+def clear_conflict(session: Session, case_id: UUID) -> None:
     """Record that the firm has no conflict of interest, which opens the file to it."""
     if not session.scalar(select(func.clear_conflict(case_id))):
-        raise ConflictError(f"status must be accepted, got {get_firm_case(session, lawyer, case_id).status}")
+        raise ConflictError(f"status must be accepted, got {get_firm_case(session, case_id).status}")
 
 
-def close_case(session: Session, lawyer: Identity, case_id: UUID, outcome: Outcome) -> None:
+def close_case(session: Session, case_id: UUID, outcome: Outcome) -> None:
     if not session.scalar(select(func.close_case(case_id, outcome))):
-        status = get_firm_case(session, lawyer, case_id).status
+        status = get_firm_case(session, case_id).status
         raise ConflictError(f"the case cannot be closed with outcome {outcome} in status {status}")
-
-
-def _select_firm_cases(lawyer: Identity) -> Select[*tuple[Any, ...]]:
-    return select(firm_cases, select_unread_count(lawyer, firm_cases.c.id).label("unread_count"))

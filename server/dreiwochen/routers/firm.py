@@ -37,22 +37,22 @@ def list_pool(
 def accept_case(case_id: UUID, lawyer: CurrentLawyer, context: AppContext) -> FirmCase:
     with context.database.open_session(lawyer) as session:
         pool.accept_case(session, case_id)
-        return firm.get_firm_case(session, lawyer, case_id)
+        return firm.get_firm_case(session, case_id)
 
 
 @router.post("/cases/{case_id}/clear-conflict")
 def clear_conflict(case_id: UUID, lawyer: CurrentLawyer, context: AppContext) -> FirmCase:
     """Opens the file to the firm. A firm with a conflict of interest closes with `no_mandate` instead."""
     with context.database.open_session(lawyer) as session:
-        firm.clear_conflict(session, lawyer, case_id)
-        return firm.get_firm_case(session, lawyer, case_id)
+        firm.clear_conflict(session, case_id)
+        return firm.get_firm_case(session, case_id)
 
 
 @router.post("/cases/{case_id}/close")
 def close_case(case_id: UUID, body: CaseClosing, lawyer: CurrentLawyer, context: AppContext) -> FirmCase:
     with context.database.open_session(lawyer) as session:
-        firm.close_case(session, lawyer, case_id, body.outcome)
-        return firm.get_firm_case(session, lawyer, case_id)
+        firm.close_case(session, case_id, body.outcome)
+        return firm.get_firm_case(session, case_id)
 
 
 @router.get("/firm/cases")
@@ -73,13 +73,13 @@ def list_firm_cases(
 @router.get("/firm/cases/{case_id}")
 def get_firm_case(case_id: UUID, lawyer: CurrentLawyer, context: AppContext) -> FirmCase:
     with context.database.open_session(lawyer) as session:
-        return firm.get_firm_case(session, lawyer, case_id)
+        return firm.get_firm_case(session, case_id)
 
 
 @router.get("/firm/unread-count")
 def get_firm_unread_count(lawyer: CurrentLawyer, context: AppContext) -> FirmUnreadCount:
     with context.database.open_session(lawyer) as session:
-        return FirmUnreadCount(unread_count=firm.count_unread_messages(session, lawyer))
+        return FirmUnreadCount(unread_count=firm.count_unread_messages(session))
 
 
 @router.get("/firm/deleted-cases")

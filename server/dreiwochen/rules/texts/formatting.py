@@ -2,6 +2,7 @@
 
 from datetime import date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from typing import Literal
 
 from babel.dates import format_date, format_datetime
@@ -15,8 +16,11 @@ from dreiwochen.core.locale import Locale
 _BABEL_LOCALES: dict[Locale, str] = {"de": "de_DE", "en": "en_GB"}
 _TIMESTAMP_PATTERNS: dict[Locale, str] = {"de": "d. MMMM y, HH:mm", "en": "d MMMM y, HH:mm"}
 _WHOLE_EURO_PATTERNS: dict[Locale, str] = {"de": "#,##0\N{NO-BREAK SPACE}¤", "en": "¤#,##0"}
+# Babel is the slowest part of rendering a report, and the same dates and durations recur.
+_CACHE_SIZE = 4096
 
 
+@lru_cache(_CACHE_SIZE)
 def format_long_date(day: date, locale: Locale) -> str:
     return format_date(day, "long", _BABEL_LOCALES[locale])
 
@@ -32,5 +36,6 @@ def format_euros(amount: Decimal, locale: Locale) -> str:
     return format_currency(amount, "EUR", pattern, _BABEL_LOCALES[locale], currency_digits=False)
 
 
+@lru_cache(_CACHE_SIZE)
 def format_duration(count: int, unit: Literal["day", "month", "year"], locale: Locale) -> str:
     return format_unit(count, f"duration-{unit}", "long", locale=_BABEL_LOCALES[locale])
