@@ -1,0 +1,43 @@
+import { acceptCase, clearConflict, closeCase } from '@/api/generated';
+
+import { test } from './support/test';
+import { createAnalysedCase } from '../support/cases';
+import { authenticateUser, openAppAs } from '../support/signIn';
+
+test('from the handover to a closed case', async ({ page, app, t }) => {
+  const employee = await authenticateUser();
+  const lawyer = await authenticateUser('lawyer-a@example.com');
+  const { id } = await createAnalysedCase(employee);
+  const request = { client: lawyer.client, path: { case_id: id } };
+  await openAppAs(page, employee, `/cases/${id}?tab=chat`);
+  await app.capture('invitation', t('handover.invitation.title'));
+
+  await app.press(t('handover.title'));
+  await app.capture('sheet', t('handover.submit'));
+  await app.fill(t('handover.fields.postcode'), '99084');
+  await app.press(t('handover.submit'));
+  await app.capture('sheet-invalid', t('handover.noFirmTitle'));
+
+  await app.fill(t('handover.fields.name'), 'Jana Beispiel');
+  await app.fill(t('handover.fields.postcode'), '20257');
+  await page.getByRole('checkbox').click();
+  await app.press(t('handover.submit'));
+  await app.capture('waiting', t('handover.waiting.title'));
+  await app.press(t('handover.withdrawal.action'));
+  await app.capture('withdraw', t('handover.withdrawal.title'));
+  await app.press(t('common.cancel'));
+  await app.selectTab(t('caseScreen.tabs.result'));
+  await app.capture('result-waiting', t('result.chances'));
+
+  await acceptCase(request);
+  await clearConflict(request);
+  await app.capture('result-accepted', t('handover.leaving.action'));
+  await app.press(t('handover.leaving.action'));
+  await app.capture('leave', t('handover.leaving.title'));
+  await app.press(t('common.cancel'));
+
+  await closeCase({ ...request, body: { outcome: 'no_mandate' } });
+  await app.capture('result-no-mandate', t('handover.again'));
+  await app.selectTab(t('caseScreen.tabs.chat'));
+  await app.capture('chat-no-mandate');
+});

@@ -1,0 +1,104 @@
+import { acceptCase, type Account, deleteCase, updateCase } from '@/api/generated';
+
+import { buildFirmCases, buildPoolCases } from './support/lawyerLists';
+import { sendMessage } from './support/messages';
+import { holdRequests, stubResponse } from './support/requests';
+import { test } from './support/test';
+import { createAnalysedCase } from '../support/cases';
+import { handOverToPool } from '../support/handover';
+import { authenticateUser, openAppAs } from '../support/signIn';
+
+test('pool and mandates', async ({ page, context, app, t }) => {
+  const lawyer = await authenticateUser('lawyer-c@example.com');
+  const pool = await holdRequests(page, '/pool');
+  await openAppAs(page, lawyer);
+  await app.capture('pool-loading', t('pool.title'));
+  await pool.fail();
+  await app.capture('pool-error', t('common.retry'));
+  await pool.release();
+  await app.press(t('common.retry'));
+  await app.capture('pool-empty', t('pool.emptyTitles.running'));
+  await app.selectTab(t('lawyer.tabs.mandates'));
+  await app.capture('mandates-empty', t('mandates.empty.open.title'));
+
+  await stubResponse(page, '/pool', (query) => ({
+    items: buildPoolCases(query.get('expired') === 'true' ? -30 : 0),
+    nextCursor: null,
+  }));
+  await stubResponse(page, '/firm/cases', (query) => ({
+    items: query.get('search') ? [] : buildFirmCases(query.get('status') === 'closed' ? 'closed' : 'accepted'),
+    nextCursor: null,
+  }));
+  await page.reload();
+  await app.capture('mandates-40', t('mandates.conflictPending'));
+  await app.selectTab(t('mandates.lists.closed'));
+  await app.capture('mandates-closed', t('lawyer.outcomes.settled.label'));
+  await page.getByRole('searchbox').fill('xyz');
+  await app.capture('mandates-no-match', t('mandates.empty.filtered.title'));
+
+  await app.selectTab(t('lawyer.tabs.pool'));
+  await app.capture('pool-40', t('deadline.lastDay'));
+  await app.selectTab(t('pool.lists.expired'));
+  await app.waitForText(t('deadline.passed'));
+  await context.setOffline(true);
+  await app.capture('pool-expired-offline', t('common.offline'));
+  await context.setOffline(false);
+  await app.selectTab(t('lawyer.tabs.settings'));
+  await app.capture('settings', t('settings.lock.title'));
+});
+
+test('case', async ({ page, app, t }) => {
+  const employee = await authenticateUser();
+  const lawyer = await authenticateUser('lawyer-b@example.com');
+  const { id: caseId } = await createAnalysedCase(employee);
+  const ownerRequest = { client: employee.client, path: { case_id: caseId } };
+  await handOverToPool(employee, caseId);
+  await acceptCase({ ...ownerRequest, client: lawyer.client });
+  await openAppAs(page, lawyer, `/cases/${caseId}`);
+  await app.capture('conflict', t('lawyer.conflict.title'));
+  await app.press(t('lawyer.conflict.report'));
+  await app.capture('conflict-confirm', t('lawyer.conflict.confirmTitle'));
+  await app.press(t('common.cancel'));
+
+  await app.press(t('lawyer.conflict.clear'));
+  await app.capture('file', t('lawyer.file.letter'));
+  await updateCase({ ...ownerRequest, body: { factCorrections: { effectiveDate: '2025-03-31' } } });
+  await app.capture('file-corrected', t('lawyer.file.correctedMessage'));
+
+  await sendMessage(page, employee, { caseId, body: 'Welche Unterlagen brauchen Sie von mir?' });
+  await app.selectTab(t('caseScreen.tabs.chat'));
+  await app.capture('chat', 'Welche Unterlagen');
+  await app.press(t('chat.attach'));
+  await app.press(t('documents.request.action'));
+  await app.capture('request-document', t('documents.request.suggestions.contract'));
+  await app.press(t('common.close'));
+
+  await app.selectTab(t('lawyer.tabs.file'));
+  await app.press(t('lawyer.closing.title'));
+  await app.findControl('radio', t('lawyer.outcomes.settled.label')).click();
+  await app.capture('close');
+  await app.press(t('lawyer.closing.confirm'));
+  await app.capture('file-closed', t('lawyer.closing.done'));
+
+  await deleteCase(ownerRequest);
+  await app.capture('case-deleted', t('lawyer.deleted.title'));
+  await app.press(t('lawyer.toMandates'));
+  await app.selectTab(t('mandates.lists.deleted'));
+  await app.capture('mandates-deleted', t('lawyer.deleted.title'));
+});
+
+test('verification', async ({ page, app, t }) => {
+  const lawyer = await authenticateUser('lawyer-c@example.com');
+  const firm = { ...lawyer.account.firm!, isSpecialistTitleVerified: false };
+
+  async function openAs(changes: Partial<Account>): Promise<void> {
+    const account = { ...lawyer.account, ...changes };
+    await stubResponse(page, '/account', () => account);
+    await openAppAs(page, { ...lawyer, account });
+  }
+
+  await openAs({ displayName: null, firm: { ...firm, verificationStatus: 'pending' } });
+  await app.capture('verification-pending', t('lawyer.verification.title'));
+  await openAs({ firm: { ...firm, verificationStatus: 'revoked' } });
+  await app.capture('verification-revoked', t('lawyer.verification.revokedTitle'));
+});

@@ -1,0 +1,44 @@
+import { holdRequests } from './support/requests';
+import { test } from './support/test';
+import { setDeviceState } from '../support/device';
+import { createAcceptedCase } from '../support/handover';
+import { openPath } from '../support/navigation';
+import { openAppAs } from '../support/signIn';
+
+test('settings', async ({ page, app, t }) => {
+  const { employee } = await createAcceptedCase();
+  await openAppAs(page, employee, '/settings');
+  await app.capture('overview', t('settings.lock.title'));
+
+  await openPath(page, '/settings/profile');
+  await app.capture('profile', t('settings.profile.employeeHint'));
+  await openPath(page, '/settings/email');
+  await app.capture('email', t('settings.email.heading'));
+
+  const download = await holdRequests(page, '/account/export');
+  await openPath(page, '/settings/export');
+  await app.capture('export', t('settings.export.cases', { count: 1 }));
+  await app.press(t('settings.export.start'));
+  await app.capture('export-running');
+  await download.fail();
+  await app.capture('export-error', t('errors.network'));
+
+  await openPath(page, '/settings/delete');
+  await app.press(t('settings.deletion.confirm'));
+  await app.capture('delete', t('settings.deletion.firmTitle'));
+
+  await openPath(page, '/legal');
+  await app.capture('legal', t('settings.legal.imprint'));
+  for (const legalPage of ['terms', 'privacy', 'imprint'] as const) {
+    await app.press(t(`settings.legal.${legalPage}`));
+    await app.capture(`legal-${legalPage}`, t('settings.legal.updatedOn', { date: '' }));
+    await app.press(t('common.back'));
+  }
+
+  await openPath(page, '/settings');
+  await app.findControl('switch', t('settings.lock.title')).click();
+  await page.getByRole('switch', { name: t('settings.lock.title'), checked: true }).waitFor();
+  await setDeviceState(page, { isAuthenticationSuccessful: false });
+  await page.reload();
+  await app.capture('locked', t('settings.lock.lockedTitle'));
+});

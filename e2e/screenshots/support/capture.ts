@@ -1,0 +1,76 @@
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import { listAccessibilityViolations } from '../../support/accessibility';
+
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+
+/** Hides the badge that Metro shows while it rebuilds. */
+export const SCREENSHOT_STYLE = '.__expo_fast_refresh { display: none }';
+
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const MAX_HEIGHT = 3600;
+const LAYOUT_DELAY_MS = 250;
+
+const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+const VARIANTS = [REGULAR_VIEWPORT, SMALL_VIEWPORT]
+  .flatMap((viewport) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      name: `${viewport.width}-${colorScheme}`,
+      viewport,
+      colorScheme,
+    })),
+  )
+  .filter(({ name }) => VARIANT_PATTERN.test(name));
+
+/** Covers the re-render and the layout callbacks after a change, which have no event. */
+export async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/** Returns the height that is scrolled out of view in the open sheet, or else on the screen. */
+function measureOverflow(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const dialog = [...document.querySelectorAll('[role=dialog]')].at(-1);
+    const overflows = [...document.querySelectorAll('div')]
+      .filter((element) => !dialog || element.contains(dialog) || dialog.contains(element))
+      .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
+
+async function resizeToContent(page: Page, viewport: typeof REGULAR_VIEWPORT): Promise<void> {
+  await page.setViewportSize(viewport);
+  await waitForLayout(page);
+  const overflow = await measureOverflow(page);
+  if (overflow === 0) return;
+  const height = Math.min(viewport.height + overflow, MAX_HEIGHT);
+  await page.setViewportSize({ ...viewport, height });
+}
+
+/** Saves the page as `<language>-<width>-<scheme>/<name>.png` and scans it with axe. */
+export async function captureState(page: Page, language: string, name: string): Promise<void> {
+  let previousViewport;
+  for (const variant of VARIANTS) {
+    if (variant.viewport !== previousViewport) await resizeToContent(page, variant.viewport);
+    previousViewport = variant.viewport;
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await waitForLayout(page);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${language}-${variant.name}`, `${name}.png`),
+      style: SCREENSHOT_STYLE,
+    });
+    if (variant.viewport !== REGULAR_VIEWPORT) continue;
+    const violations = await listAccessibilityViolations(page);
+    expect.soft(violations, `Accessibility of ${name} (${variant.name})`).toEqual([]);
+  }
+  await page.setViewportSize(REGULAR_VIEWPORT);
+  await waitForLayout(page);
+}
