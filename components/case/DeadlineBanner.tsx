@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayGrid, RichText, spacing, Text, typography } from '@/components/ui';
+import { DayGrid, RichText, spacing, Text, typography, useIsLargeText } from '@/components/ui';
 import { countDaysLeft, type DeadlineStatus, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
@@ -31,6 +31,9 @@ export function DeadlineBanner({ deadlineDate, isConditional, ...slots }: Deadli
   const status = getDeadlineStatus(daysLeft);
   const tone = status === 'open' ? 'banner' : 'bannerUrgent';
   const mutedColor = status === 'open' ? 'onBannerMuted' : 'onBannerUrgentMuted';
+  // The date wraps as a whole, unless large text could make it wider than the banner.
+  const space = useIsLargeText() ? ' ' : '\u00A0';
+  const date = formatDate(deadlineDate, language, 'longWithWeekday').replaceAll(' ', space);
 
   return (
     <BannerFrame tone={tone} {...slots}>
@@ -44,7 +47,7 @@ export function DeadlineBanner({ deadlineDate, isConditional, ...slots }: Deadli
         <DayGrid daysLeft={daysLeft} size="banner" tone={tone} />
       </View>
       <RichText variant="small" color={mutedColor} strongColor="onBanner">
-        {t(DATE_LINE_KEYS[status], { date: formatDate(deadlineDate, language, 'longWithWeekday') })}
+        {t(DATE_LINE_KEYS[status], { date })}
       </RichText>
       {status === 'passed' && (
         <Text variant="small" color="onBanner">

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
-import { Notice, spacing, Text } from '@/components/ui';
+import { Footnote, spacing, Text } from '@/components/ui';
 
 import { getAuthorName, useOwnRole } from './parties';
 
@@ -25,12 +25,12 @@ export function ChatIntro({ caseView }: { caseView: CaseView }) {
           </Text>
         )}
       </View>
-      {isClient && <Notice message={t('chat.secondDismissal')} />}
+      {isClient && <Footnote>{t('chat.secondDismissal')}</Footnote>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.lg, paddingTop: spacing.xl },
+  intro: { gap: spacing.md, paddingTop: spacing.xl },
   texts: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
@@ -26,16 +27,19 @@ export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canC
       />
     );
 
+  // Without the links, one card holds all answers.
+  const [Group, Topic] = canCorrect ? [Fragment, Card] : [Card, Fragment];
+
   return (
-    <>
-      <Card>
+    <Group>
+      <Topic>
         {renderRow(
           t('details.labels.receivedDate'),
           formatDate(caseView.receivedDate, language, 'longWithWeekday'),
         )}
         {renderLink('received')}
-      </Card>
-      <Card>
+      </Topic>
+      <Topic>
         {renderRow(t('details.labels.employerName'), caseView.employerName)}
         {renderRow(
           t('details.labels.employmentStart'),
@@ -53,15 +57,15 @@ export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canC
         )}
         {renderRow(t('details.labels.age'), caseView.age?.toString())}
         {renderLink('workplace')}
-      </Card>
-      <Card>
+      </Topic>
+      <Topic>
         {renderRow(t('details.labels.specialProtections'), protections.join(', '))}
         {renderRow(
           t('facts.answerLabels.hasLegalInsurance'),
           t(`common.${caseView.hasLegalInsurance}`),
         )}
         {renderLink('protection')}
-      </Card>
-    </>
+      </Topic>
+    </Group>
   );
 }

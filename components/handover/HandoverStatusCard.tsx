@@ -1,20 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
-import {
-  Button,
-  Card,
-  Heading,
-  type IconName,
-  IconTile,
-  spacing,
-  Text,
-  TextLink,
-  type Tone,
-} from '@/components/ui';
+import { Button, type IconName, Text, TextLink, TitledCard, type Tone } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 
@@ -103,20 +92,11 @@ function AcceptedCard({ caseView, acceptedAt }: { caseView: CaseView; acceptedAt
   );
 }
 
-function StatusCard({ icon, tone, title, message, children }: StatusCardProps) {
+function StatusCard({ message, children, ...cardProps }: StatusCardProps) {
   return (
-    <Card>
-      <View style={styles.titleRow}>
-        <IconTile icon={icon} tone={tone} />
-        <Heading style={styles.title}>{title}</Heading>
-      </View>
+    <TitledCard {...cardProps}>
       <Text variant="small">{message}</Text>
       {children}
-    </Card>
+    </TitledCard>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
+  Card,
   ErrorNotice,
   ErrorState,
   radius,
@@ -17,7 +18,6 @@ import {
 import { useConnectionStore } from '@/store';
 import type { PagedList } from '@/store/pagedList';
 
-const CARD_SKELETON_HEIGHT = 150;
 // Kept in place, the first card would hide a more urgent case that is inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -40,7 +40,12 @@ function CardSkeletons({ count }: { count: number }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={CARD_SKELETON_HEIGHT} borderRadius={radius.card} />
+        <Card key={index}>
+          <Skeleton width="50%" height={24} />
+          <Skeleton width="70%" />
+          <Skeleton width="35%" height={24} borderRadius={radius.pill} />
+          <Skeleton width="55%" />
+        </Card>
       ))}
     </SkeletonGroup>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CaseAnalysis } from '@/api/generated';
-import { Badge, Card, Divider, radius, spacing, Text, useTheme } from '@/components/ui';
+import { Badge, Card, Divider, radius, spacing, Text, TextLink, useTheme } from '@/components/ui';
 import { formatMoneyRange } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 
@@ -10,8 +10,14 @@ import { listNotes } from './notes';
 
 const ESTIMATE_LEVELS = ['low', 'medium', 'high'] as const;
 
+interface EstimateCardProps {
+  analysis: CaseAnalysis;
+  /** Offers to enter the salary that the severance range lacks. */
+  onAddSalary?: () => void;
+}
+
 /** The chances with their mandatory notes, and the severance range. Empty for a non-dismissal. */
-export function EstimateCard({ analysis }: { analysis: CaseAnalysis }) {
+export function EstimateCard({ analysis, onAddSalary }: EstimateCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
@@ -62,6 +68,9 @@ export function EstimateCard({ analysis }: { analysis: CaseAnalysis }) {
         <Text variant="small" color={severanceMin === null ? 'text' : 'textMuted'}>
           {analysis.severanceBasis}
         </Text>
+        {onAddSalary && (
+          <TextLink icon="edit-3" label={t('result.addSalary')} onPress={onAddSalary} />
+        )}
       </View>
     </Card>
   );

@@ -10,7 +10,11 @@ interface FindingSectionProps {
   analysis: CaseAnalysis;
 }
 
-export function AttackPointSection({ caseId, analysis }: FindingSectionProps) {
+export function AttackPointSection({
+  caseId,
+  analysis,
+  title,
+}: FindingSectionProps & { title: string }) {
   const { t } = useTranslation();
   if (analysis.attackPoints.length === 0) {
     return analysis.checks.length > 0 ? (
@@ -18,7 +22,7 @@ export function AttackPointSection({ caseId, analysis }: FindingSectionProps) {
     ) : null;
   }
   return (
-    <Section title={t('result.attackPoints')}>
+    <Section title={title}>
       <FindingList caseId={caseId} analysis={analysis} findings={analysis.attackPoints} />
     </Section>
   );

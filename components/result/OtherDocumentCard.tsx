@@ -6,15 +6,7 @@ import type { CaseView, ReportKind } from '@/api/generated';
 import { isFixedTermEndConfirmed } from '@/components/case/CaseBanner';
 import { openCorrection } from '@/components/case/routes';
 import { useCanCorrect } from '@/components/correction/useCanCorrect';
-import {
-  Button,
-  Card,
-  Heading,
-  type IconName,
-  IconTile,
-  Paragraphs,
-  spacing,
-} from '@/components/ui';
+import { Button, type IconName, Paragraphs, spacing, TitledCard } from '@/components/ui';
 
 const KIND_ICONS: Partial<Record<ReportKind['documentKind'], IconName>> = {
   termination_agreement: 'pen-tool',
@@ -33,11 +25,11 @@ export function OtherDocumentCard({ caseView }: { caseView: CaseView }) {
     kind.documentKind === 'fixed_term_end' && !isFixedTermEndConfirmed(caseView);
 
   return (
-    <Card>
-      <View style={styles.titleRow}>
-        <IconTile icon={KIND_ICONS[kind.documentKind] ?? 'help-circle'} tone="unclear" />
-        <Heading style={styles.title}>{kind.title}</Heading>
-      </View>
+    <TitledCard
+      icon={KIND_ICONS[kind.documentKind] ?? 'help-circle'}
+      tone="unclear"
+      title={kind.title}
+    >
       <Paragraphs>{kind.explanation}</Paragraphs>
       {canCorrect && (
         <View style={styles.buttons}>
@@ -60,12 +52,8 @@ export function OtherDocumentCard({ caseView }: { caseView: CaseView }) {
           )}
         </View>
       )}
-    </Card>
+    </TitledCard>
   );
 }
 
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-  buttons: { gap: spacing.xs },
-});
+const styles = StyleSheet.create({ buttons: { gap: spacing.xs, marginBottom: -spacing.xs } });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
 import { openCase } from '@/components/case/routes';
-import { Notice, Text } from '@/components/ui';
+import { Notice, Paragraphs, Text, TitledCard } from '@/components/ui';
 import { isCaseFinished } from '@/lib/cases';
+import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 import { useTodayStore } from '@/store';
@@ -39,9 +40,9 @@ export function ResultDeadline({ caseView }: { caseView: CaseView }) {
     );
   }
 
-  const isRunning = !claimFiledDate && deadlineDate >= today;
-  const footer = isRunning && (
-    <Text variant="small" color="onBanner">
+  const status = getDeadlineStatus(countDaysLeft(deadlineDate, today));
+  const footer = !claimFiledDate && status !== 'passed' && (
+    <Text variant="small" color={status === 'open' ? 'onBannerMuted' : 'onBanner'}>
       {t('result.deadlineKeepsRunning')}
     </Text>
   );
@@ -49,9 +50,20 @@ export function ResultDeadline({ caseView }: { caseView: CaseView }) {
     <>
       <CaseBanner caseView={caseView} footer={footer} />
       {analysis &&
-        listNotes(analysis, 'deadline').map((note) => (
-          <Notice key={note.code} tone="issue" message={note.text} />
-        ))}
+        listNotes(analysis, 'deadline').map((note) =>
+          note.code === 'late_admission' ? (
+            <TitledCard
+              key={note.code}
+              icon="life-buoy"
+              tone="issue"
+              title={t('result.lateAdmission')}
+            >
+              <Paragraphs>{note.text}</Paragraphs>
+            </TitledCard>
+          ) : (
+            <Notice key={note.code} tone="issue" message={note.text} />
+          ),
+        )}
     </>
   );
 }

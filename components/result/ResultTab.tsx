@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
 import { AnalysisStatus } from '@/components/analysing/AnalysisStatus';
-import { openFacts } from '@/components/case/routes';
+import { openCorrection, openFacts } from '@/components/case/routes';
 import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
+import { useCanCorrect } from '@/components/correction/useCanCorrect';
 import { HandoverButton } from '@/components/handover/HandoverButton';
 import { HandoverStatusCard } from '@/components/handover/HandoverStatusCard';
 import { DeadlinePrompt } from '@/components/steps/DeadlinePrompt';
 import { NextSteps } from '@/components/steps/NextSteps';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
+import { isCaseFinished } from '@/lib/cases';
+import { canHandOver } from '@/lib/handover';
 import { useCaseStore, useConnectionStore } from '@/store';
 
 import { EstimateCard } from './EstimateCard';
@@ -29,11 +32,13 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
   const { id, analysis, omittedPageCount } = caseView;
   const isOnline = useConnectionStore((state) => state.isOnline);
   const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
+  const canAddSalary = useCanCorrect(caseView) && caseView.monthlyGross === null;
+  const isFinished = isCaseFinished(caseView);
 
-  const footer = (
+  const footer = (analysis || canHandOver(caseView)) && (
     <>
       <HandoverButton caseView={caseView} />
-      <Footnote>{t('result.shortDisclaimer')}</Footnote>
+      {analysis && <Footnote>{t('result.shortDisclaimer')}</Footnote>}
     </>
   );
 
@@ -42,9 +47,10 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
       <AnalysisStatus caseView={caseView} />
       <OtherDocumentCard caseView={caseView} />
+      {isFinished && <HandoverStatusCard caseView={caseView} />}
       <ResultDeadline caseView={caseView} />
       <DeadlinePrompt caseView={caseView} />
-      <HandoverStatusCard caseView={caseView} />
+      {!isFinished && <HandoverStatusCard caseView={caseView} />}
       <ReceivedDateQuestion caseView={caseView} />
       {omittedPageCount > 0 && (
         <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />
@@ -54,8 +60,11 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
           {caseView.status !== 'closed' && (
             <UnreadFactsNotice analysis={analysis} onReview={() => openFacts(id)} />
           )}
-          <EstimateCard analysis={analysis} />
-          <AttackPointSection caseId={id} analysis={analysis} />
+          <EstimateCard
+            analysis={analysis}
+            onAddSalary={canAddSalary ? () => openCorrection(id, 'workplace') : undefined}
+          />
+          <AttackPointSection caseId={id} analysis={analysis} title={t('result.attackPoints')} />
         </>
       ) : (
         caseView.handover && (

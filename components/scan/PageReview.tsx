@@ -73,7 +73,7 @@ export function PageReview({ draft }: { draft: Draft }) {
           ) : (
             <Notice message={t('scan.pages.limitReached')} />
           )}
-          <Notice tone="unclear" message={t('scan.secondDismissal')} />
+          <Notice message={t('scan.secondDismissal')} />
         </>
       )}
       <DiscardDraftDialog

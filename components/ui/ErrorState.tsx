@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { translateError } from '@/locales/translateError';
+import { getErrorCode, translateError } from '@/locales/translateError';
 
 import { Button } from './Button';
 import { StatusView } from './StatusView';
@@ -17,11 +17,12 @@ interface ErrorStateProps {
 /** Takes the place of content that failed to load. */
 export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation();
+  const isUnreachable = getErrorCode(error) === 'network';
   return (
     <StatusView
-      icon="alert-circle"
-      tone="danger"
-      title={t('common.errorTitle')}
+      icon={isUnreachable ? 'wifi-off' : 'alert-circle'}
+      tone={isUnreachable ? 'neutral' : 'danger'}
+      title={t(isUnreachable ? 'common.noConnection' : 'common.errorTitle')}
       message={translateError(t, error)}
     >
       {onRetry && (

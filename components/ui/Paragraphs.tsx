@@ -4,7 +4,7 @@ import { Text } from './Text';
 export function Paragraphs({ children }: { children: string }) {
   return children.split('\n\n').map((paragraph, index) => (
     <Text key={paragraph} variant="small" color={index === 0 ? 'text' : 'textMuted'}>
-      {paragraph}
+      {paragraph.replaceAll('§ ', '§\u00A0')}
     </Text>
   ));
 }

@@ -43,6 +43,7 @@ export function SegmentedControl<Value extends string>({
   const { colors } = useTheme();
   const isTabs = kind === 'tabs';
   const isStacked = useIsLargeText() && !isTabs;
+  const isUnanswered = !options.some((option) => option.value === value);
   return (
     <View style={styles.field}>
       {!isTabs && !isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
@@ -58,13 +59,14 @@ export function SegmentedControl<Value extends string>({
           },
         ]}
       >
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Segment
             key={option.value}
             option={option}
             isTab={isTabs}
             minWidth={`${85 / options.length}%`}
             isSelected={option.value === value}
+            hasSeparator={index > 0 && isUnanswered && !isStacked}
             onPress={() => {
               playHaptic('selection');
               onChange(option.value);
@@ -83,10 +85,12 @@ interface SegmentProps {
   /** Keeps the segments near equal, while a long label can take room from the others. */
   minWidth: `${number}%`;
   isSelected: boolean;
+  /** Marks the segments as separate choices while no thumb does. */
+  hasSeparator: boolean;
   onPress: () => void;
 }
 
-function Segment({ option, isTab, minWidth, isSelected, onPress }: SegmentProps) {
+function Segment({ option, isTab, minWidth, isSelected, hasSeparator, onPress }: SegmentProps) {
   const { colors } = useTheme();
   const { label, count = 0 } = option;
   return (
@@ -97,6 +101,7 @@ function Segment({ option, isTab, minWidth, isSelected, onPress }: SegmentProps)
       onPress={onPress}
       style={[styles.segment, { minWidth }]}
     >
+      {hasSeparator && <View style={[styles.separator, { backgroundColor: colors.inputBorder }]} />}
       <View
         style={[
           styles.thumb,
@@ -105,7 +110,7 @@ function Segment({ option, isTab, minWidth, isSelected, onPress }: SegmentProps)
       >
         <Text
           variant="label"
-          color={isSelected ? 'text' : 'textMuted'}
+          color={isSelected || !isTab ? 'text' : 'textMuted'}
           align="center"
           maxFontSizeMultiplier={isTab ? 1.3 : 2}
           style={[styles.label, !isSelected && styles.unselectedLabel]}
@@ -129,6 +134,7 @@ const styles = StyleSheet.create({
   track: { borderRadius: radius.input, borderWidth: 1 },
   row: { flexDirection: 'row' },
   segment: { flexGrow: 1, flexShrink: 1, padding: 2 },
+  separator: { position: 'absolute', top: 12, bottom: 12, left: 0, width: 1, opacity: 0.4 },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

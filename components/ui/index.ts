@@ -48,6 +48,7 @@ export { SwitchRow } from './SwitchRow';
 export { Heading, Strong, Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
+export { TitledCard } from './TitledCard';
 export * from './theme';
 export { useToast } from './Toast';
 export { Touchable } from './Touchable';

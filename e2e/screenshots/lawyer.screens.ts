@@ -26,7 +26,9 @@ test('pool and mandates', async ({ page, context, app, t }) => {
     nextCursor: null,
   }));
   await stubResponse(page, '/firm/cases', (query) => ({
-    items: query.get('search') ? [] : buildFirmCases(query.get('status') === 'closed' ? 'closed' : 'accepted'),
+    items: query.get('search')
+      ? []
+      : buildFirmCases(query.get('status') === 'closed' ? 'closed' : 'accepted'),
     nextCursor: null,
   }));
   await page.reload();

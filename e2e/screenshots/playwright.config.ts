@@ -20,5 +20,7 @@ export default defineConfig({
     { name: 'de', testIgnore: 'readme.*', use: { locale: 'de-DE' } },
     { name: 'en', use: { locale: 'en-GB' } },
   ],
-  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: ROOT_DIRECTORY })),
+  webServer: [baseConfig.webServer ?? []]
+    .flat()
+    .map((server) => ({ ...server, cwd: ROOT_DIRECTORY })),
 });

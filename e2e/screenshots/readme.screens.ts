@@ -39,11 +39,16 @@ test('pictures for the README', async ({ page, app, t }) => {
   await handOverToPool(employee, caseId);
   await acceptCase(request);
   await clearConflict(request);
-  const greeting = 'Hello Ms Beispiel, I have read your letter. Do you have legal expense insurance?';
+  const greeting =
+    'Hello Ms Beispiel, I have read your letter. Do you have legal expense insurance?';
   await sendMessage(page, lawyer, { caseId, body: greeting });
   await sendMessage(page, employee, { caseId, body: 'Yes, since 2021.' });
   await sendMessage(page, lawyer, { caseId, body: 'Good. I will ask them for cover today.' });
-  await sendMessage(page, lawyer, { caseId, kind: 'document_request', body: 'Employment contract' });
+  await sendMessage(page, lawyer, {
+    caseId,
+    kind: 'document_request',
+    body: 'Employment contract',
+  });
   await page.emulateMedia({ colorScheme: 'dark' });
   await openPath(page, `/cases/${caseId}?tab=chat`);
   await app.waitForText('Employment contract');

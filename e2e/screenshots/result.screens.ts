@@ -23,11 +23,13 @@ const OTHER_DOCUMENT_KINDS = [
 ] as const;
 
 const CHANGES_BY_STATE: Record<string, CaseChanges> = {
-  urgent: { receivedDate: '2025-02-20' },
-  'last-day': { receivedDate: '2025-02-17' },
-  'deadline-passed': { receivedDate: '2025-01-10' },
+  'date-question': { receivedDate: '2025-02-20' },
+  urgent: { factCorrections: { noticeDate: '2025-02-19' } },
+  'last-day': { receivedDate: '2025-02-17', factCorrections: { noticeDate: '2025-02-17' } },
+  'deadline-passed': { receivedDate: '2025-01-10', factCorrections: { noticeDate: '2025-01-10' } },
   'no-findings': {
     receivedDate: '2025-03-05',
+    factCorrections: { noticeDate: '2025-03-04' },
     employmentStart: '2024-01-01',
     employerSize: 'up_to_10',
     worksCouncil: 'no',

@@ -82,12 +82,19 @@ test('unfinished analyses', async ({ page, app, t }) => {
     await openPath(page, `/cases/${caseView.id}`);
   }
 
-  await openChangedCase({ status: 'analysing', analysisStage: 'reading', analysisRequestedAt: startInstant });
+  await openChangedCase({
+    status: 'analysing',
+    analysisStage: 'reading',
+    analysisRequestedAt: startInstant,
+  });
   await app.capture('analysing', t('analysing.reading'));
   await page.clock.fastForward('02:00');
   await app.capture('analysis-delayed', t('analysing.delayed.title'));
 
-  const pages = analysedCase.pages.map((casePage) => ({ ...casePage, problem: 'blurred' as const }));
+  const pages = analysedCase.pages.map((casePage) => ({
+    ...casePage,
+    problem: 'blurred' as const,
+  }));
   await openChangedCase({ status: 'analysis_failed', pages });
   await app.capture('analysis-unreadable', t('analysing.unreadable.title'));
   await openChangedCase({ status: 'analysis_failed' });

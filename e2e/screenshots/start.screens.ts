@@ -18,7 +18,7 @@ test('sign-in and onboarding', async ({ page, context, app, t }) => {
   await app.capture('welcome-offline', t('errors.network'));
 
   await context.setOffline(false);
-  const code = await receiveCode(email, () => app.press(t('auth.sendCode')));
+  const code = await receiveCode(email, () => app.press(t('common.retry')));
   await app.capture('code', t('auth.codeTitle'));
 
   await app.fill(t('auth.code'), code === '000000' ? '111111' : '000000');

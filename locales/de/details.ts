@@ -25,7 +25,7 @@ export const details = {
   },
   workplace: {
     title: 'Ihr Arbeitsplatz',
-    employerNamePlaceholder: 'Sonst lesen wir ihn aus dem Schreiben',
+    employerNamePlaceholder: 'Sonst aus dem Schreiben',
     startHint:
       'Eine Ausbildung direkt davor und die Zeit vor einem Betriebsübergang zählen mit. Ohne Datum bleibt die Kündigungsfrist ungeprüft.',
     sizeHint:

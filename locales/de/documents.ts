@@ -20,7 +20,7 @@ export const documents = {
   photoName: 'Foto',
   source: {
     camera: 'Foto aufnehmen',
-    gallery: 'Aus Fotos wählen',
+    gallery: 'Aus der Galerie wählen',
     files: 'Datei wählen',
     filesHint: 'PDF, JPEG oder PNG, bis 20 MB',
   },

@@ -9,10 +9,10 @@ export const drafts = {
     title: 'Noch nicht geprüft',
     message: 'Ihre Seiten und Angaben sind auf diesem Telefon gespeichert.',
   },
-  uploading: { status: 'Wird hochgeladen', action: 'Stand ansehen' },
+  uploading: { status: 'Wird hochgeladen', action: 'Fortschritt ansehen' },
   waiting: {
     status: 'Wartet auf Upload',
-    action: 'Stand ansehen',
+    action: 'Fortschritt ansehen',
     title: 'Ihr Entwurf ist gespeichert',
     message: 'Wir laden Ihr Schreiben hoch und prüfen es, sobald die App wieder Verbindung hat.',
   },

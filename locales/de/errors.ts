@@ -55,12 +55,12 @@ export const errors = {
   verification_required: 'Ihr Konto muss erst geprüft und freigeschaltet werden.',
 
   // Fields
-  after_receipt: 'Das Datum darf nicht nach dem Zugang der Kündigung liegen.',
+  after_receipt: 'Das Datum darf nicht nach dem Erhalt der Kündigung liegen.',
   age_out_of_range: 'Bitte geben Sie ein Alter von 14 bis 100 Jahren ein.',
   amount_ambiguous:
     'Unklar, wo die Cent beginnen. Bitte ohne Tausenderzeichen schreiben, zum Beispiel 4200,50.',
   amount_invalid: 'Bitte geben Sie nur den Betrag in Euro ein, zum Beispiel 4200,50.',
-  before_receipt: 'Das Datum darf nicht vor dem Zugang der Kündigung liegen.',
+  before_receipt: 'Das Datum darf nicht vor dem Erhalt der Kündigung liegen.',
   choice_required: 'Bitte wählen Sie eine Antwort.',
   code_incomplete: 'Bitte geben Sie alle sechs Ziffern ein.',
   confirmation_mismatch: 'Bitte geben Sie genau das Wort ein, das über dem Feld steht.',

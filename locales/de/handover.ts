@@ -75,7 +75,7 @@ export const handover = {
     action: 'Keine Antwort? Kanzlei verlassen',
     title: 'Kanzlei verlassen?',
     message:
-      'Der Chat mit {{firmName}} endet und bleibt lesbar. Danach können Sie den Fall an eine andere Kanzlei übergeben.\n\nHaben Sie die Kanzlei schon beauftragt, endet der Auftrag dadurch nicht. Das müssen Sie ihr selbst mitteilen.',
+      'Der Chat mit {{firmName}} endet und bleibt lesbar. Danach können Sie den Fall an eine andere Kanzlei übergeben.\n\nHaben Sie die Kanzlei schon beauftragt, endet das Mandat dadurch nicht. Das müssen Sie ihr selbst mitteilen.',
     confirm: 'Kanzlei verlassen',
     done: 'Sie haben die Kanzlei verlassen',
   },

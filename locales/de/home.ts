@@ -19,7 +19,7 @@ export const home = {
     draft: 'Fall öffnen',
     analysing: 'Fortschritt ansehen',
     analysed: 'Ergebnis ansehen',
-    analysis_failed: 'Erneut scannen',
+    analysis_failed: 'Neu scannen',
     handed_over: 'Fall öffnen',
     accepted: 'Fall öffnen',
     closed: 'Kein Mandat: So geht es weiter',

@@ -58,6 +58,8 @@ export const lawyer = {
       'Frist und Prüfung sind neu berechnet. Bitte gleichen Sie Ihren Fristenkalender ab.',
     noAnalysis:
       'Das Schreiben war maschinell nicht lesbar. Die Frist beruht auf dem Tag des Erhalts.',
+    attackPoints: 'Angriffspunkte',
+    estimate: 'Was die Mandantschaft sieht',
     disclaimer: 'Automatische Ersteinschätzung. Bitte prüfen Sie Zugang und Frist selbst.',
     closedOn: 'Geschlossen am {{date}}. Ende der Klagefrist: {{deadline}}.',
   },

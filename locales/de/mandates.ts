@@ -6,7 +6,7 @@ export const mandates = {
   mine: 'Meine',
   mineLabel: 'Nur meine Mandate',
   against: 'gegen {{employerName}}',
-  conflictPending: 'Kollisionsprüfung offen',
+  conflictPending: 'Konfliktprüfung offen',
   unreadCount_one: '{{count}} ungelesen',
   unreadCount_other: '{{count}} ungelesen',
   recentDeletions_one: 'Fall {{references}}. Bitte gleichen Sie die Frist mit Ihrer Akte ab.',

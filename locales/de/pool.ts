@@ -14,7 +14,7 @@ export const pool = {
     works_council: 'Betriebsrat',
     written_form: 'Schriftform',
   },
-  noFindings: 'Kein Formfehler erkannt',
+  noFindings: 'Kein Formfehler gefunden',
   unreadable: 'Schreiben nicht lesbar',
   otherDocument: 'Nicht als Kündigung erkannt',
   estimates: {

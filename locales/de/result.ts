@@ -1,11 +1,13 @@
 export const result = {
   deadlineKeepsRunning:
     'Nur eine Klage bei Gericht wahrt die Frist. Übergabe, Annahme, Verhandeln oder Warten auf die Versicherung halten sie nicht an.',
+  lateAdmission: 'Was noch möglich ist',
   finishedDeadline: 'Klagefrist: {{date}}',
   continuedElsewhere: 'Dieser Fall wird als neuer Fall fortgeführt. Dort sehen Sie die Klagefrist.',
   openSuccessor: 'Neuen Fall öffnen',
   chances: 'Erfolgsaussicht',
   severance: 'Mögliche Abfindung (brutto)',
+  addSalary: 'Gehalt angeben',
   attackPointCount_one: '{{count}} Angriffspunkt',
   attackPointCount_other: '{{count}} Angriffspunkte',
   attackPoints: 'Hier können Sie ansetzen',

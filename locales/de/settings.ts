@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Einstellungen',
   mail: {
-    title: 'Hinweise per E-Mail',
+    title: 'E-Mail-Hinweise',
     employee: 'Etwa neue Nachrichten',
     lawyer: 'Neue Fälle und Nachrichten',
     off: 'Warnungen zur Klagefrist kommen weiterhin',
@@ -36,7 +36,7 @@ export const settings = {
     postcode: 'Postleitzahl',
     employeeHint:
       'Beides füllen wir bei einer Übergabe und in Vorlagen für Sie aus. Schon übergebene Fälle ändern sich nicht.',
-    lawyerHint: 'So sehen Mandanten Sie im Chat.',
+    lawyerHint: 'So sieht Ihre Mandantschaft Sie im Chat.',
     firm: 'Kanzlei',
     saved: 'Profil gespeichert',
   },

@@ -19,7 +19,7 @@ export const caseScreen: typeof de.caseScreen = {
     'The letter, your details, the result and all messages and documents will be deleted. This cannot be undone.',
   deleteFromPool: 'No law firm can see or accept the case after that.',
   deleteWithFirm:
-    '{{firmName}} will see only that you deleted the case. The firm keeps its own file. Deleting does not end an engagement.',
+    '{{firmName}} will see only that you deleted the case. The firm keeps its own file. Deleting does not end a mandate.',
   deleteDeadline: 'The filing deadline keeps running, but we will no longer remind you.',
   deleteConfirm: 'Delete for good',
   deleted: 'Case deleted',

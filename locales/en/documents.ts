@@ -22,7 +22,7 @@ export const documents: typeof de.documents = {
   photoName: 'Photo',
   source: {
     camera: 'Take a photo',
-    gallery: 'Choose from photos',
+    gallery: 'Choose from gallery',
     files: 'Choose a file',
     filesHint: 'PDF, JPEG or PNG, up to 20 MB',
   },

@@ -80,7 +80,7 @@ export const handover: typeof de.handover = {
     action: 'No reply? Leave this firm',
     title: 'Leave this firm?',
     message:
-      'The chat with {{firmName}} ends and stays readable. You can then hand the case over to another firm.\n\nIf you have already engaged the firm, this does not end the engagement. You need to tell the firm yourself.',
+      'The chat with {{firmName}} ends and stays readable. You can then hand the case over to another firm.\n\nIf you have already engaged the firm, this does not end the mandate. You need to tell the firm yourself.',
     confirm: 'Leave firm',
     done: 'You have left the firm',
   },

@@ -24,7 +24,7 @@ export const home: typeof de.home = {
     analysis_failed: 'Scan again',
     handed_over: 'Open case',
     accepted: 'Open case',
-    closed: 'Not engaged: what to do next',
+    closed: 'No mandate: what to do next',
   },
   openChat: 'Open chat',
   unreadCount_one: '{{count}} new message',

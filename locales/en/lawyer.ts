@@ -57,6 +57,8 @@ export const lawyer: typeof de.lawyer = {
     correctedOn: 'Details changed on {{date}} at {{time}}',
     correctedMessage: 'The deadline and checks were recomputed. Please check your deadline diary.',
     noAnalysis: 'The letter was not machine-readable. The deadline rests on the day of receipt.',
+    attackPoints: 'Points of attack',
+    estimate: 'What the client sees',
     disclaimer: 'Automated first assessment. Please verify receipt and deadline yourself.',
     closedOn: 'Closed on {{date}}. Filing deadline: {{deadline}}.',
   },

@@ -3,11 +3,13 @@ import type * as de from '../de';
 export const result: typeof de.result = {
   deadlineKeepsRunning:
     'Only a claim at the court keeps the deadline. Handover, acceptance, negotiating or waiting for your insurer do not stop it.',
+  lateAdmission: 'What is still possible',
   finishedDeadline: 'Filing deadline: {{date}}',
   continuedElsewhere: 'This case continues as a new case. You will find the filing deadline there.',
   openSuccessor: 'Open the new case',
   chances: 'Chances of success',
   severance: 'Possible severance (gross)',
+  addSalary: 'Enter your salary',
   attackPointCount_one: '{{count}} point of attack',
   attackPointCount_other: '{{count}} points of attack',
   attackPoints: 'Where you can challenge it',

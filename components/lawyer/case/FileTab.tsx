@@ -85,9 +85,17 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
       <OtherDocumentCard caseView={caseView} />
       {analysis ? (
         <>
-          <AttackPointSection caseId={id} analysis={analysis} />
+          <AttackPointSection
+            caseId={id}
+            analysis={analysis}
+            title={t('lawyer.file.attackPoints')}
+          />
           <CheckSection caseId={id} analysis={analysis} />
-          <EstimateCard analysis={analysis} />
+          {analysis.successEstimate && (
+            <Section title={t('lawyer.file.estimate')}>
+              <EstimateCard analysis={analysis} />
+            </Section>
+          )}
           <Footnote>{t('lawyer.file.disclaimer')}</Footnote>
         </>
       ) : (

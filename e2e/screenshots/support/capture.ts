@@ -25,6 +25,18 @@ const VARIANTS = [REGULAR_VIEWPORT, SMALL_VIEWPORT]
   )
   .filter(({ name }) => VARIANT_PATTERN.test(name));
 
+/**
+ * Chromium drops the change event of a media query whose `matches` is read before the event's
+ * frame, and every render reads it. Reading from a fresh query keeps the scheme switch reliable.
+ */
+export async function preserveMediaQueryEvents(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (query) =>
+      Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+  });
+}
+
 /** Covers the re-render and the layout callbacks after a change, which have no event. */
 export async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -40,6 +52,7 @@ function measureOverflow(page: Page): Promise<number> {
     const dialog = [...document.querySelectorAll('[role=dialog]')].at(-1);
     const overflows = [...document.querySelectorAll('div')]
       .filter((element) => !dialog || element.contains(dialog) || dialog.contains(element))
+      .filter((element) => !element.closest('[aria-hidden=true]'))
       .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...overflows);

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '@/locales';
 
-import { captureState } from './capture';
+import { captureState, preserveMediaQueryEvents } from './capture';
 import { test as base } from '../../support/test';
 
 function createApp(page: Page, language: string, subject: string) {
@@ -39,6 +39,8 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   t: ({}, provide, { project }) => provide(i18n.getFixedT(project.name)),
 
-  app: ({ page }, provide, { project, file }) =>
-    provide(createApp(page, project.name, path.basename(file, '.screens.ts'))),
+  app: async ({ page }, provide, { project, file }) => {
+    await preserveMediaQueryEvents(page);
+    await provide(createApp(page, project.name, path.basename(file, '.screens.ts')));
+  },
 });
