@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
 import { DraftCard } from '@/components/drafts/DraftCard';
+import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
 import { CaseCard } from '@/components/home/CaseCard';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
 import { ScanButtons } from '@/components/home/ScanButtons';
-import { DeadlinePrompt } from '@/components/steps/DeadlinePrompt';
+import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
 import { DraftSteps } from '@/components/steps/DraftSteps';
 import { NextSteps } from '@/components/steps/NextSteps';
 import {
@@ -67,9 +68,10 @@ export default function HomeScreen() {
       {openCases.map((caseView) => (
         <Fragment key={caseView.id}>
           <CaseCard caseView={caseView} />
-          <DeadlinePrompt caseView={caseView} hasReminderPrompt={caseView === mostUrgentCase} />
+          <SelfFilingOffer caseView={caseView} />
         </Fragment>
       ))}
+      {mostUrgentCase && <CaseReminderPrompt caseView={mostUrgentCase} />}
       {mostUrgentCase && (
         <NextSteps
           key={mostUrgentCase.id}

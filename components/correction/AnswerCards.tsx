@@ -45,7 +45,10 @@ export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canC
           t('details.labels.employmentStart'),
           employmentStart && formatDate(employmentStart, language),
         )}
-        {renderRow(t('details.labels.employerSize'), t(`details.sizes.${caseView.employerSize}`))}
+        {renderRow(
+          t('facts.answerLabels.employerSize'),
+          t(`details.sizes.${caseView.employerSize}`),
+        )}
         {renderRow(t('facts.answerLabels.worksCouncil'), t(`common.${caseView.worksCouncil}`))}
         {renderRow(
           t('facts.answerLabels.signerIsPrincipal'),

@@ -5,13 +5,13 @@ import { AnalysisStatus } from '@/components/analysing/AnalysisStatus';
 import { openCorrection, openFacts } from '@/components/case/routes';
 import { UnreadFactsNotice } from '@/components/correction/UnreadFactsNotice';
 import { useCanCorrect } from '@/components/correction/useCanCorrect';
+import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
 import { HandoverButton } from '@/components/handover/HandoverButton';
 import { HandoverStatusCard } from '@/components/handover/HandoverStatusCard';
-import { DeadlinePrompt } from '@/components/steps/DeadlinePrompt';
+import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
 import { NextSteps } from '@/components/steps/NextSteps';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
 import { isCaseFinished } from '@/lib/cases';
-import { canHandOver } from '@/lib/handover';
 import { useCaseStore, useConnectionStore } from '@/store';
 
 import { EstimateCard } from './EstimateCard';
@@ -35,10 +35,10 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
   const canAddSalary = useCanCorrect(caseView) && caseView.monthlyGross === null;
   const isFinished = isCaseFinished(caseView);
 
-  const footer = (analysis || canHandOver(caseView)) && (
+  const footer = (
     <>
       <HandoverButton caseView={caseView} />
-      {analysis && <Footnote>{t('result.shortDisclaimer')}</Footnote>}
+      <Footnote>{t('result.shortDisclaimer')}</Footnote>
     </>
   );
 
@@ -49,9 +49,9 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
       <OtherDocumentCard caseView={caseView} />
       {isFinished && <HandoverStatusCard caseView={caseView} />}
       <ResultDeadline caseView={caseView} />
-      <DeadlinePrompt caseView={caseView} />
-      {!isFinished && <HandoverStatusCard caseView={caseView} />}
       <ReceivedDateQuestion caseView={caseView} />
+      <SelfFilingOffer caseView={caseView} />
+      {!isFinished && <HandoverStatusCard caseView={caseView} />}
       {omittedPageCount > 0 && (
         <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />
       )}
@@ -71,6 +71,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
           <Notice title={t('result.noAnalysisTitle')} message={t('result.noAnalysisMessage')} />
         )
       )}
+      <CaseReminderPrompt caseView={caseView} />
       <NextSteps caseView={caseView} isCompact />
       {analysis && <CheckSection caseId={id} analysis={analysis} />}
       <ResultDetails caseView={caseView} />

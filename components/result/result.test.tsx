@@ -53,6 +53,14 @@ test('without a range the card says what is missing', async () => {
   expect(screen.getByTestId('estimate-card')).not.toHaveTextContent(/€/);
 });
 
+test('a missing salary can be entered from the estimate', async () => {
+  await openResult({ monthlyGross: null });
+
+  await pressButton('Enter your salary');
+
+  expect(screen.getByRole('heading', { name: 'Your workplace' })).toBeVisible();
+});
+
 test('a check opens to its explanation and legal reference', async () => {
   await openResult();
 

@@ -32,10 +32,10 @@ test('a step says what to do, why, and its legal reference', async () => {
   expect(screen.getByText('§ 17 Abs. 1 MuSchG')).toBeOnTheScreen();
 });
 
-test('a cached step whose date has passed reads "Do it now anyway"', async () => {
+test('a cached step whose date has passed reads "Overdue: do it now anyway"', async () => {
   await openScreen('/home', { nextSteps: [buildStep({ date: '2027-01-06' })] });
 
-  expect(screen.getByText('Do it now anyway')).toBeOnTheScreen();
+  expect(screen.getByText('Overdue: do it now anyway')).toBeOnTheScreen();
 });
 
 test('a step can be marked as done', async () => {

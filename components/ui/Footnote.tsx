@@ -8,7 +8,12 @@ export function Footnote({ children, icon }: { children: string; icon?: IconName
   return (
     <View style={styles.footnote}>
       {icon && <Icon name={icon} size={13} color="textMuted" />}
-      <Text variant="caption" color="textMuted" align="center" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align={icon ? 'left' : 'center'}
+        style={styles.text}
+      >
         {children}
       </Text>
     </View>

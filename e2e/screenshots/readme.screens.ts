@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { acceptCase, clearConflict } from '@/api/generated';
+import { acceptCase, clearConflict, setStepCompletion } from '@/api/generated';
 
-import { OUTPUT_DIRECTORY, SCREENSHOT_STYLE, waitForLayout } from './support/capture';
+import { OUTPUT_DIRECTORY, SCREENSHOT_STYLE } from './support/capture';
 import { sendMessage } from './support/messages';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
@@ -14,8 +14,8 @@ test.use({ deviceScaleFactor: 2 });
 
 test('pictures for the README', async ({ page, app, t }) => {
   async function savePicture(name: string): Promise<void> {
-    await page.waitForLoadState('networkidle');
-    await waitForLayout(page);
+    // Covers the fade of a pressed control and of a loaded image.
+    await page.waitForTimeout(1000);
     const picturePath = path.join(OUTPUT_DIRECTORY, 'readme', `${name}.png`);
     await page.screenshot({ path: picturePath, style: SCREENSHOT_STYLE });
   }
@@ -23,11 +23,13 @@ test('pictures for the README', async ({ page, app, t }) => {
   const employee = await authenticateUser();
   const lawyer = await authenticateUser('lawyer-a@example.com');
   const { id: caseId } = await createAnalysedCase(employee);
+  const step = { case_id: caseId, code: 'job_seeker_registration' } as const;
+  await setStepCompletion({ client: employee.client, path: step, body: { isDone: true } });
   await openAppAs(page, employee);
   await app.press(t('reminders.dismiss'));
   await savePicture('home');
 
-  await app.press(t('home.action.analysed'));
+  await app.press('Nordlicht');
   await app.waitForText(t('result.chances'));
   await savePicture('result');
 

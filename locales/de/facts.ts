@@ -19,6 +19,7 @@ export const facts = {
   firmSeesCorrection: 'Ihre Kanzlei sieht die Korrektur',
   notGiven: 'Keine Angabe',
   answerLabels: {
+    employerSize: 'Beschäftigte im Betrieb',
     worksCouncil: 'Betriebsrat vorhanden',
     signerIsPrincipal: 'Von der Leitung unterschrieben',
     hasLegalInsurance: 'Rechtsschutzversicherung',

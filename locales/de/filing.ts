@@ -22,7 +22,7 @@ export const filing = {
   offer: {
     fewDaysLeft: {
       title: 'Die Zeit wird knapp',
-      message: 'Nur die Klage bei Gericht wahrt die Frist. Sie brauchen dafür keinen Anwalt.',
+      message: 'Ihre Klage muss rechtzeitig bei Gericht sein. Das geht auch ohne Anwalt.',
     },
     noFirm: {
       title: 'Warten Sie nicht länger',

@@ -2,7 +2,7 @@ export const reminders = {
   title: 'Erinnerungen',
   schedule: '14, 7, 3 und 1 Tag vorher',
   promptTitle: 'An die Frist erinnern?',
-  promptMessage: '14, 7, 3 und 1 Tag vorher, damit Sie sie nicht verpassen. Ohne Namen.',
+  promptMessage: '14, 7, 3 und 1 Tag vorher. Die Mitteilung nennt keine Namen.',
   enable: 'Erinnern',
   dismiss: 'Nicht jetzt',
   enabled: 'Wir erinnern Sie rechtzeitig.',

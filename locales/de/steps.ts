@@ -5,7 +5,7 @@ export const steps = {
   dueBy: 'Spätestens am {{date}}',
   dueToday: 'Heute, spätestens am {{date}}',
   dueImmediately: 'Sofort, spätestens am {{date}}',
-  passed: 'Jetzt trotzdem erledigen',
+  passed: 'Überfällig: jetzt nachholen',
   reason: 'Warum das zählt',
   markDone: 'Als erledigt markieren',
   markOpen: 'Doch noch nicht erledigt',

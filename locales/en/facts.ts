@@ -21,6 +21,7 @@ export const facts: typeof de.facts = {
   firmSeesCorrection: 'Your law firm will see the correction',
   notGiven: 'Not given',
   answerLabels: {
+    employerSize: 'Staff at the workplace',
     worksCouncil: 'Works council exists',
     signerIsPrincipal: 'Signed by owner or director',
     hasLegalInsurance: 'Legal expense insurance',
@@ -107,7 +108,7 @@ export const facts: typeof de.facts = {
     date: 'A date is stated',
     date_or_next_possible: 'A date, or else the next possible date',
     next_possible: 'Only “the next possible date”',
-    operational: 'Business reasons',
+    operational: 'Operational reasons',
     conduct: 'Conduct',
     personal: 'Personal reasons, such as illness',
     enclosed: 'Original enclosed',

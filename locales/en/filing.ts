@@ -24,7 +24,7 @@ export const filing: typeof de.filing = {
   offer: {
     fewDaysLeft: {
       title: 'Time is running out',
-      message: 'Only a claim at the court keeps the deadline. You need no lawyer for it.',
+      message: 'Your claim must reach the court in time. You need no lawyer for it.',
     },
     noFirm: {
       title: 'Don’t wait any longer',

@@ -11,7 +11,7 @@ export const pool: typeof de.pool = {
   dateAndRegion: '{{date}} · Region\u00a0{{region}}',
   checks: {
     notice_period: 'Notice period',
-    authority: 'Authority',
+    authority: 'Authority to sign',
     social_selection: 'Social selection',
     works_council: 'Works council',
     written_form: 'Written form',

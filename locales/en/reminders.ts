@@ -4,7 +4,7 @@ export const reminders: typeof de.reminders = {
   title: 'Reminders',
   schedule: '14, 7, 3 and 1 day before',
   promptTitle: 'Get deadline reminders?',
-  promptMessage: '14, 7, 3 and 1 day before, so you don’t miss it. They show no names.',
+  promptMessage: '14, 7, 3 and 1 day before. The notification shows no names.',
   enable: 'Remind me',
   dismiss: 'Not now',
   enabled: 'We’ll remind you in time.',

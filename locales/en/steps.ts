@@ -7,7 +7,7 @@ export const steps: typeof de.steps = {
   dueBy: 'By {{date}} at the latest',
   dueToday: 'Today, by {{date}} at the latest',
   dueImmediately: 'Now, by {{date}} at the latest',
-  passed: 'Do it now anyway',
+  passed: 'Overdue: do it now anyway',
   reason: 'Why it matters',
   markDone: 'Mark as done',
   markOpen: 'Not done after all',

@@ -56,8 +56,8 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
     <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
       {isOpen ? <CaseBanner caseView={caseView} /> : <ClosingNotice caseView={caseView} />}
-      {isOpen && <ClaimFilingCard caseView={caseView} />}
       {correctedAt && <CorrectionNotice correctedAt={correctedAt} />}
+      {isOpen && <ClaimFilingCard caseView={caseView} />}
       {handover && <ClientSection handover={handover} />}
       <Section title={t('facts.clientAnswers')}>
         <AnswerCards caseView={caseView} canCorrect={false} />

@@ -38,7 +38,7 @@ export async function preserveMediaQueryEvents(page: Page): Promise<void> {
 }
 
 /** Covers the re-render and the layout callbacks after a change, which have no event. */
-export async function waitForLayout(page: Page): Promise<void> {
+async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);

@@ -37,7 +37,7 @@ def test_step_is_still_due_on_its_date():
 def test_passed_step_says_to_act_anyway():
     step = build_steps(today=date(2027, 1, 16), signer_is_principal="no")["authority_rejection"]
 
-    assert (step.is_passed, step.date_text) == (True, "Jetzt trotzdem erledigen")
+    assert (step.is_passed, step.date_text) == (True, "Überfällig: jetzt nachholen")
 
 
 def test_job_seeker_step_advises_today():

@@ -19,7 +19,7 @@ class StepText:
 
 
 # Replaces `date_text` after the date. Acting late can still help, so no step ever reads "too late".
-PASSED_DATE_TEXT = Text(de="Jetzt trotzdem erledigen", en="Do it now anyway")
+PASSED_DATE_TEXT = Text(de="Überfällig: jetzt nachholen", en="Overdue: do it now anyway")
 
 STEPS: dict[NextStepCode, StepText] = {
     "job_seeker_registration": StepText(
