@@ -54,6 +54,7 @@ export default function HomeScreen() {
     <Screen
       header={<LogoHeader action={settingsButton} />}
       footer={<ScanButtons isMainAction={isEmpty} />}
+      isFooterRaised={openCases.length > 0}
       onRefresh={loadCases}
     >
       {isUnloaded && !listError && <CaseSkeleton />}

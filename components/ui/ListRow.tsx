@@ -53,9 +53,11 @@ function getChevronIcon(isExpanded: boolean | undefined): IconName {
 function ListRowContent(props: ListRowProps) {
   const { title, subtitle, icon, tone, titleColor, badge, trailing } = props;
   const isLargeText = useIsLargeText();
+  // With large text the tile gives way, so that a long German word fits on one line.
+  const hasTile = icon && (!isLargeText || props.isLoading);
   return (
     <View style={styles.row}>
-      {icon && <IconTile icon={icon} tone={tone} isLoading={props.isLoading} />}
+      {hasTile && <IconTile icon={icon} tone={tone} isLoading={props.isLoading} />}
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <View style={!isLargeText && styles.inlineTexts}>
           <View style={styles.titleLine}>

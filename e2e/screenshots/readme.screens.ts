@@ -45,7 +45,6 @@ test('pictures for the README', async ({ page, app, t }) => {
     'Hello Ms Beispiel, I have read your letter. Do you have legal expense insurance?';
   await sendMessage(page, lawyer, { caseId, body: greeting });
   await sendMessage(page, employee, { caseId, body: 'Yes, since 2021.' });
-  await sendMessage(page, lawyer, { caseId, body: 'Good. I will ask them for cover today.' });
   await sendMessage(page, lawyer, {
     caseId,
     kind: 'document_request',
