@@ -19,7 +19,7 @@ export function parseDate(
   return result.errorCode ? addIssue(context, result.errorCode) : result.date;
 }
 
-function createLimitedText(maxLength: number) {
+export function createLimitedText(maxLength: number) {
   return z
     .string()
     .trim()

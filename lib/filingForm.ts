@@ -2,7 +2,14 @@ import { z } from 'zod';
 
 import { EMPLOYER_SIZES, parseMonthlyGross, SPECIAL_PROTECTIONS, YES_NO_UNKNOWN } from './answers';
 import type { DateInputOptions } from './dateInput';
-import { addIssue, createOptionalText, createRequiredChoice, parseDate } from './fieldSchemas';
+import {
+  addIssue,
+  createLimitedText,
+  createOptionalText,
+  createRequiredChoice,
+  createRequiredText,
+  parseDate,
+} from './fieldSchemas';
 
 export const FILING_KINDS = [
   'claim',
@@ -23,19 +30,18 @@ export const YES_NO = ['yes', 'no'] as const;
 export type FilingKind = (typeof FILING_KINDS)[number];
 
 /** What a form takes from the case, without a field of its own. */
-export interface FilingContext {
+interface FilingContext {
   today: string;
   receivedDate: string;
   officialConsentMentioned: boolean;
 }
 
-const createText = (maxLength: number) => z.string().trim().max(maxLength, 'too_long');
-const optionalName = createText(150);
+const optionalName = createLimitedText(150);
 const name = optionalName.min(1, 'required');
-const street = createText(100).min(1, 'required');
+const street = createRequiredText(100);
 // Not limited to five digits: a commuter or an employer can have an address abroad.
-const postcode = createText(10).min(1, 'required');
-const city = createText(60).min(1, 'required');
+const postcode = createRequiredText(10);
+const city = createRequiredText(60);
 
 function createOptionalDate(options: DateInputOptions) {
   return createOptionalText((text, context) => parseDate(text, options, context));

@@ -8,6 +8,7 @@ import { createDateConfirmationStore } from './dateConfirmations';
 import { createDocumentStore } from './documents';
 import { createDraftStore } from './drafts/store';
 import { createFilingStore } from './filing';
+import { createFilingOverviewStore } from './filingOverviews';
 import { createFirmCaseStore } from './firmCases';
 import { createHandoverStore } from './handover';
 import { createPoolStore } from './pool';
@@ -33,6 +34,7 @@ export function createAccountStores(scope: AccountScope) {
     outbox,
     drafts,
     filing: createFilingStore(scope, cases),
+    filingOverviews: createFilingOverviewStore(scope, cases),
     reminders: createReminderStore(scope, cases, drafts),
     handover: createHandoverStore(scope, cases),
     pool: createPoolStore(scope),

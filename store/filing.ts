@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand';
 
 import * as sdk from '@/api/generated';
-import type { FilingOverview } from '@/api/generated';
 import type { FilingForm, FilingValues } from '@/lib/filingForm';
 
 import type { AccountScope } from './accountScope';
@@ -11,10 +10,8 @@ import { shareDownload } from './fileSharing';
 import { createPersistedStore } from './persistence';
 
 export interface FilingState {
-  overviewsByCaseId: Record<string, FilingOverview | undefined>;
   /** Only the fields that the owner changed, so that the others follow corrections of the case. */
   editsByCaseId: Record<string, Partial<FilingValues> | undefined>;
-  loadOverview(caseId: string): Promise<void>;
   saveEdits(caseId: string, edits: Partial<FilingValues>): void;
   /** Has the server print `form`, and opens the share sheet with the PDF. */
   shareDocument(caseId: string, form: FilingForm): Promise<void>;
@@ -25,15 +22,9 @@ export function createFilingStore(scope: AccountScope, cases: StoreApi<CaseState
 
   const store = createPersistedStore<FilingState>(
     scope,
-    { name: 'filing', version: 1, persistedKeys: ['overviewsByCaseId', 'editsByCaseId'] },
+    { name: 'filing', version: 1, persistedKeys: ['editsByCaseId'] },
     (set, get) => ({
-      overviewsByCaseId: {},
       editsByCaseId: {},
-
-      async loadOverview(caseId) {
-        const { data } = await sdk.getFilingOverview({ client, path: { case_id: caseId } });
-        void set({ overviewsByCaseId: { ...get().overviewsByCaseId, [caseId]: data } });
-      },
 
       saveEdits(caseId, edits) {
         const { editsByCaseId } = get();
@@ -50,6 +41,6 @@ export function createFilingStore(scope: AccountScope, cases: StoreApi<CaseState
     }),
   );
 
-  pruneCaseRecords(scope, cases, store, ['overviewsByCaseId', 'editsByCaseId']);
+  pruneCaseRecords(scope, cases, store, ['editsByCaseId']);
   return store;
 }

@@ -13,7 +13,7 @@ import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
 import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
-import type { FilingState } from './filing';
+import type { FilingOverviewState } from './filingOverviews';
 import type { FirmCaseState } from './firmCases';
 import type { HandoverState } from './handover';
 import type { LegalState } from './legal';
@@ -66,8 +66,10 @@ export function useHandoverStore<Value>(selector: (state: HandoverState) => Valu
   return useStore(useAccountStores().handover, selector);
 }
 
-export function useFilingStore<Value>(selector: (state: FilingState) => Value): Value {
-  return useStore(useAccountStores().filing, selector);
+export function useFilingOverviewStore<Value>(
+  selector: (state: FilingOverviewState) => Value,
+): Value {
+  return useStore(useAccountStores().filingOverviews, selector);
 }
 
 export function useReminderStore<Value>(selector: (state: ReminderState) => Value): Value {

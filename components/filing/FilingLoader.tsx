@@ -17,7 +17,7 @@ import {
   StatusView,
   useAsyncAction,
 } from '@/components/ui';
-import { useConnectionStore, useFilingStore } from '@/store';
+import { useConnectionStore, useFilingOverviewStore } from '@/store';
 
 import { findFilingKind } from './routes';
 
@@ -76,8 +76,8 @@ function OverviewLoader({ caseView, children }: FilingLoaderProps & { caseView: 
 
 function useFilingOverview(caseView: CaseView) {
   const isOnline = useConnectionStore((state) => state.isOnline);
-  const overview = useFilingStore((state) => state.overviewsByCaseId[caseView.id]);
-  const loadOverview = useFilingStore((state) => state.loadOverview);
+  const overview = useFilingOverviewStore((state) => state.overviewsByCaseId[caseView.id]);
+  const loadOverview = useFilingOverviewStore((state) => state.loadOverview);
   const [result, setResult] = useState({ isLoaded: false, error: null as unknown });
 
   // The overview derives from the case, so each new state of the case reloads it.

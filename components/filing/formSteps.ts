@@ -1,6 +1,6 @@
 import type { FilingKind, FilingValues } from '@/lib/filingForm';
 
-export type FieldName = keyof FilingValues;
+type FieldName = keyof FilingValues;
 
 /** The fields of each step, in the order in which they are shown. */
 export const STEP_FIELDS = {
@@ -34,7 +34,7 @@ export const STEP_FIELDS = {
   disability: ['disabilityStatus', 'isDisabilityProofEnclosed', 'noticeDate'],
 } as const satisfies Record<string, FieldName[]>;
 
-export type FormStep = keyof typeof STEP_FIELDS;
+type FormStep = keyof typeof STEP_FIELDS;
 
 export const FORM_STEPS: Record<FilingKind, FormStep[]> = {
   claim: ['employee', 'employer', 'court', 'job', 'dismissal'],

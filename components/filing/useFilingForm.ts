@@ -22,7 +22,7 @@ export function useFilingForm({ caseView, overview, instructions }: FilingScreen
   const { officialConsentMentioned } = defaults;
   const language = useLanguage();
   const today = useTodayStore((state) => state.today);
-  const { filing } = useAccountStores();
+  const { filing, filingOverviews } = useAccountStores();
   const { saveEdits, shareDocument } = filing.getState();
   const [stepIndex, setStepIndex] = useState(0);
   const [isShared, setIsShared] = useState(false);
@@ -40,14 +40,14 @@ export function useFilingForm({ caseView, overview, instructions }: FilingScreen
   // The form opens on the cached defaults, which a correction of the case can replace.
   useEffect(
     () =>
-      filing.subscribe(({ overviewsByCaseId, editsByCaseId }, previous) => {
+      filingOverviews.subscribe(({ overviewsByCaseId }, previous) => {
         const current = overviewsByCaseId[caseId]?.defaults;
         const former = previous.overviewsByCaseId[caseId]?.defaults;
         if (current && JSON.stringify(current) !== JSON.stringify(former)) {
-          reset(getInitialValues(current, editsByCaseId[caseId], language));
+          reset(getInitialValues(current, filing.getState().editsByCaseId[caseId], language));
         }
       }),
-    [filing, reset, caseId, language],
+    [filing, filingOverviews, reset, caseId, language],
   );
 
   useEffect(

@@ -15,7 +15,7 @@ const VARIANTS: Record<ButtonVariant, { foreground: ColorName; background?: Colo
   dangerText: { foreground: 'danger' },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

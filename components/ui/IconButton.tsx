@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { radius, sizes, type Tone, tones, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   /** What screen readers say in place of the icon. */
   label: string;

@@ -20,7 +20,7 @@ export interface DownloadOptions {
   signal?: AbortSignal;
 }
 
-export interface DownloadRequest extends DownloadOptions {
+interface DownloadRequest extends DownloadOptions {
   url: string;
   headers: Record<string, string>;
   fileName: string;
