@@ -1,5 +1,6 @@
 """Everything that an export needs of one case, loaded in one short transaction."""
 
+from collections import Counter
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import PurePosixPath
@@ -57,7 +58,7 @@ def load_case_file(context: Context, reader: Identity, case_id: UUID, locale: Lo
         view=view,
         messages=[ChatMessage.model_validate(message) for message in messages],
         attachments=attachments,
-        storage_names_by_path=_map_page_paths(pages, locale)
+        storage_names_by_path=_map_page_paths(pages, reader, locale)
         | {attachment.path: get_attachment_name(attachment.id, "full") for attachment in attachments},
         created_at=context.clock(),
     )
@@ -71,10 +72,17 @@ def _describe_attachment(attachment: Attachment, number: int, locale: Locale) ->
     return ExportedAttachment(**dict(AttachmentInfo.model_validate(attachment)), path=path)
 
 
-def _map_page_paths(pages: list[Page], locale: Locale) -> dict[str, str]:
+def _map_page_paths(pages: list[Page], reader: Identity, locale: Locale) -> dict[str, str]:
     """Map each page image, and each uploaded PDF once, to its name in storage."""
     directory = texts.LETTER.render(locale)
-    pdf_names = dict.fromkeys(get_page_source_name(page) for page in pages if page.pdf_page_index is not None)
+    page_counts = Counter(page.upload_id for page in pages)
+    pdf_names = dict.fromkeys(
+        get_page_source_name(page)
+        for page in pages
+        if page.pdf_page_index is not None
+        # A PDF still holds the pages that are not part of the letter, which were never handed over.
+        and (reader.role == "employee" or page_counts[page.upload_id] == page.upload_page_count)
+    )
     return {
         f"{directory}/{texts.PAGE.render(locale)} {number}.jpg": get_page_image_name(page.id, "full")
         for number, page in enumerate(pages, start=1)

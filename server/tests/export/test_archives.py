@@ -63,6 +63,22 @@ def test_uploaded_pdf_is_exported_once_and_unchanged(scenario, employee):
     assert entries["Letter/Original 1.pdf"] == content
 
 
+def test_only_the_owner_gets_a_pdf_with_a_removed_page(scenario, employee, lawyer):
+    case_id = scenario.create_analysed_case(employee)
+    _, removed_page = employee.upload(f"/cases/{case_id}/pages", create_pdf(2)).json()
+    employee.delete(f"/cases/{case_id}/pages/{removed_page['id']}").raise_for_status()
+    scenario.hand_over_case(employee, case_id).raise_for_status()
+    for action in ("accept", "clear-conflict"):
+        lawyer.post(f"/cases/{case_id}/{action}").raise_for_status()
+
+    owner_entries, firm_entries = (
+        get_case_entries(download_archive(reader, f"/cases/{case_id}/export"))
+        for reader in (employee, lawyer)
+    )
+
+    assert owner_entries.keys() - firm_entries.keys() == {"Schreiben/Original 1.pdf"}
+
+
 def test_attachment_paths_are_safe_and_unique(scenario, employee, case_id):
     for file_name in ("../../a.jpg", "..\\A.jpg", "CON.jpg", "😀" * 100 + ".jpg"):
         scenario.send_attachment(employee, case_id, file_name)
