@@ -1,8 +1,11 @@
 """Loads cases. Row-level security decides which exist for the caller."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
+from psycopg.errors import ForeignKeyViolation, InsufficientPrivilege
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.models import Case, CaseStatus
@@ -14,6 +17,17 @@ def get_case(session: Session, case_id: UUID, *, lock: bool = False) -> Case:
     if case is None:
         raise NotFoundError(f"case {case_id} does not exist")
     return case
+
+
+@contextmanager
+def translate_lost_case_errors(case_id: UUID) -> Iterator[None]:
+    """Wrap an insert under a case that is not locked: it can be deleted, or the lawyer revoked, meanwhile."""
+    try:
+        yield
+    except DBAPIError as error:
+        if isinstance(error.orig, ForeignKeyViolation | InsufficientPrivilege):
+            raise NotFoundError(f"case {case_id} no longer exists") from error
+        raise
 
 
 def require_status(case: Case, allowed_statuses: Collection[CaseStatus]) -> None:

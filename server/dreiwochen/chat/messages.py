@@ -6,7 +6,7 @@ from sqlalchemy import exists, func, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, aliased
 
-from dreiwochen.cases.access import get_case
+from dreiwochen.cases.access import get_case, translate_lost_case_errors
 from dreiwochen.chat.models import Message
 from dreiwochen.chat.read_markers import get_counterpart_read_sequence
 from dreiwochen.chat.schemas import ChatMessage, MessagePage, NewMessage
@@ -40,7 +40,8 @@ def send_message(session: Session, context: Context, sender: Identity, new_messa
     _validate_message(session, sender, new_message)
     _enforce_rate_limit(session, context, sender)
     try:
-        session.execute(insert(Message).values(new_message.model_dump()))
+        with translate_lost_case_errors(new_message.case_id):
+            session.execute(insert(Message).values(new_message.model_dump()))
     except IntegrityError as error:
         raise ChatClosedError("messages can be sent only while a firm holds the case") from error
     return session.get_one(Message, (new_message.case_id, new_message.id))

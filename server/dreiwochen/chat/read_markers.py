@@ -4,7 +4,7 @@ from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from dreiwochen.cases.access import get_case
+from dreiwochen.cases.access import get_case, translate_lost_case_errors
 from dreiwochen.chat.models import Message, ReadMarker
 from dreiwochen.core.identity import UserRole
 
@@ -12,15 +12,16 @@ from dreiwochen.core.identity import UserRole
 def mark_messages_read(session: Session, case_id: UUID, sequence: int) -> None:
     """Move the caller's marker forward; it never moves back or past the last message."""
     read_sequence = min(sequence, get_case(session, case_id).last_sequence)
-    session.execute(
-        insert(ReadMarker)
-        .values(case_id=case_id, sequence=read_sequence)
-        .on_conflict_do_update(
-            index_elements=[ReadMarker.case_id, ReadMarker.user_id],
-            set_={"sequence": read_sequence},
-            where=ReadMarker.sequence < read_sequence,
+    with translate_lost_case_errors(case_id):
+        session.execute(
+            insert(ReadMarker)
+            .values(case_id=case_id, sequence=read_sequence)
+            .on_conflict_do_update(
+                index_elements=[ReadMarker.case_id, ReadMarker.user_id],
+                set_={"sequence": read_sequence},
+                where=ReadMarker.sequence < read_sequence,
+            )
         )
-    )
 
 
 def get_counterpart_read_sequence(session: Session, case_id: UUID) -> int:

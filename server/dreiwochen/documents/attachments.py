@@ -4,10 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from dreiwochen.cases.access import get_case
+from dreiwochen.cases.access import get_case, translate_lost_case_errors
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import ConflictError, NotFoundError
 from dreiwochen.core.identity import Identity
@@ -45,7 +44,7 @@ def add_attachment(
     with context.database.open_session(uploader) as session:
         if get_case(session, case_id).status == "closed":
             raise ConflictError("a closed case takes no attachments")
-        try:
+        with translate_lost_case_errors(case_id):
             # The foreign key's lock holds off a deletion of the case until the files are written.
             is_created = session.scalar(
                 insert(Attachment)
@@ -59,8 +58,6 @@ def add_attachment(
                 .on_conflict_do_nothing()
                 .returning(Attachment.id)
             )
-        except IntegrityError as error:
-            raise NotFoundError(f"case {case_id} was deleted") from error
         if is_created:
             if uploader.role == "employee":
                 enforce_storage_limit(session, context.settings)

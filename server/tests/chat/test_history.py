@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
-from tests.support.concurrency import run_concurrently
+from sqlalchemy import delete
+
+from dreiwochen.cases.models import Case
+from tests.support.concurrency import run_concurrently, wait_until_blocked
 from tests.support.files import create_pdf
 from tests.support.responses import receive_frame
 
@@ -121,3 +125,14 @@ def test_document_request_is_open_until_an_upload_answers_it(scenario, employee,
 
     open_requests = employee.get(f"/cases/{case_id}/document-requests").json()
     assert [request["body"] for request in open_requests] == ["Gehaltsabrechnung"]
+
+
+def test_read_marker_during_a_deletion_gets_404(scenario, employee, lawyer, context, owner_connection):
+    case_id = scenario.create_accepted_case(employee, lawyer)
+
+    with ThreadPoolExecutor() as executor, context.database.open_session(employee.identity) as session:
+        session.execute(delete(Case))
+        request = executor.submit(lawyer.put, f"/cases/{case_id}/read-marker", json={"sequence": 0})
+        wait_until_blocked(owner_connection)
+
+    assert request.result().status_code == 404
