@@ -55,9 +55,10 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
+    # convert() copies an image that already has the mode, which is over 400 MB at MAX_PIXEL_COUNT.
     if not image.has_transparency_data:
-        return image.convert("RGB")
-    foreground = image.convert("RGBA")
+        return image if image.mode == "RGB" else image.convert("RGB")
+    foreground = image if image.mode == "RGBA" else image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(foreground, mask=foreground)
     return background
