@@ -21,18 +21,20 @@ MAIL_POLL_SECONDS = 2
 def run_worker(context: Context) -> None:
     """Run until SIGINT or SIGTERM, then finish the jobs in progress."""
     scheduler = BlockingScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    # Threads of its own, so that a high ANALYSIS_CONCURRENCY cannot hold up mail and purges.
+    scheduler.add_executor("threadpool", "analysis", max_workers=context.settings.analysis_concurrency)
     scheduler.add_job(
         run_analysis_jobs,
         "interval",
         args=[context, read_letter],
         seconds=ANALYSIS_POLL_SECONDS,
+        executor="analysis",
         max_instances=context.settings.analysis_concurrency,
     )
     scheduler.add_job(send_notifications, "interval", args=[context], seconds=MAIL_POLL_SECONDS)
     scheduler.add_job(queue_reminders, "interval", args=[context], minutes=1)
-    scheduler.add_job(purge_sent_notifications, "interval", args=[context], hours=1)
     # These also run at the start, so that frequent restarts cannot postpone them.
-    for purge, hours in ((purge_expired_rows, 1), (purge_orphaned_files, 6)):
+    for purge, hours in ((purge_sent_notifications, 1), (purge_expired_rows, 1), (purge_orphaned_files, 6)):
         scheduler.add_job(purge, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     try:
