@@ -48,8 +48,6 @@ class Assessment(BaseModel):
     earliest_end_date: date | None = None
     checks: tuple[Check, ...] = ()
     success_estimate: SuccessEstimate | None = None
-    # From the five verdicts alone, so that it reveals no special protection.
-    formal_estimate: SuccessEstimate | None = None
     severance_min: Decimal | None = None
     severance_max: Decimal | None = None
     attack_points: tuple[AttackPoint, ...] = ()
@@ -94,7 +92,6 @@ def assess_letter(answers: Answers, facts: LetterFacts) -> Assessment:
         earliest_end_date=earliest_end_date,
         checks=checks,
         success_estimate=estimate_success(verdicts, has_special_protection),
-        formal_estimate=estimate_success(verdicts, has_special_protection=False),
         severance_min=severance_min,
         severance_max=severance_max,
         attack_points=tuple(attack_points),
