@@ -13,40 +13,17 @@ from dreiwochen.cases.schemas import AnswerChanges
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import ConflictError
 from dreiwochen.core.schemas import ApiModel
-from dreiwochen.rules.dates import CalendarDate
-from dreiwochen.rules.facts import DismissalKind, DismissalReason, PowerOfAttorney
+from dreiwochen.rules.facts import DecisiveFacts
 
 ReadableDocumentKind = Literal[
     "dismissal", "termination_agreement", "warning", "resignation_confirmation", "fixed_term_end", "other"
 ]
 
 
-class CorrectableFacts(ApiModel):
+class CorrectableFacts(DecisiveFacts, ApiModel):
     """The facts that decide a result. In a request, an omitted fact is not corrected."""
 
     document_kind: ReadableDocumentKind = "dismissal"
-    dismissal_kind: DismissalKind | None = None
-    reason: DismissalReason = "none"
-    notice_date: CalendarDate | None = None
-    effective_date: CalendarDate | None = None
-    mentions_next_possible_date: bool = False
-    fixed_term_end_date: CalendarDate | None = None
-    power_of_attorney: PowerOfAttorney = "none"
-    signer_has_known_role: bool = False
-    mentions_works_council: bool = False
-    mentions_works_council_hearing: bool = False
-    mentions_works_council_objection: bool = False
-    works_council_hearing_not_held: bool = False
-    has_handwritten_signature: bool = False
-    is_electronic_delivery: bool = False
-    is_advance_electronic_copy: bool = False
-    has_signature_substitute: bool = False
-    is_signature_area_missing: bool = False
-    official_consent_mentioned: bool = False
-    offers_severance_for_not_suing: bool = False
-    mentions_business_transfer: bool = False
-    mentions_mass_dismissal: bool = False
-    mentions_fixed_term: bool = False
 
 
 class CaseChanges(AnswerChanges):

@@ -20,17 +20,14 @@ PowerOfAttorney = Literal["none", "enclosed", "copy", "mentioned"]
 DismissalReason = Literal["none", "operational", "conduct", "personal"]
 
 
-class LetterFacts(BaseModel):
-    model_config = ConfigDict(frozen=True, extra="forbid")
+class DecisiveFacts(BaseModel):
+    """The facts that the rules test."""
 
     document_kind: DocumentKind = "dismissal"
     # None for other documents; the rules treat a dismissal without a kind as ordinary.
     dismissal_kind: DismissalKind | None = None
     # "operational" also when the letter cites other reasons beside it.
     reason: DismissalReason = "none"
-    employer_name: str | None = None
-    # Street and town on one line: "Hafenstraße 1, 20457 Hamburg".
-    employer_address: str | None = None
 
     notice_date: CalendarDate | None = None
     effective_date: CalendarDate | None = None
@@ -62,6 +59,14 @@ class LetterFacts(BaseModel):
     mentions_business_transfer: bool = False
     mentions_mass_dismissal: bool = False
     mentions_fixed_term: bool = False
+
+
+class LetterFacts(DecisiveFacts):
+    model_config = ConfigDict(frozen=True, extra="forbid")
+
+    employer_name: str | None = None
+    # Street and town on one line: "Hafenstraße 1, 20457 Hamburg".
+    employer_address: str | None = None
 
 
 def get_dismissal_kind(facts: LetterFacts) -> DismissalKind | None:
