@@ -2,11 +2,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
 from sqlalchemy import case as sql_case
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.analysis.assessment import get_corrected_facts
@@ -18,6 +17,7 @@ from dreiwochen.cases.answers import ANSWER_FIELDS, get_rule_answers
 from dreiwochen.cases.models import Case
 from dreiwochen.cases.progress import is_waiting_risky
 from dreiwochen.chat.read_markers import select_unread_count
+from dreiwochen.core.database import AnyRow, AnySelect
 from dreiwochen.core.errors import NotFoundError
 from dreiwochen.core.identity import Identity, UserRole
 from dreiwochen.core.locale import Locale
@@ -27,8 +27,6 @@ from dreiwochen.documents.pages import count_omitted_pages
 from dreiwochen.firms.models import Firm
 from dreiwochen.rules.filing_deadline import compute_days_left, get_deadline_status
 from dreiwochen.rules.next_steps import list_next_steps
-
-CaseRow = Row[*tuple[Any, ...]]
 
 
 def get_case_view(session: Session, reader: Identity, case_id: UUID, today: date, locale: Locale) -> CaseView:
@@ -50,7 +48,7 @@ def list_case_views(
 
 
 @cache
-def _select_cases(reader_role: UserRole) -> Select[*tuple[Any, ...]]:
+def _select_cases(reader_role: UserRole) -> AnySelect:
     firm_count = sql_case(
         (Case.status == "handed_over", func.count_region_firms(Case.region, Case.excluded_firm_ids))
     )
@@ -69,7 +67,7 @@ def _select_cases(reader_role: UserRole) -> Select[*tuple[Any, ...]]:
 
 
 def _build_views(
-    session: Session, reader: Identity, rows: Sequence[CaseRow], today: date, locale: Locale
+    session: Session, reader: Identity, rows: Sequence[AnyRow], today: date, locale: Locale
 ) -> list[CaseView]:
     pages_by_case_id = defaultdict(list)
     for page in session.scalars(
@@ -79,7 +77,7 @@ def _build_views(
     return [_build_view(reader, row, pages_by_case_id[row.Case.id], today, locale) for row in rows]
 
 
-def _build_view(reader: Identity, row: CaseRow, pages: list[Page], today: date, locale: Locale) -> CaseView:
+def _build_view(reader: Identity, row: AnyRow, pages: list[Page], today: date, locale: Locale) -> CaseView:
     case: Case = row.Case
     analysis = row.Analysis if row.Analysis and row.Analysis.assessment else None
     facts = get_corrected_facts(case, analysis) if analysis else None

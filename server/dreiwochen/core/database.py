@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import DateTime, Text, create_engine, func, select, text
+from sqlalchemy import DateTime, Row, Select, Text, create_engine, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -16,6 +16,9 @@ from dreiwochen.core.errors import UnauthorizedError
 from dreiwochen.core.identity import Identity, UserRole
 
 ServiceRole = Literal["app_auth", "app_worker", "app_maintenance"]
+
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 DATABASE_ROLES: dict[UserRole, str] = {
     "employee": "app_employee",

@@ -6,9 +6,10 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, SQLColumnExpression, tuple_
 from sqlalchemy.orm import Session
 
+from dreiwochen.core.database import AnyRow, AnySelect
 from dreiwochen.core.errors import InvalidFieldError
 from dreiwochen.core.schemas import ApiModel
 
@@ -22,13 +23,13 @@ class CursorPage(ApiModel, Generic[Item]):
 
 def fetch_page(
     session: Session,
-    query: Select[*tuple[Any, ...]],
+    query: AnySelect,
     sort_keys: Sequence[SQLColumnExpression[Any]],
     cursor: str | None,
     limit: int,
     *,
     is_descending: bool = False,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+) -> tuple[Sequence[AnyRow], str | None]:
     """Return up to `limit` rows after `cursor`, and the next cursor. sort_keys must identify a row."""
     key_columns: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
     if cursor is not None:

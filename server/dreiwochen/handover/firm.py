@@ -3,7 +3,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.models import Outcome
@@ -12,6 +12,7 @@ from dreiwochen.core.errors import ConflictError, NotFoundError
 from dreiwochen.core.identity import Identity
 from dreiwochen.core.pagination import CursorPage, fetch_page
 from dreiwochen.core.schemas import ApiModel, SingleLineText
+from dreiwochen.core.search import apply_search
 from dreiwochen.handover.models import DeletedCaseNotice, firm_cases
 from dreiwochen.handover.schemas import DeletedCase, FirmCase
 
@@ -34,8 +35,7 @@ def list_firm_cases(
     if case_filter.is_mine:
         query = query.where(columns.accepted_by_user_id == lawyer.user_id)
     searched_columns = (columns.client_name, columns.employer_name, func.format_case_reference(columns.id))
-    for word in case_filter.search.split():
-        query = query.where(or_(*(column.icontains(word, autoescape=True) for column in searched_columns)))
+    query = apply_search(query, case_filter.search, searched_columns)
     sort_keys = (columns.deadline_date, columns.id)
     rows, next_cursor = fetch_page(
         session, query, sort_keys, cursor, limit, is_descending=case_filter.status == "closed"

@@ -1,20 +1,19 @@
 """Turns a queued notification into a mail, from the state at the time of sending."""
 
-from typing import Any, get_args
+from typing import get_args
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import User
 from dreiwochen.cases.access import format_case_reference
+from dreiwochen.core.database import AnyRow
 from dreiwochen.core.mail import Mail
 from dreiwochen.firms.models import verified_lawyers
 from dreiwochen.handover.models import DeletedCaseNotice
 from dreiwochen.notifications.models import Notification, NotificationKind, ReminderKind, case_states
 from dreiwochen.notifications.texts import MAIL_TEXTS, OPT_OUT_FOOTER, REMINDER_FOOTER
 from dreiwochen.rules.texts.formatting import format_long_date
-
-AnyRow = Row[*tuple[Any, ...]]
 
 # Reminders protect the claim, so they are sent even to someone who has turned e-mail off.
 REMINDER_KINDS: tuple[NotificationKind, ...] = get_args(ReminderKind)

@@ -5,7 +5,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dreiwochen.admin.forms import FirmForm
-from dreiwochen.admin.services.lists import AnyRow, ListFilter, ListPage, fetch_list_page, get_row
+from dreiwochen.admin.services.lists import ListFilter, ListPage, fetch_list_page, get_row
+from dreiwochen.core.database import AnyRow
 from dreiwochen.firms.models import Firm, verified_lawyers
 
 firm_case_counts = table("firm_case_counts", column("firm_id", Uuid), column("open_case_count", Integer))

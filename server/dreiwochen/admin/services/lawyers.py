@@ -7,14 +7,8 @@ from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import User
 from dreiwochen.admin.services.firms import count_open_cases, get_firm
-from dreiwochen.admin.services.lists import (
-    AnyRow,
-    ListFilter,
-    ListPage,
-    count_rows,
-    fetch_list_page,
-    get_row,
-)
+from dreiwochen.admin.services.lists import ListFilter, ListPage, count_rows, fetch_list_page, get_row
+from dreiwochen.core.database import AnyRow
 from dreiwochen.firms.models import Firm, LawyerProfile, verified_lawyers
 
 Credential = Literal["bar-admission", "specialist-title"]

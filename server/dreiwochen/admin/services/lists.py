@@ -6,18 +6,16 @@ from typing import Annotated, Any
 
 from fastapi import Query
 from pydantic import BaseModel
-from sqlalchemy import Row, Select, SQLColumnExpression, func, or_, select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.orm import Session
 
+from dreiwochen.core.database import AnyRow, AnySelect
 from dreiwochen.core.errors import NotFoundError
 from dreiwochen.core.pagination import fetch_page
 from dreiwochen.core.schemas import SingleLineText
+from dreiwochen.core.search import apply_search
 
 PAGE_SIZE = 25
-MAX_SEARCH_WORD_COUNT = 10
-
-AnyRow = Row[*tuple[Any, ...]]
-AnySelect = Select[*tuple[Any, ...]]
 
 
 class ListFilter(BaseModel):
@@ -54,8 +52,7 @@ def fetch_list_page(
     """`query` must select a `status`. Each search word must occur in one of searched_columns."""
     if list_filter.status:
         query = query.where(query.selected_columns.status == list_filter.status)
-    for word in list_filter.search.split()[:MAX_SEARCH_WORD_COUNT]:
-        query = query.where(or_(*(column.icontains(word, autoescape=True) for column in searched_columns)))
+    query = apply_search(query, list_filter.search, searched_columns)
     rows, next_cursor = fetch_page(
         session, query, sort_keys, list_filter.cursor, PAGE_SIZE, is_descending=is_descending
     )

@@ -2,8 +2,6 @@
 
 from datetime import date
 
-from babel.dates import format_date
-
 from dreiwochen.core.locale import Locale
 from dreiwochen.export.filing.forms import FilingKind
 from dreiwochen.export.filing.instructions import de, en
@@ -18,12 +16,12 @@ from dreiwochen.export.filing.instructions.schemas import (
 from dreiwochen.rules.answers import Answers
 from dreiwochen.rules.facts import LetterFacts
 from dreiwochen.rules.filing_deadline import compute_late_admission_limit, compute_letter_deadline
+from dreiwochen.rules.texts.formatting import format_long_date
 
 # The directory of the Justizportal des Bundes und der Länder; North Rhine-Westphalia hosts it for all states.
 COURT_FINDER_URL = "https://www.justizadressen.nrw.de/de/justiz/suche"
 
 _CATALOGS: dict[Locale, InstructionCatalog] = {"de": de.CATALOG, "en": en.CATALOG}
-_DATE_LOCALES: dict[Locale, str] = {"de": "de_DE", "en": "en_GB"}
 _STEP_CODES: dict[FilingKind, tuple[StepCode, ...]] = {
     "claim": (
         "find_court",
@@ -45,9 +43,7 @@ def build_instructions(
     catalog = _CATALOGS[locale]
     known_facts = facts or LetterFacts()
     deadline_date = compute_letter_deadline(answers, known_facts)
-    late_admission_limit = format_date(
-        compute_late_admission_limit(deadline_date), "long", locale=_DATE_LOCALES[locale]
-    )
+    late_admission_limit = format_long_date(compute_late_admission_limit(deadline_date), locale)
     warning_codes = _list_warning_codes(kind, answers, known_facts, is_deadline_passed=today > deadline_date)
     title, summary = catalog.documents[kind]
     return FilingInstructions(
