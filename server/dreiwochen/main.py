@@ -1,6 +1,7 @@
 """The API. Production runs `uvicorn --factory dreiwochen.main:create_production_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -82,7 +83,10 @@ def create_app(context: Context) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(create_production_context())
+    app = create_app(create_production_context())
+    # Keeps the loaded modules out of full garbage collections, each of which stalls all requests.
+    gc.freeze()
+    return app
 
 
 @asynccontextmanager

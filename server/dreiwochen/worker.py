@@ -1,5 +1,6 @@
 """The background worker. Production runs `python -m dreiwochen.worker`; any number may run."""
 
+import os
 import signal
 from datetime import UTC, datetime
 
@@ -16,10 +17,13 @@ from dreiwochen.notifications.reminders import queue_reminders
 
 ANALYSIS_POLL_SECONDS = 0.2
 MAIL_POLL_SECONDS = 2
+# Requests to an API on the same machine go before OCR.
+NICENESS = 5
 
 
 def run_worker(context: Context) -> None:
     """Run until SIGINT or SIGTERM, then finish the jobs in progress."""
+    os.nice(NICENESS)
     scheduler = BlockingScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     # Threads of its own, so that a high ANALYSIS_CONCURRENCY cannot hold up mail and purges.
     scheduler.add_executor("threadpool", "analysis", max_workers=context.settings.analysis_concurrency)

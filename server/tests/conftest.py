@@ -40,6 +40,7 @@ def shared_context(database_url, tmp_path_factory):
     context = Context(settings, AdjustableClock(), RecordingMailSender())
     yield context
     context.database.engine.dispose()
+    context.database.authentication_engine.dispose()
 
 
 @pytest.fixture

@@ -41,12 +41,12 @@ def encode_token(settings: Settings, identity: Identity) -> str:
 def authenticate_token(context: Context, token: str) -> Identity:
     session_id = _decode_session_id(context.settings, token)
     now = context.clock()
-    with context.database.open_service_session("app_auth") as session:
-        row = session.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+    with context.database.authentication_engine.connect() as connection:
+        row = connection.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
         if row is None or now - row.last_used_at > IDLE_TIMEOUT:
             raise UnauthorizedError("the session has ended")
         if now - row.last_used_at > LAST_USE_RESOLUTION:
-            session.execute(
+            connection.execute(
                 update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now)
             )
     return Identity(user_id=row.id, role=row.role, session_id=session_id)

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import DateTime, Row, Select, Text, create_engine, func, select, text
+from sqlalchemy import DateTime, Engine, Row, Select, Text, create_engine, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -25,6 +25,8 @@ DATABASE_ROLES: dict[UserRole, str] = {
     "lawyer": "app_lawyer",
     "admin": "app_operator",
 }
+
+AUTHENTICATION_POOL_SIZE = 3
 
 SET_TRANSACTION_CONTEXT = text(
     "SELECT set_config('role', :role, true), set_config('app.user_id', :user_id, true),"
@@ -46,14 +48,11 @@ class Base(DeclarativeBase):
 class Database:
     def __init__(self, url: str, pool_size: int, clock: Clock) -> None:
         self._clock = clock
-        self.engine = create_engine(
-            url,
-            pool_size=pool_size,
-            max_overflow=0,
-            pool_pre_ping=True,
-            hide_parameters=True,
-            # app_none has no grants, so a connection without a transaction context can read nothing.
-            connect_args={"options": "-c role=app_none -c jit=off -c timezone=UTC", "connect_timeout": 5},
+        # app_none has no grants, so a connection without a transaction context can read nothing.
+        self.engine = _create_engine(url, "app_none", pool_size=pool_size)
+        # Every request looks up its session. Without a transaction, that takes a third of the round trips.
+        self.authentication_engine = _create_engine(
+            url, "app_auth", pool_size=AUTHENTICATION_POOL_SIZE, isolation_level="AUTOCOMMIT"
         )
 
     def open_session(self, identity: Identity) -> AbstractContextManager[Session]:
@@ -71,6 +70,17 @@ class Database:
             if session.execute(SET_TRANSACTION_CONTEXT, context).one().is_account_active is False:
                 raise UnauthorizedError("the account was deleted")
             yield session
+
+
+def _create_engine(url: str, role: str, **options: Any) -> Engine:
+    return create_engine(
+        url,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": f"-c role={role} -c jit=off -c timezone=UTC", "connect_timeout": 5},
+        **options,
+    )
 
 
 def acquire_transaction_lock(session: Session, key: str) -> None:

@@ -14,7 +14,7 @@ from dreiwochen.core.images import require_pixel_count
 from dreiwochen.core.pdf import count_pdf_pages, get_largest_image_pixel_count, render_pdf_page
 from dreiwochen.documents.page_images import PageImage, encode_page
 
-MAX_MEMORY_BYTES = 384 * 2**20
+MAX_MEMORY_BYTES = 272 * 2**20
 TIMEOUT_SECONDS = 15
 
 # Children are forked from a small helper process, because forking the threaded API is unsafe.

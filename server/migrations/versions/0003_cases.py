@@ -136,6 +136,17 @@ GRANT SELECT, INSERT, UPDATE, DELETE ON analyses TO app_worker;
 CREATE POLICY analyses_case ON analyses TO app_employee, app_lawyer, app_worker
     USING (EXISTS (SELECT FROM cases WHERE cases.id = analyses.case_id));
 
+-- The text of a page that the owner has removed must not reach a firm.
+CREATE FUNCTION discard_extracted_text() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    UPDATE analyses SET reading = reading || jsonb_build_object('text', '')
+    WHERE case_id = OLD.case_id AND OLD.id = ANY (page_ids);
+    RETURN NULL;
+END $$;
+CREATE TRIGGER discard_extracted_text AFTER DELETE ON pages
+    FOR EACH ROW EXECUTE FUNCTION discard_extracted_text();
+
 -- available_at is when a worker may claim the job: at once, and again when its lease ends.
 CREATE TABLE analysis_jobs (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

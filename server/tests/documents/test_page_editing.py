@@ -78,3 +78,11 @@ def test_page_is_neither_cached_nor_sniffed(scenario, employee):
     headers = employee.get(f"/cases/{case_id}/pages/{page_ids[0]}").headers
 
     assert (headers["Cache-Control"], headers["X-Content-Type-Options"]) == ("no-store", "nosniff")
+
+
+def test_text_of_a_removed_page_is_discarded(scenario, employee):
+    case_id = scenario.create_analysed_case(employee)
+
+    employee.delete(f"/cases/{case_id}/pages/{list_page_ids(employee, case_id)[0]}")
+
+    assert employee.get(f"/cases/{case_id}").json()["analysis"]["extractedText"] == ""
