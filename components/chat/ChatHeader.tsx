@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
-import { Badge, IconTile, spacing, Text, useIsShortScreen, useTheme } from '@/components/ui';
+import {
+  Badge,
+  IconTile,
+  spacing,
+  Text,
+  useIsLargeText,
+  useIsShortScreen,
+  useTheme,
+} from '@/components/ui';
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
@@ -16,10 +24,13 @@ export function ChatHeader({ caseView }: { caseView: CaseView }) {
   const { colors } = useTheme();
   const isClient = useOwnRole() === 'employee';
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const isOpen = caseView.status === 'accepted';
   return (
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
-      {!isShortScreen && <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />}
+      {!isShortScreen && !isLargeText && (
+        <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />
+      )}
       <View style={styles.content}>
         <Text variant="strong" numberOfLines={1}>
           {getAuthorName(t, caseView, isClient ? 'lawyer' : 'employee', null)}

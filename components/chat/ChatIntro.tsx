@@ -31,6 +31,7 @@ export function ChatIntro({ caseView }: { caseView: CaseView }) {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, paddingTop: spacing.xl },
+  // A short list opens scrolled by its bottom padding, which the second term gives back.
+  intro: { gap: spacing.md, paddingTop: spacing.lg + spacing.md },
   texts: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -72,7 +72,7 @@ export function FilingFormScreen(props: FilingScreenProps) {
       {form.isShared ? (
         <DocumentReady {...props} share={submit} />
       ) : (
-        <ScreenBody key={step} footer={footer}>
+        <ScreenBody key={step} footer={footer} isFooterRaised>
           <Heading variant="headline">{t(`filing.steps.${step}.title`)}</Heading>
           <Text color="textMuted">{t(`filing.steps.${step}.explanation`)}</Text>
           <Fields {...props} control={form.control} />

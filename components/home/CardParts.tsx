@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, spacing, Text, type Tone } from '@/components/ui';
+import { Badge, Icon, spacing, Text, type Tone, useIsLargeText } from '@/components/ui';
 
 interface CardHeaderProps {
   title: string;
@@ -10,9 +10,15 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ title, status, tone = 'onBanner' }: CardHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <Text variant="strong" color="onBanner" numberOfLines={2} style={styles.title}>
+      <Text
+        variant="strong"
+        color="onBanner"
+        numberOfLines={2}
+        style={[styles.title, isLargeText && styles.fullWidth]}
+      >
         {title}
       </Text>
       <Badge label={status} tone={tone} />
@@ -35,5 +41,6 @@ export function CardFooter({ label, children }: { label: string; children?: Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  fullWidth: { flexBasis: '100%' },
   action: { flexGrow: 1 },
 });

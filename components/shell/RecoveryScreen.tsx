@@ -17,10 +17,10 @@ import { useCaseStore, useSessionStore } from '@/store';
 export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const isEmployee = useSessionStore((state) => state.account?.role === 'employee');
-  const loadCases = useCaseStore((state) => state.loadCases);
+  const { casesById, loadCase, loadCases } = useCaseStore((state) => state);
   const restart = useAsyncAction(async () => {
-    // Home renders the cached cases, so one that caused the error would cause it again.
-    if (isEmployee) await loadCases();
+    // A cached case that caused the error would cause it again before its screen could reload it.
+    await (isEmployee ? loadCases() : Promise.all(Object.keys(casesById).map(loadCase)));
     await retry();
   });
 

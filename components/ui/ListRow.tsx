@@ -59,7 +59,7 @@ function ListRowContent(props: ListRowProps) {
     <View style={styles.row}>
       {hasTile && <IconTile icon={icon} tone={tone} isLoading={props.isLoading} />}
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
-        <View style={!isLargeText && styles.inlineTexts}>
+        <View style={isLargeText ? styles.stackedTexts : styles.inlineTexts}>
           <View style={styles.titleLine}>
             <Text variant="strong" color={titleColor} style={styles.title}>
               {title}
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   titleChevron: { alignSelf: 'flex-start', marginTop: 3 },
+  stackedTexts: { alignSelf: 'stretch' },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

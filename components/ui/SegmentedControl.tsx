@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
@@ -44,6 +44,7 @@ export function SegmentedControl<Value extends string>({
   const isTabs = kind === 'tabs';
   const isStacked = useIsLargeText() && !isTabs;
   const isUnanswered = !options.some((option) => option.value === value);
+  const separatorStyle = isStacked ? styles.topSeparator : styles.leftSeparator;
   return (
     <View style={styles.field}>
       {!isTabs && !isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
@@ -66,7 +67,7 @@ export function SegmentedControl<Value extends string>({
             isTab={isTabs}
             minWidth={`${85 / options.length}%`}
             isSelected={option.value === value}
-            hasSeparator={index > 0 && isUnanswered && !isStacked}
+            separatorStyle={index > 0 && isUnanswered ? separatorStyle : undefined}
             onPress={() => {
               playHaptic('selection');
               onChange(option.value);
@@ -86,11 +87,11 @@ interface SegmentProps {
   minWidth: `${number}%`;
   isSelected: boolean;
   /** Marks the segments as separate choices while no thumb does. */
-  hasSeparator: boolean;
+  separatorStyle?: ViewStyle;
   onPress: () => void;
 }
 
-function Segment({ option, isTab, minWidth, isSelected, hasSeparator, onPress }: SegmentProps) {
+function Segment({ option, isTab, minWidth, isSelected, separatorStyle, onPress }: SegmentProps) {
   const { colors } = useTheme();
   const { label, count = 0 } = option;
   return (
@@ -101,7 +102,9 @@ function Segment({ option, isTab, minWidth, isSelected, hasSeparator, onPress }:
       onPress={onPress}
       style={[styles.segment, { minWidth }]}
     >
-      {hasSeparator && <View style={[styles.separator, { backgroundColor: colors.inputBorder }]} />}
+      {separatorStyle && (
+        <View style={[styles.separator, separatorStyle, { backgroundColor: colors.inputBorder }]} />
+      )}
       <View
         style={[
           styles.thumb,
@@ -134,7 +137,9 @@ const styles = StyleSheet.create({
   track: { borderRadius: radius.input, borderWidth: 1 },
   row: { flexDirection: 'row' },
   segment: { flexGrow: 1, flexShrink: 1, padding: 2 },
-  separator: { position: 'absolute', top: 12, bottom: 12, left: 0, width: 1, opacity: 0.4 },
+  separator: { position: 'absolute', opacity: 0.4 },
+  leftSeparator: { top: 12, bottom: 12, left: 0, width: 1 },
+  topSeparator: { left: 12, right: 12, top: 0, height: 1 },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -16,7 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   headline: 1.3,
   title: 1.5,
-  section: 1.7,
+  section: 1.6,
 };
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {

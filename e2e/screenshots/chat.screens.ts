@@ -1,7 +1,7 @@
 import { closeCase } from '@/api/generated';
 
 import { sendMessage } from './support/messages';
-import { holdRequests } from './support/requests';
+import { holdRequests } from '../support/requests';
 import { test } from './support/test';
 import { createAnalysedCase, DISMISSAL_PATH } from '../support/cases';
 import { createPdf, pickFile } from '../support/files';

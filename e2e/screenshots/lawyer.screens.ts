@@ -2,7 +2,7 @@ import { acceptCase, type Account, deleteCase, updateCase } from '@/api/generate
 
 import { buildFirmCases, buildPoolCases } from './support/lawyerLists';
 import { sendMessage } from './support/messages';
-import { holdRequests, stubResponse } from './support/requests';
+import { holdRequests, stubResponse } from '../support/requests';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
 import { handOverToPool } from '../support/handover';
@@ -40,6 +40,11 @@ test('pool and mandates', async ({ page, context, app, t }) => {
 
   await app.selectTab(t('lawyer.tabs.pool'));
   await app.capture('pool-40', t('deadline.lastDay'));
+  const refusal = { code: 'already_taken', message: '' };
+  await stubResponse(page, '/cases/pool-0-0/accept', () => refusal, 409);
+  await stubResponse(page, '/firm/cases/pool-0-0', () => ({ code: 'not_found', message: '' }), 404);
+  await page.getByTestId('pool-case-pool-0-0').getByRole('button').click();
+  await app.capture('pool-taken', t('errors.already_taken'));
   await app.selectTab(t('pool.lists.expired'));
   await app.waitForText(t('deadline.passed'));
   await context.setOffline(true);
@@ -64,6 +69,9 @@ test('case', async ({ page, app, t }) => {
 
   await app.press(t('lawyer.conflict.clear'));
   await app.capture('file', t('lawyer.file.letter'));
+  await app.press(t('common.moreActions'));
+  await app.capture('menu', t('report.action'));
+  await app.press(new RegExp(`^${t('common.close')}$`));
   await updateCase({ ...ownerRequest, body: { factCorrections: { effectiveDate: '2025-03-31' } } });
   await app.capture('file-corrected', t('lawyer.file.correctedMessage'));
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type CaseChanges, recordClaimFiling, updateCase } from '@/api/generated';
 
-import { holdRequests } from './support/requests';
+import { holdRequests } from '../support/requests';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
 import { openPath } from '../support/navigation';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { CaseView } from '@/api/generated';
 
-import { holdRequests, stubResponse } from './support/requests';
+import { holdRequests, stubResponse } from '../support/requests';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
 import { createPdf, pickFile } from '../support/files';
@@ -30,6 +30,10 @@ test('camera, pages and details', async ({ page, context, app, t }) => {
   await app.press(t('scan.crop.title'));
   await app.capture('crop', t('scan.crop.hint'));
   await app.press(t('common.close'));
+  await app.press(t('scan.pages.openMenu', { pageNumber: 1 }));
+  await app.press(t('scan.pages.remove'));
+  await app.capture('page-remove', t('scan.pages.removeTitle'));
+  await app.press(t('common.cancel'));
 
   await app.press(t('common.continue'));
   await app.capture('received-date-empty', t('details.received.title'));
@@ -64,6 +68,9 @@ test('camera, pages and details', async ({ page, context, app, t }) => {
   await app.press(t('common.cancel'));
   await openPath(page, '/home');
   await app.capture('draft-on-home', t('drafts.refused.action'));
+  await app.press(t('home.settings'));
+  await app.press(t('settings.signOut.action'));
+  await app.capture('draft-sign-out', t('settings.signOut.title'));
 });
 
 test('unfinished analyses', async ({ page, app, t }) => {

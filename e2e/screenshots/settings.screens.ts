@@ -1,9 +1,9 @@
-import { holdRequests } from './support/requests';
+import { holdRequests } from '../support/requests';
 import { test } from './support/test';
 import { setDeviceState } from '../support/device';
 import { createAcceptedCase } from '../support/handover';
 import { openPath } from '../support/navigation';
-import { openAppAs } from '../support/signIn';
+import { createEmail, openAppAs } from '../support/signIn';
 
 test('settings', async ({ page, app, t }) => {
   const { employee } = await createAcceptedCase();
@@ -14,6 +14,9 @@ test('settings', async ({ page, app, t }) => {
   await app.capture('profile', t('settings.profile.employeeHint'));
   await openPath(page, '/settings/email');
   await app.capture('email', t('settings.email.heading'));
+  await app.fill(t('settings.email.label'), createEmail());
+  await app.press(t('auth.sendCode'));
+  await app.capture('email-code', t('auth.codeHint'));
 
   const download = await holdRequests(page, '/account/export');
   await openPath(page, '/settings/export');
@@ -36,6 +39,10 @@ test('settings', async ({ page, app, t }) => {
   }
 
   await openPath(page, '/settings');
+  await setDeviceState(page, { notificationPromptResult: 'denied' });
+  await app.findControl('switch', t('reminders.title')).click();
+  await app.capture('reminders-blocked', t('reminders.blocked'));
+
   await app.findControl('switch', t('settings.lock.title')).click();
   await page.getByRole('switch', { name: t('settings.lock.title'), checked: true }).waitFor();
   await setDeviceState(page, { isAuthenticationSuccessful: false });

@@ -59,13 +59,21 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
+/** Adds the overflow to the viewport's height, and returns whether there was any. */
+async function growViewport(page: Page): Promise<boolean> {
+  const { width, height } = page.viewportSize()!;
+  const overflow = await measureOverflow(page);
+  await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_HEIGHT) });
+  return overflow > 0;
+}
+
 async function resizeToContent(page: Page, viewport: typeof REGULAR_VIEWPORT): Promise<void> {
   await page.setViewportSize(viewport);
   await waitForLayout(page);
-  const overflow = await measureOverflow(page);
-  if (overflow === 0) return;
-  const height = Math.min(viewport.height + overflow, MAX_HEIGHT);
-  await page.setViewportSize({ ...viewport, height });
+  if (!(await growViewport(page))) return;
+  // A taller screen can show decoration that a short one leaves out.
+  await waitForLayout(page);
+  await growViewport(page);
 }
 
 /** Saves the page as `<language>-<width>-<scheme>/<name>.png` and scans it with axe. */
@@ -85,5 +93,4 @@ export async function captureState(page: Page, language: string, name: string): 
     expect.soft(violations, `Accessibility of ${name} (${variant.name})`).toEqual([]);
   }
   await page.setViewportSize(REGULAR_VIEWPORT);
-  await waitForLayout(page);
 }

@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { apiUrl } from '../../support/settings';
+import { apiUrl } from './settings';
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 
