@@ -10,11 +10,15 @@ from dreiwochen.letter.text.spelling import clean_printed_word, normalize_word
 MAX_WORDS_IN_NAME = 8
 MAX_WORDS_IN_BRAND = 3
 
-_LIMITED = r"g?G(?:m|rn)b[HhN]|GMBH|mbH|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &)"
-_AND_COMPANY = r" ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:KGaA|KG|[oO]HG)"
+_LIMITED = (
+    r"g?G(?:m|rn)b[HhN]|GMBH|mbH|Ges\.? ?m\.b\.H\."
+    r"|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &)"
+)
+_AND_COMPANY = r" ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:[A-Z]\w+[ -])?(?:KGaA|KG|[oO]HG)"
 _OTHER_FORM = (
-    r"KGaA|KG|[oO]HG|GbR|eG|e[.,] ?(?:V|K|Kfm|Kfr|G)\b\.?|AöR|KdöR|PartG(?: ?mbB)?|mbB|Inc\.|LLP|Limited"
-    r"|VVaG|a\. ?G\.|Aktiengesellschaft"
+    r"KGaA|KG|[oO]HG|GbR|[ec]G|[ec][.,] ?(?:V|K|Kfm|Kfr"
+    r"|G)\b\.?|AöR|KdöR|PartG(?: ?mbB)?|mbB|Inc\.|LLP|Limited"
+    r"|LLC|S\.A\.|S\.à r\.l\.|N\.V\.|VVaG|a\. ?G\.|Aktiengesellschaft"
 )
 LEGAL_FORM = re.compile(
     rf"(?<![\w-])(?:(?:{_LIMITED})(?:{_AND_COMPANY})?|{_OTHER_FORM})(?: i\. ?L\.)?(?![\w-])"
@@ -22,16 +26,21 @@ LEGAL_FORM = re.compile(
 MISREAD_FORMS = (
     (re.compile(r"G(?:m|rn)b[hHN]|GMBH"), "GmbH"),
     (re.compile(r" ?[&8] ?C[oO0][.,]? ?(?=KG|[oO]HG)"), " & Co. "),
-    (re.compile(r"^e[.,]( ?(?:V|K))\.?$"), r"e.\1."),
+    (re.compile(r"^[ec][.,]( ?(?:V|K|Kfm|Kfr))\.?$"), r"e.\1."),
+    (re.compile(r"^cG$"), "eG"),
 )
 # Lower-case words that may stand inside a name.
-PARTICLE = re.compile(r"[&+]|und|u\.|für|a[mn]|i[mn]|de[rs]?|d(?:as|ie)|zu[mr]|v[oa]n|and")
+PARTICLE = re.compile(
+    r"[&+]|und|u\.|für|a[mn]|i[mn]|de[mnrs]?|d(?:as|ie)"
+    r"|zu[mr]|v[oa][mn]|and|h\.c\.|med\.|dent\.|gemeinnützige"
+)
 # Words that stand before a name and are no part of it.
 INTRODUCTION = re.compile(
     r"Firma|Fa\.|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin"
     r"|Arbeitgeber(?:in)?|Geschäfts(?:führ|leit)\w+|Vorstand"
     r"|Personalabteilung|[Nn]amens?|Vermögen|Interessen|Vollmacht"
     r"|Auftrag|Insolvenzverwalter(?:in)?|\w+verhältnis\w*"
+    r"|Träger(?:in)?|Tochter(?:gesellschaft|unternehmen)"
     r"|Betriebsrat|Grüßen?|mit|bei|the|for|of|with"
 )
 SEPARATOR = re.compile(r"[^\w&+(]{1,2}")
@@ -42,7 +51,8 @@ TRADE = re.compile(
     r"|meister|salon|studio|hotel|restaurant|pension"
     r"|gast(?:haus|hof|stätte)|caf[eé]|pizzeria|bistro|imbiss|werkstatt|autohaus|büro|dienst|friseur|taxi"
     r"|stadt|gemeinde|kreis\b|universität|hochschule|klinik|krankenhaus|stiftung|verband|verein|bistum"
-    r"|sparkasse|service|technik|bau\b|handel|transport|spedition|therapie|reinigung|partner",
+    r"|sparkasse|service|technik|bau\b|handel|transport|spedition|therapie|reinigung|partner"
+    r"|kirche|pfarr|kammer|schule|kita|kindergarten|pflege|laden|markt|kiosk|gärtnerei|weingut|\bhof\b",
     re.IGNORECASE,
 )
 
@@ -101,7 +111,10 @@ def _find_name_start(words: Sequence[Word], form_index: int, min_index: int) -> 
         start_index -= 1
     if min_index == 0 and form_index <= MAX_WORDS_IN_BRAND and all(map(_is_brand_word, words[:start_index])):
         start_index = 0
-    if start_index > 0 and words[start_index - 1].text.islower():
+    if (start_index > 0 and words[start_index - 1].text.islower()) or words[start_index].text in (
+        "Ein",
+        "Eine",
+    ):
         # Inside a sentence the name follows the last article: "die rechtlichen Interessen der Nord GmbH".
         articles = [index for index in range(start_index, form_index) if words[index].text in ("der", "die")]
         start_index = max(articles, default=start_index)
@@ -119,7 +132,7 @@ def _is_name_word(text: str) -> bool:
 
 def _is_brand_word(word: Word) -> bool:
     """Return true for the words that start a line such as "nordlicht digital GmbH"."""
-    return re.fullmatch(r"[^\W\d_][\w.-]{2,}", word.text) is not None and not INTRODUCTION.fullmatch(
+    return re.fullmatch(r"[^\W\d_][\w.+&-]{2,}", word.text) is not None and not INTRODUCTION.fullmatch(
         word.text
     )
 

@@ -8,9 +8,10 @@ from dreiwochen.letter.text.declarations import is_explicit, is_threat
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.endings import find_endings
 from dreiwochen.letter.text.findings import Finding
-from dreiwochen.letter.text.mentions import Mention, find_mention
-from dreiwochen.letter.text.other_contracts import is_about_other_contract
-from dreiwochen.letter.text.patterns import Pattern
+from dreiwochen.letter.text.fixed_terms import find_early_end, find_expiry
+from dreiwochen.letter.text.mentions import Mention, find_mention, reject_sentences
+from dreiwochen.letter.text.other_contracts import is_about_other_contract, names_only_other_contract
+from dreiwochen.letter.text.patterns import JOB_SEEKING_ADVICE, Pattern
 from dreiwochen.letter.text.sentences import Sentence
 from dreiwochen.rules.facts import DocumentKind
 
@@ -24,6 +25,7 @@ BODY_KINDS: KindPatterns = {
     "resignation_confirmation": patterns.RESIGNATION,
     "warning": patterns.WARNING_STATEMENT,
     "fixed_term_end": patterns.FIXED_TERM_END,
+    "other": patterns.CONTINUATION,
 }
 SUBJECT_KINDS: KindPatterns = BODY_KINDS | {
     "termination_agreement": patterns.AGREEMENT_TITLE,
@@ -65,9 +67,12 @@ def _find_claimed_kind(document: Document, has_dismissal_title: bool) -> Finding
         # An employer's confirmation often repeats the subject of the employee's notice.
         return _match_kind(document.message_sentences, {"resignation_confirmation": patterns.RESIGNATION})
     # The subject outranks the body, which may recall a warning or a declined agreement.
-    return _match_kind(document.subject_sentences, SUBJECT_KINDS) or _match_kind(
-        document.body_sentences, BODY_KINDS
-    )
+    # The lease that is not renewed is no fixed term of the job.
+    body = _reject_other_objects(document.body_sentences)
+    if kind := _match_kind(document.subject_sentences, SUBJECT_KINDS) or _match_kind(body, BODY_KINDS):
+        return kind
+    expiry = find_expiry(body)
+    return Finding("fixed_term_end", expiry.passages) if expiry else None
 
 
 def _match_kind(sentences: Sequence[Sentence], kinds: KindPatterns) -> Finding[DocumentKind] | None:
@@ -90,8 +95,20 @@ def _find_contradiction(
         if not _is_ending_expected(ending, kind, document):
             return ending
 
-    statements = [sentence for sentence in document.body_sentences if not is_threat(sentence)]
-    return find_mention(EXCLUSIONS[kind], statements) if kind in EXCLUSIONS else None
+    statements = [
+        sentence
+        for sentence in reject_sentences(JOB_SEEKING_ADVICE, document.body_sentences)
+        if not is_threat(sentence)
+    ]
+    if kind == "fixed_term_end" and (early_end := find_early_end(statements)):
+        return early_end
+    if kind in EXCLUSIONS:
+        return find_mention(EXCLUSIONS[kind], statements)
+    return None if has_title else find_mention(patterns.CUTOFF_DATE, _reject_other_objects(statements))
+
+
+def _reject_other_objects(sentences: Sequence[Sentence]) -> list[Sentence]:
+    return [sentence for sentence in sentences if not names_only_other_contract(sentence)]
 
 
 def _has_title(document: Document, title: Pattern) -> bool:

@@ -11,6 +11,7 @@ from dreiwochen.letter.text.addresses import find_address_after_name, find_addre
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.employer_mentions import CLIENT_WEIGHT, NameMention, find_name_mentions
 from dreiwochen.letter.text.findings import Finding, Passage
+from dreiwochen.letter.text.name_spelling import repair_name
 
 MIN_SIMILARITY = 85
 MAX_MENTION_COUNT = 40
@@ -29,7 +30,8 @@ def find_employer(document: Document) -> Employer | None:
     groups = [[other for other in mentions if _is_same_name(mention, other)] for mention in mentions]
     group = max(groups, key=lambda members: sum(member.weight for member in members))
     best = max(group, key=lambda mention: _rate_spelling(mention, group))
-    return Employer(Finding(best.name.text, _get_passages(best)), _find_address(document, group))
+    name = repair_name(best.name, [word for segment in document.segments for word in segment.line.words])
+    return Employer(Finding(name, _get_passages(best)), _find_address(document, group))
 
 
 def _is_same_name(first: NameMention, second: NameMention) -> bool:

@@ -4,24 +4,18 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from dreiwochen.letter.layout import Word
-from dreiwochen.letter.text.addresses import RECIPIENT, find_address_in_text
+from dreiwochen.letter.text.addresses import find_address_in_text
 from dreiwochen.letter.text.clients import find_clients
-from dreiwochen.letter.text.company_names import (
-    LEGAL_FORM,
-    OWNER,
-    TRADE,
-    PrintedName,
-    find_company_names,
-    normalize_words,
-    split_at_separators,
-)
+from dreiwochen.letter.text.company_names import TRADE, PrintedName, find_company_names, normalize_words
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.patterns import compile_phrases
-from dreiwochen.letter.text.segments import Segment, find_segment_above, is_below
+from dreiwochen.letter.text.segments import Segment, find_segment_below, is_below
 from dreiwochen.letter.text.spelling import remove_diacritics
+from dreiwochen.letter.text.trade_names import find_trade_names
+from dreiwochen.letter.text.wrapped_names import get_words_with_wrapped_name
 
 CLIENT_WEIGHT = 20
+OPERATOR_WEIGHT = 5
 RETURN_ADDRESS_WEIGHT = 4
 CLOSING_WEIGHT = 4
 HEAD_WEIGHT = 3
@@ -38,11 +32,9 @@ OTHER_COMPANY = compile_phrases(
 NAME_PREFIX = re.compile(
     r"D(?:er|ie|as)|(?:[A-ZÄÖÜ][a-zäöüß]+ ){1,2}(?:mit|bei|of|for|the)|[A-ZÄÖÜ][a-zäöüß]+,"
 )
-# Lines of the head that name no sender.
-NO_SENDER = compile_phrases(
-    r"\w*kündigung|beendigung|abmahnung|einschreiben|\w+verhältnis",
-    r"\w*vertrag|betreff|chef|fachbereich|\w*abteilung",
-    r"^(?:ihre? |(?:meister|fach|innungs)betrieb (?:de[rs]|für|seit)\b)",
+# "Hotel Seeblick ist ein Betrieb der …"
+OPERATOR = compile_phrases(
+    r"(?:betrieb|einrichtung|marke|angebot) der $|(?:betreiber|träger|inhaber)(?:in)? $"
 )
 
 
@@ -73,8 +65,9 @@ def find_name_mentions(document: Document) -> list[NameMention]:
 
 def _find_companies(document: Document) -> Iterator[NameMention]:
     for segment in document.segments:
-        for name in find_company_names(_get_words_with_wrapped_name(segment, document)):
-            weight = _weigh_position(segment, document)
+        for name in find_company_names(get_words_with_wrapped_name(segment, document)):
+            is_operator = OPERATOR.search(normalize_words(name.words_before))
+            weight = OPERATOR_WEIGHT if is_operator else _weigh_position(segment, document)
             is_other_company = OTHER_COMPANY.search(normalize_words(name.words_before + name.words))
             if weight > LOW_WEIGHT or not is_other_company:
                 is_sender_line = _is_sender_line(segment, document)
@@ -85,12 +78,6 @@ def _is_sender_line(segment: Segment, document: Document) -> bool:
     """A contract has no greeting, and names its parties in a sentence at the top."""
     has_address = segment in document.head and find_address_in_text(segment.line.text) is not None
     return document.greeting is not None and (has_address or segment in document.head[:1])
-
-
-def _get_words_with_wrapped_name(segment: Segment, document: Document) -> tuple[Word, ...]:
-    """A letterhead may put the legal form on a line of its own."""
-    above = find_segment_above(segment, document.segments) if LEGAL_FORM.match(segment.line.text) else None
-    return (above.line.words if above else ()) + segment.line.words
 
 
 def _weigh_position(segment: Segment, document: Document) -> int:
@@ -114,29 +101,21 @@ def _find_names_without_legal_form(document: Document) -> Iterator[NameMention]:
     """A sole trader, a practice or a public body: the name before the sender's address, or a trade."""
     # The top of a chat shows the name under which the employee saved the contact.
     for segment in document.segments[0 if document.is_letter else LINES_IN_CHAT_HEADER :]:
-        for name in split_at_separators(segment.line.words):
-            is_first_line = segment in document.head[:1] and document.is_letter
-            if not _is_proper_name(name) or (OTHER_COMPANY.search(segment.text) and not is_first_line):
-                continue
+        is_first_line = segment in document.head[:1] and document.is_letter
+        if OTHER_COMPANY.search(segment.text) and not is_first_line:
+            continue
+        for name in find_trade_names(segment, is_first_line):
             starts_line = not name.words_before
             if starts_line and segment in document.head and find_address_in_text(segment.line.text):
                 yield NameMention(name, segment, RETURN_ADDRESS_WEIGHT)
             elif TRADE.search(name.text):
                 yield NameMention(name, segment, HEAD_WEIGHT if segment in document.head[:2] else LOW_WEIGHT)
-            elif starts_line and is_first_line:
+            elif starts_line and (is_first_line or _is_above_address_in_signature(segment, document)):
                 yield NameMention(name, segment, LOW_WEIGHT)
 
 
-def _is_proper_name(name: PrintedName) -> bool:
-    text = normalize_words(name.words)
-    if (
-        len(name.words) < 2
-        or re.search(r"[\d@]", text)
-        or RECIPIENT.match(name.text)
-        or OWNER.match(name.text)
-        or LEGAL_FORM.search(name.text)
-    ):
+def _is_above_address_in_signature(segment: Segment, document: Document) -> bool:
+    if segment not in document.trailer:
         return False
-    capitalised_count = sum(word.text[0].isupper() for word in name.words)
-    is_capitalised = name.text[0].isupper() and capitalised_count > len(name.words) / 2
-    return is_capitalised and not NO_SENDER.search(text)
+    below = find_segment_below(segment, document.trailer, max_lines=1.3)
+    return below is not None and find_address_in_text(below.line.text) is not None

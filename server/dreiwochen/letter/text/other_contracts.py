@@ -4,9 +4,15 @@ from collections.abc import Sequence
 
 from dreiwochen.letter.text.declarations import is_explicit
 from dreiwochen.letter.text.document import Document
-from dreiwochen.letter.text.document_kind_patterns import ADDRESSEE, DISMISSAL_HINT, EMPLOYMENT_CONTEXT
+from dreiwochen.letter.text.document_kind_patterns import (
+    ADDRESSEE,
+    CONTINUATION,
+    DISMISSAL_HINT,
+    EMPLOYMENT_CONTEXT,
+    FAREWELL,
+)
 from dreiwochen.letter.text.endings import find_endings
-from dreiwochen.letter.text.mentions import Mention, find_mention
+from dreiwochen.letter.text.mentions import Mention, find_mention, reject_sentences
 from dreiwochen.letter.text.patterns import EMPLOYMENT_CONTRACT, compile_phrases
 from dreiwochen.letter.text.sentences import Sentence
 
@@ -15,15 +21,19 @@ _OTHER_CONTRACTS = (
     r"|abo(?:nnements?)?\b|mitgliedschaft|betreuungs(?:vertrag|platz)|tenancy|lease\b|membership|subscription"
     r"|(?:mobilfunk|handy|internet|strom|gas|\w*liefer|leasing|kredit|wartungs|fitness|bauspar)vertrag"
     r"|versicherungs(?:vertrag|schein)|ihrer? \w*versicherung\b|(?:giro)?konto\b|darlehen"
+    r"|betriebsvereinbarung|dienstwagenüberlassung|überlassung des dienstwagens"
 )
 OTHER_CONTRACT = compile_phrases(_OTHER_CONTRACTS)
 # "Der Vertrag mit der Stadt endet am ..."
-THIRD_PARTY_CONTRACT = compile_phrases(r"(?:der|unser) \w*vertrag mit (?:de[mr]|unsere[mr])\b")
+THIRD_PARTY_CONTRACT = compile_phrases(r"(?:der|unser) \w*vertrag mit (?:de[mr]|unsere[mr])\b|rahmenvertrag")
 OTHER_CONTRACT_TITLE = compile_phrases(
     rf"kündigung (?:de[rs] |(?:ihr|dein|unser)e[rs] )?(?:{_OTHER_CONTRACTS})"
 )
+OTHER_CONTRACT_SUBJECT = compile_phrases(OTHER_CONTRACT_TITLE, r"^\w+versicherung\b")
 # "Wegen des gekündigten Pachtvertrags": after a preposition, the contract is not what is terminated.
-PREPOSITION = compile_phrases(r"(?:wegen|aufgrund|infolge|nach|durch|mangels|für|i[mn]|aus) (?:\w+ ){0,3}$")
+PREPOSITION = compile_phrases(
+    r"(?:wegen|aufgrund|infolge|nach|durch|mangels|für|i[mn]|aus|gemäß|laut|samt) (?:\w+ ){0,3}$"
+)
 EMPLOYMENT = compile_phrases(EMPLOYMENT_CONTRACT)
 
 
@@ -40,9 +50,22 @@ def names_only_other_contract(sentence: Sentence) -> bool:
     return is_named and not sentence.contains(EMPLOYMENT)
 
 
+def _terminates_only_titled_contract(document: Document, declarations: Sequence[Mention]) -> bool:
+    """An insurer or a landlord may mention the job without ending it."""
+    subject, body = document.subject_sentences, document.body_sentences
+    is_titled = find_mention(OTHER_CONTRACT_SUBJECT, subject) and not find_mention(
+        EMPLOYMENT_CONTEXT, subject
+    )
+    remaining = [each for each in body if all(each is not other.sentence for other in declarations)]
+    is_job_ended = find_mention(DISMISSAL_HINT, remaining) or not all(map(has_other_object, declarations))
+    return bool(is_titled and declarations and not is_job_ended)
+
+
 def is_about_other_contract(document: Document, declarations: Sequence[Mention]) -> bool:
     """Return true if nothing names a job, and another contract is the subject or the only one terminated."""
-    if find_mention(EMPLOYMENT_CONTEXT, document.message_sentences):
+    if _terminates_only_titled_contract(document, declarations):
+        return True
+    if find_mention(EMPLOYMENT_CONTEXT, reject_sentences(CONTINUATION, document.message_sentences)):
         return False
     if find_mention(OTHER_CONTRACT_TITLE, document.subject_sentences):
         return True
@@ -51,6 +74,9 @@ def is_about_other_contract(document: Document, declarations: Sequence[Mention])
         is_personal = any(is_explicit(each) or ADDRESSEE.search(each.clause) for each in remaining)
         return len(remaining) < len(declarations) and not is_personal
     terminations = [each for each in document.message_sentences if each.contains(DISMISSAL_HINT)]
+    # The end of the sender's own lease may be the cause of a dismissal in unknown words.
+    if find_mention(FAREWELL, document.message_sentences) and not find_mention(ADDRESSEE, terminations):
+        return False
     return find_mention(OTHER_CONTRACT, terminations) is not None and all(
         map(has_other_object, find_endings(terminations))
     )

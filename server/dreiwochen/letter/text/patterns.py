@@ -46,7 +46,8 @@ def _translate_element(element: str) -> str:
 
 
 EMPLOYMENT_CONTRACT = (
-    r"(?:\w*arbeits(?:rechts)?|werkstudenten|anstellungs|dienst|beschäftigungs|\w*ausbildungs|angestellten|aushilfs)"
+    r"(?:\w*arbeits(?:rechts)?|werkstudenten|anstellungs|dienst"
+    r"|beschäftigungs|\w*ausbildungs|angestellten|aushilfs)"
     r"(?:verhältnis|vertrag(?!lich))\w*|employment|minijob"
 )
 CONTRACT = (
@@ -54,6 +55,10 @@ CONTRACT = (
     r"|job\b|beschäftigung|anstellung|zusammenarbeit|contract)"
 )
 POSTCODE = re.compile(r"\b\d{5} [a-z]")
+JOB_SEEKING_ADVICE = compile_phrases(
+    r"sperrzeit|arbeitslosengeld|meldepflicht|meldung\b(?! des)",
+    r"arbeits?suchend|agentur für arbeit|arbeitsagentur",
+)
 NEGATION = compile_phrases(r"(?:nicht|kein\w{0,2}|ohne|weder|nie|not|no|without|never)\b", r"\w+n't")
 # A condition, threat or reservation: the sentence declares nothing yet.
 CONDITION = compile_phrases(

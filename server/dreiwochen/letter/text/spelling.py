@@ -67,20 +67,20 @@ def normalize_word(text: str) -> str:
     return LETTER_RUN.sub(lambda match: _repair_keyword(match.group()), word)
 
 
-def _reduce_confusions(word: str) -> str:
+def reduce_confusions(word: str) -> str:
     return CONFUSION.sub(lambda match: CONFUSIONS[match.group()], word)
 
 
 _LOOKALIKE_FORMS = frozenset(map(remove_diacritics, LOOKALIKES))
 _KEYWORD_BY_REDUCED_FORM = {
-    _reduce_confusions(keyword): keyword for keyword in map(remove_diacritics, KEYWORDS)
+    reduce_confusions(keyword): keyword for keyword in map(remove_diacritics, KEYWORDS)
 }
 
 
 def _repair_keyword(word: str) -> str:
     if word in _LOOKALIKE_FORMS:
         return word
-    reduced_form = _reduce_confusions(word)
+    reduced_form = reduce_confusions(word)
     if reduced_form in _KEYWORD_BY_REDUCED_FORM:
         return _KEYWORD_BY_REDUCED_FORM[reduced_form]
     nearest = process.extractOne(
