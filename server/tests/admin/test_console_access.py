@@ -1,5 +1,5 @@
 import re
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -114,7 +114,7 @@ def test_pages_cannot_be_framed_scripted_or_cached(console):
     assert headers["Cache-Control"] == "no-store"
 
 
-@pytest.mark.parametrize("path", ["/unknown", "/firms/1", f"/lawyers/{uuid4()}", "/firms?cursor=x"])
+@pytest.mark.parametrize("path", ["/unknown", "/firms/1", f"/lawyers/{UUID(int=1)}", "/firms?cursor=x"])
 def test_wrong_address_shows_a_page(console, path):
     assert "Page not found" in console.open_page(path)
 

@@ -28,7 +28,9 @@ def create_exif(tag, value):
     return exif
 
 
-@pytest.mark.parametrize("content", [create_image("JPEG"), create_image("PNG"), create_pdf()])
+@pytest.mark.parametrize(
+    "content", [create_image("JPEG"), create_image("PNG"), create_pdf()], ids=["JPEG", "PNG", "PDF"]
+)
 def test_type_comes_from_the_content_not_the_name(employee, case_path, content):
     assert employee.upload(f"{case_path}/pages", content, "brief.txt").status_code == 201
 
