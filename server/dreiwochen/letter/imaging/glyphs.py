@@ -45,7 +45,8 @@ def find_glyphs(ink: ByteImage, paper_masks: list[ByteImage]) -> Glyphs | None:
     if not is_compact.any():
         return None
     centers = np.array([center for center, _, _ in rectangles])
-    selections = (is_compact & (paper[starts[:, 1], starts[:, 0]] > 0) for paper in paper_masks)
+    columns, rows = np.clip(centers, 0, np.subtract(ink.shape[::-1], 1)).astype(int).T
+    selections = (is_compact & (paper[rows, columns] > 0) for paper in paper_masks)
     is_candidate = next((each for each in selections if each.sum() >= MIN_PAPER_GLYPH_COUNT), is_compact)
     weights = is_candidate * contrasts**2 * np.minimum(short_sides, 15) ** 2
     size = compute_weighted_median(short_sides, weights)

@@ -1,73 +1,59 @@
-"""Tells pen strokes from stamps, logos, rules and script fonts by their shape."""
+"""Tells handwriting from script fonts, stamps and logos.
 
-import cv2
+One logistic regression for each alternative gives the log odds that a mark is handwriting instead.
+`python -m benchmarks.signatures fit` computes WEIGHTS, and must run again after a change to the features.
+"""
+
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel
+from dreiwochen.letter.imaging.arrays import ByteImage
+from dreiwochen.letter.imaging.mark_features import MarkFeatures, measure_features
+from dreiwochen.letter.imaging.marks import SignatureArea, find_marks
 
-# Capital height of the letter's print in the images that this module receives.
-CAP_HEIGHT = 20
-MIN_SIGNATURE_HEIGHT = 1.45 * CAP_HEIGHT
-MIN_SIGNATURE_WIDTH = 2.8 * CAP_HEIGHT
-MAX_STROKE_WIDTH = 0.5 * CAP_HEIGHT
-MIN_WINDING_LENGTH = 1.5 * CAP_HEIGHT
-
-
-def find_pen_strokes(ink: ByteImage, print_mask: ByteImage) -> ByteImage | None:
-    """Return a mask of the handwriting outside print_mask, or None if there is too little for a signature."""
-    mask = cv2.subtract(_erase_rules(_binarize_strokes(ink)), print_mask)
-    # Closing rejoins a stroke where the pen skipped.
-    joined = cv2.morphologyEx(mask, cv2.MORPH_CLOSE, create_kernel(3))
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(joined)
-    widths, heights = statistics[:, cv2.CC_STAT_WIDTH], statistics[:, cv2.CC_STAT_HEIGHT]
-    is_larger_than_letter = (heights > MIN_SIGNATURE_HEIGHT) | (widths > 1.5 * CAP_HEIGHT)
-    pen_labels = []
-    winding_length = 0.0
-    for label in np.flatnonzero(is_larger_than_letter & (heights > 0.6 * CAP_HEIGHT))[1:]:
-        if length := _measure_winding_length(np.where(labels == label, mask, 0)):
-            pen_labels.append(label)
-            winding_length += length
-    if winding_length < MIN_WINDING_LENGTH or heights[pen_labels].max() < MIN_SIGNATURE_HEIGHT:
-        return None
-    strokes = np.where(np.isin(labels, pen_labels), mask, 0)
-    # Measured along its own axes, a tilted printed word is no taller than a level one.
-    short_side, long_side = sorted(cv2.minAreaRect(cv2.findNonZero(strokes))[1])
-    return strokes if short_side > MIN_SIGNATURE_HEIGHT and long_side > MIN_SIGNATURE_WIDTH else None
-
-
-def _binarize_strokes(ink: ByteImage) -> ByteImage:
-    """Unlike binarize_ink, keep a faint stroke beside dark print."""
-    smooth = cv2.GaussianBlur(ink, (0, 0), 0.9)
-    ground = cv2.medianBlur(smooth, 61)
-    relief = cv2.subtract(smooth, ground)
-    noise = np.percentile(cv2.absdiff(smooth, ground), 55)
-    threshold = np.maximum(0.4 * cv2.dilate(relief, create_kernel(7)), 3.5 * noise + 9)
-    return np.where(relief > threshold, 255, 0).astype(np.uint8)
+ALTERNATIVES = ("script font", "stamp", "logo")
+# For each of MarkFeatures, its weight against each of ALTERNATIVES. A positive one speaks for handwriting.
+WEIGHTS = {
+    "tallest_component_height": (2.97, -2.78, 1.48),
+    "largest_component_share": (4.84, 6.34, 3.26),
+    "small_component_share": (2.67, -3.96, 2.6),
+    "symmetry": (-4.29, -5.11, -11.36),
+    "hull_share": (6.61, -5.5, 2.81),
+    "slant": (-1.98, 11.12, 13.58),
+    "tall_branch_length": (-0.68, 1.07, -0.36),
+    "isolated_stroke_length": (-0.2, 1.9, -1.05),
+    "stroke_density": (3.0, -0.01, 0.91),
+    "level_top_share": (-9.78, -0.32, -13.41),
+    "row_profile_step": (-26.4, 7.42, -8.45),
+    "stroke_contrast": (-17.56, 1.59, 0.52),
+    "relative_darkness": (-1.09, 1.42, -0.5),
+    "margin_closeness": (-1.72, 0.03, -1.03),
+    "touches_print": (3.97, -0.31, 3.23),
+    "intercept": (2.98, -0.6, 7.26),
+}
+# Signatures are more common on letters than in the samples that WEIGHTS was fitted on.
+PRIOR_LOG_ODDS = 0.7
+# Tesseract is far more often sure of type than of handwriting. Subtracted from a legible mark's log odds.
+LEGIBILITY_PENALTY = 2.5
+MIN_LEGIBLE_SHARE = 0.25
 
 
-def _erase_rules(mask: ByteImage) -> ByteImage:
-    """Erase signature lines, folds and the long sides of a stamp's frame, but not what crosses them."""
-    min_length = 7 * CAP_HEIGHT
-    segments = cv2.HoughLinesP(mask, 1, np.pi / 360, 6 * CAP_HEIGHT, minLineLength=min_length, maxLineGap=2)
-    rules = np.zeros_like(mask)
-    if segments is not None:
-        cv2.polylines(rules, list(segments.reshape(-1, 2, 2)), False, 255, 5)
-    remains = cv2.morphologyEx(cv2.subtract(mask, rules), cv2.MORPH_OPEN, np.ones((2, 1), np.uint8))
-    return cv2.bitwise_and(mask, cv2.dilate(remains, create_kernel(3, 9)))
+def find_handwriting(area: SignatureArea, legible_mask: ByteImage) -> ByteImage | None:
+    """Return a mask of the handwriting, or None. legible_mask covers the large words that were recognised."""
+    pen_marks = [
+        mark
+        for mark in find_marks(area)
+        if compute_log_odds(measure_features(mark, area))
+        > LEGIBILITY_PENALTY * _is_legible(mark, legible_mask)
+    ]
+    return np.maximum.reduce(pen_marks) if pen_marks else None
 
 
-def _measure_winding_length(component: ByteImage) -> float:
-    """Return the length of the strokes that leave the component's convex hull, or 0 if no pen drew them.
+def compute_log_odds(features: MarkFeatures) -> float:
+    """Return the log odds of handwriting against all alternatives together."""
+    terms = [np.multiply(WEIGHTS[name], value) for name, value in features._asdict().items()]
+    log_odds = np.sum(terms, axis=0) + WEIGHTS["intercept"]
+    return PRIOR_LOG_ODDS - float(np.logaddexp.reduce(-log_odds))
 
-    Frames, rings and straight lines run along their hull, and logos are too thick or too dense.
-    """
-    hull = cv2.convexHull(cv2.findNonZero(component))
-    contours, _ = cv2.findContours(component, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
-    area = cv2.countNonZero(component)
-    stroke_width = 2 * area / max(1.0, sum(cv2.arcLength(contour, True) for contour in contours))
-    if stroke_width > MAX_STROKE_WIDTH or area > 0.58 * cv2.contourArea(hull):
-        return 0
-    inner_area = cv2.countNonZero(
-        cv2.polylines(component.copy(), [hull], True, 0, round(2 * stroke_width + 2))
-    )
-    return inner_area / stroke_width if inner_area > 0.2 * area else 0
+
+def _is_legible(mark: ByteImage, legible_mask: ByteImage) -> bool:
+    return bool(np.count_nonzero(mark & legible_mask) > MIN_LEGIBLE_SHARE * np.count_nonzero(mark))

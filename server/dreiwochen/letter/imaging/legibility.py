@@ -3,7 +3,8 @@
 import cv2
 import numpy as np
 
-from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel, resize_by
+from dreiwochen.letter.imaging.arrays import ByteImage, compute_weighted_median, create_kernel, resize_by
+from dreiwochen.letter.imaging.lines import LineTrack
 from dreiwochen.letter.imaging.transcript import Transcript
 from dreiwochen.letter.reading import PageProblem
 
@@ -26,10 +27,22 @@ def find_page_problem(gray: ByteImage, transcript: Transcript) -> PageProblem | 
 
 
 def _is_cut_off(transcript: Transcript) -> bool:
-    """Whether a good part of the long lines runs out of the image."""
-    tracks = [line.track for line in transcript.lines if line.track.is_long and line.sure_character_count]
+    """Whether a good part of the running text leaves the image."""
+    tracks = _select_body_tracks(transcript)
     cut_count = sum(any(track.find_cut_ends(transcript.geometry)) for track in tracks)
-    return cut_count >= max(MIN_LINE_COUNT, 0.3 * len(tracks))
+    return cut_count >= max(2, min(MIN_LINE_COUNT, len(tracks)), 0.3 * len(tracks))
+
+
+def _select_body_tracks(transcript: Transcript) -> list[LineTrack]:
+    """Leave out footers and margin columns, whose lines are smaller or shorter than the running text."""
+    lines = [line for line in transcript.lines if line.track.is_long and line.sure_character_count]
+    if not lines:
+        return []
+    cap_heights, prominences = np.array([(line.track.cap_height, line.strip.prominence) for line in lines]).T
+    min_cap_height = 0.85 * compute_weighted_median(cap_heights, prominences)
+    tracks = [line.track for line in lines if line.track.cap_height >= min_cap_height]
+    max_width = max(track.width for track in tracks)
+    return [track for track in tracks if track.width > 0.5 * max_width]
 
 
 def _has_only_soft_edges(thumbnail: ByteImage) -> bool:

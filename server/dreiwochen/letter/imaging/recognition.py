@@ -15,7 +15,7 @@ from dreiwochen.letter.imaging.glyphs import Glyphs, find_glyphs
 from dreiwochen.letter.imaging.ink import extract_ink
 from dreiwochen.letter.imaging.legibility import find_page_problem
 from dreiwochen.letter.imaging.lines import find_line_tracks
-from dreiwochen.letter.imaging.paper import find_paper
+from dreiwochen.letter.imaging.paper import PaperMasks, find_paper
 from dreiwochen.letter.imaging.perspective import estimate_geometry
 from dreiwochen.letter.imaging.reading_order import sort_lines
 from dreiwochen.letter.imaging.strips import Strip, cut_strip, select_printed_strips
@@ -69,17 +69,32 @@ def _transcribe_page(gray: ByteImage, pdf_words: Sequence[PdfWord]) -> Transcrip
     if sum(strip.track.ascender_excess * strip.contrast**2 for strip in strips) < 0:
         geometry = geometry.rotate_half_turn()
         strips = _cut_strips(ink, glyphs, geometry)
-    transcript = Transcript(ink, geometry, read_strips_with_text_layer(strips, geometry, pdf_words))
+    lines = read_strips_with_text_layer(strips, geometry, pdf_words)
+    transcript = _drop_table_pattern(Transcript(ink, geometry, lines), paper)
     if transcript.sure_share >= MIN_SHARE_FOR_UPRIGHT:
         return transcript
     geometry = geometry.rotate_half_turn()
-    turned = Transcript(ink, geometry, read_strips(_cut_strips(ink, glyphs, geometry)))
+    lines = read_strips(_cut_strips(ink, glyphs, geometry))
+    turned = _drop_table_pattern(Transcript(ink, geometry, lines), paper)
     return max(transcript, turned, key=lambda each: each.sure_character_count)
 
 
 def _cut_strips(ink: ByteImage, glyphs: Glyphs, geometry: PageGeometry) -> list[Strip]:
     tracks = find_line_tracks(geometry.warp_image(ink), glyphs.ink_level)
     return select_printed_strips([cut_strip(ink, geometry, track) for track in tracks])
+
+
+def _drop_table_pattern(transcript: Transcript, paper: PaperMasks) -> Transcript:
+    """Drop the unread lines at the sheet's fringe, which would count against the page's legibility."""
+    if paper.fringe is None:
+        return transcript
+    fringe = transcript.geometry.warp_image(paper.fringe)
+
+    def is_pattern(line: LineReading) -> bool:
+        point = (float(line.track.xs.mean()), float(line.track.ys.mean()))
+        return not line.sure_character_count and bool(cv2.getRectSubPix(fringe, (1, 1), point).any())
+
+    return replace(transcript, lines=[line for line in transcript.lines if not is_pattern(line)])
 
 
 def _is_text(word: Word) -> bool:

@@ -1,13 +1,13 @@
 """Inspects the part of the page where the sender signs."""
 
-from collections.abc import Iterator
 from statistics import median
 
 import cv2
 import numpy as np
 
 from dreiwochen.letter.imaging.arrays import ByteImage
-from dreiwochen.letter.imaging.handwriting import CAP_HEIGHT, find_pen_strokes
+from dreiwochen.letter.imaging.handwriting import find_handwriting
+from dreiwochen.letter.imaging.marks import CAP_HEIGHT, SignatureArea
 from dreiwochen.letter.imaging.recognition import RecognizedPage
 from dreiwochen.letter.imaging.transcript import is_sure
 from dreiwochen.letter.layout import Box, TextPage, Word, enclose_boxes
@@ -15,6 +15,8 @@ from dreiwochen.letter.text.findings import Closing
 
 # A word's box reaches a quarter of the capital height below the baseline.
 CAP_HEIGHT_SHARE = 0.8
+MAX_PRINT_HEIGHT_RATIO = 1.25
+MIN_PRINT_CONFIDENCE = 40
 
 
 def find_signature(page: RecognizedPage, closing: Closing) -> Box | None:
@@ -33,12 +35,11 @@ def find_signature(page: RecognizedPage, closing: Closing) -> Box | None:
         return None
     scale = CAP_HEIGHT / cap_height
     ink = page.geometry.crop(area, scale).warp_image(page.ink)
-    print_mask: ByteImage = np.zeros_like(ink)
-    for box in (word.box for word in _list_printed_words(page.text, closing)):
-        corners = np.array([[box.left, box.top], [box.right, box.bottom]]) - (area.left, area.top)
-        start, end = (corners * scale + [[-8, -2], [8, 2]]).astype(int).tolist()
-        cv2.rectangle(print_mask, start, end, 255, cv2.FILLED)
-    strokes = find_pen_strokes(ink, print_mask)
+    printed_words, display_words = _split_words(page.text, closing)
+    strokes = find_handwriting(
+        SignatureArea(ink, _draw_word_mask(printed_words, area, scale), (space.left - area.left) * scale),
+        legible_mask=_draw_word_mask(display_words, area, scale),
+    )
     if strokes is None:
         return None
     left, top, width, height = (round(value / scale) for value in cv2.boundingRect(strokes))
@@ -62,11 +63,24 @@ def _measure_cap_height(closing: Closing) -> int:
     return max(1, round(CAP_HEIGHT_SHARE * median(word.box.height for word in words)))
 
 
-def _list_printed_words(page: TextPage, closing: Closing) -> Iterator[Word]:
-    """A large line in which Tesseract is sure of any word is a name in a script font, not handwriting."""
-    yield from closing.greeting.words if closing.greeting else ()
-    print_height = median(word.box.height for line in page.lines for word in line.words)
-    for line in page.lines:
-        sure_words = [word for word in line.words if is_sure(word)]
-        is_script_font = any(word.box.height > 1.25 * print_height for word in sure_words)
-        yield from line.words if is_script_font else sure_words
+def _split_words(page: TextPage, closing: Closing) -> tuple[list[Word], list[Word]]:
+    """Return the words in ordinary print, and the larger ones, which may be type or legible handwriting."""
+    words = [word for line in page.lines for word in line.words]
+    max_height = MAX_PRINT_HEIGHT_RATIO * median(word.box.height for word in words)
+    greeting_words, signer_words = (
+        list(line.words) if line else [] for line in (closing.greeting, closing.signer)
+    )
+    likely_words = [word for word in words if word.confidence >= MIN_PRINT_CONFIDENCE and len(word.text) >= 4]
+    return (
+        greeting_words + [word for word in signer_words + likely_words if word.box.height <= max_height],
+        [word for word in words if is_sure(word) and word.box.height > max_height],
+    )
+
+
+def _draw_word_mask(words: list[Word], area: Box, scale: float) -> ByteImage:
+    mask = np.zeros((round(area.height * scale), round(area.width * scale)), np.uint8)
+    for box in (word.box for word in words):
+        corners = np.array([[box.left, box.top], [box.right, box.bottom]]) - (area.left, area.top)
+        start, end = (corners * scale + [[-8, -2], [8, 2]]).astype(int).tolist()
+        cv2.rectangle(mask, start, end, 255, cv2.FILLED)
+    return mask

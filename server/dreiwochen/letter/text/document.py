@@ -46,6 +46,7 @@ class Document:
     segments: list[Segment]
     # Letterhead, address, reference block and subject.
     head: list[Segment]
+    salutation: Segment | None
     greeting: Segment | None
     # Everything from the greeting on: signer, list of enclosures, receipt and footer.
     trailer: list[Segment]
@@ -90,6 +91,7 @@ def parse_document(pages: Sequence[TextPage]) -> Document:
     return Document(
         segments=segments,
         head=head,
+        salutation=_find_salutation(segments),
         greeting=greeting,
         trailer=trailer,
         enclosure_titles=[title for page in enclosure_pages if (title := _find_enclosure_title(page))],

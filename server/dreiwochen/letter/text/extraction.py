@@ -55,6 +55,7 @@ def extract_facts(pages: Sequence[TextPage]) -> TextFindings:
         ),
         evidence={field_name: finding.passages for field_name, finding in found.items() if finding.passages},
         closing=closing,
+        salutation_page_index=document.salutation.page_index if document.salutation else None,
     )
 
 

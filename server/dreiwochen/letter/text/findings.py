@@ -56,3 +56,4 @@ class TextFindings:
     # Keyed by LetterFacts field name.
     evidence: dict[str, list[Passage]]
     closing: Closing | None
+    salutation_page_index: int | None

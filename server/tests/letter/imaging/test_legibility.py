@@ -2,11 +2,22 @@ import numpy as np
 import pytest
 from PIL import Image, ImageChops, ImageFilter
 
-from tests.letter.imaging.pages import OPENING, photograph_page, read_images, render_page, scale_brightness
+from tests.letter.imaging.pages import (
+    CLOSING,
+    OPENING,
+    photograph_page,
+    read_images,
+    render_page,
+    scale_brightness,
+)
 
 
 def get_outcome(reading):
     return reading.facts.document_kind, [page.problem for page in reading.pages]
+
+
+def render_blurred_page():
+    return render_page().filter(ImageFilter.GaussianBlur(6))
 
 
 @pytest.mark.parametrize("radius", [4, 12])
@@ -40,12 +51,35 @@ def test_blank_image_has_no_text(size):
     assert get_outcome(read_images(Image.new("RGB", size, "white"))) == ("unreadable", ["no_text"])
 
 
-def test_one_blurred_page_is_named_and_withholds_the_verdict():
+def test_photo_that_cuts_through_a_margin_column_is_read():
     page = render_page()
+    page.paste(render_page(5 * ["Amtsgericht Kiel, Handelsregister"]).crop((130, 150, 560, 450)), (900, 700))
 
-    reading = read_images(page, page.filter(ImageFilter.GaussianBlur(6)))
+    assert get_outcome(read_images(page)) == ("dismissal", [None])
+
+
+def test_blurred_last_page_is_named_and_withholds_the_verdict():
+    reading = read_images(render_page(OPENING), render_blurred_page())
 
     assert get_outcome(reading) == ("unreadable", [None, "blurred"])
+
+
+def test_blurred_middle_page_withholds_the_verdict():
+    reading = read_images(render_page(OPENING), render_blurred_page(), render_page(CLOSING))
+
+    assert get_outcome(reading) == ("unreadable", [None, "blurred", None])
+
+
+def test_blurred_enclosure_of_a_complete_dismissal_does_not_withhold_the_verdict():
+    reading = read_images(render_page(), render_blurred_page())
+
+    assert get_outcome(reading) == ("dismissal", [None, "blurred"])
+
+
+def test_blurred_page_beside_another_kind_of_letter_withholds_the_verdict():
+    cover_letter = render_page([*OPENING[:3], "anbei erhalten Sie die besprochenen Unterlagen.", *CLOSING])
+
+    assert get_outcome(read_images(cover_letter, render_blurred_page())) == ("unreadable", [None, "blurred"])
 
 
 def test_blank_back_page_does_not_withhold_the_verdict():

@@ -64,6 +64,15 @@ def test_paper_on_a_speckled_table_is_read():
     assert read_images(photo).facts.effective_date == END_DATE
 
 
+@pytest.mark.parametrize("pattern", ["dots", "stripes"])
+def test_paper_on_a_patterned_tablecloth_is_read(pattern):
+    ys, xs = np.indices((2000, 1500))
+    waves = np.sin(xs / 6) * np.sin(ys / 6) - 0.6 if pattern == "dots" else np.sin((xs + ys) / 7)
+    photo, _ = photograph_page(render_page(), table=np.where(waves > 0, 40, 220)[..., None])
+
+    assert read_images(photo).facts.effective_date == END_DATE
+
+
 def test_text_beside_overexposed_paper_is_read():
     photo, _ = photograph_page(render_page())
     ImageDraw.Draw(photo).rectangle((0, 1100, 1500, 2000), fill="white")

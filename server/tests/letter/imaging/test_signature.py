@@ -4,6 +4,7 @@ import pytest
 from PIL import Image, ImageDraw
 
 from tests.letter.imaging.pages import (
+    LETTERS_DIRECTORY,
     OPENING,
     SIGNATURE_ORIGIN,
     load_sample,
@@ -50,7 +51,51 @@ def test_round_stamp_on_a_signature_line_is_no_signature():
     assert not is_signed(page)
 
 
-def test_name_in_a_script_font_is_no_signature():
+def test_initials_are_a_signature():
+    strokes = [
+        [(175, 505), (196, 440), (214, 452), (186, 478)],
+        [(246, 452), (222, 466), (243, 490), (208, 503)],
+    ]
+    pixels = cv2.polylines(np.array(render_page()), np.int32(strokes), False, (20, 30, 150), 2, cv2.LINE_AA)
+
+    assert is_signed(Image.fromarray(pixels))
+
+
+def test_tilted_stamp_with_a_broken_frame_is_no_signature():
+    stamp = Image.new("L", (420, 170))
+    draw = ImageDraw.Draw(stamp)
+    draw.rounded_rectangle((20, 30, 400, 140), 18, outline=200, width=3)
+    draw.text(
+        (210, 85),
+        "Nordlicht Logistik GmbH\nWerftweg 12\nKiel",
+        200,
+        anchor="mm",
+        align="center",
+        font_size=26,
+    )
+    draw.rectangle((120, 0, 135, 170), fill=0)
+    page = render_page()
+    page.paste((60, 60, 170), (280, 385), stamp.rotate(7, Image.Resampling.BICUBIC))
+
+    assert not is_signed(page)
+
+
+def test_line_art_logo_is_no_signature():
+    angles = np.arange(5) * 0.8 * np.pi
+    star = np.column_stack([185 + 40 * np.sin(angles), 470 - 40 * np.cos(angles)]).astype(np.int32)
+    pixels = cv2.polylines(np.array(render_page()), [star], True, (20, 60, 140), 3, cv2.LINE_AA)
+
+    assert not is_signed(Image.fromarray(pixels))
+
+
+def test_name_in_a_joined_script_font_is_no_signature():
+    page = render_page()
+    page.paste(Image.open(LETTERS_DIRECTORY / "script-font-name.png"), (136, 430))
+
+    assert not is_signed(page)
+
+
+def test_name_in_large_italics_is_no_signature():
     pixels = cv2.putText(
         np.array(render_page()), "Petra Schulze", (140, 490), (20, 30, 150), cv2.FontFace("italic"), 52
     )[1]
