@@ -10,6 +10,8 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Jest's default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // The first test of a run also pays for transforming React Native.
   testTimeout: 60_000,
 };
