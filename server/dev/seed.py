@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from dateutil.relativedelta import relativedelta
+from sqlalchemy import delete
 
 from dev.accounts import create_account, create_firm, create_lawyer
 from dev.sample_letter import draw_sample_letter
@@ -23,6 +24,7 @@ from dreiwochen.handover.owner import hand_over_case
 from dreiwochen.handover.pool import accept_case
 from dreiwochen.handover.schemas import HandoverRequest
 from dreiwochen.letter.reader import read_letter
+from dreiwochen.notifications.models import Notification
 
 TEST_LOGINS = {
     "employee@example.com": "employee with three sample cases",
@@ -57,6 +59,9 @@ def seed_database(context: Context) -> None:
         hand_over_case(session, context, employee, pooled_id, request)
         hand_over_case(session, context, employee, accepted_id, request)
     _start_chat(context, employee, lawyers[0], accepted_id)
+    # The mail about these steps would bury the addresses and logins that the terminal shows.
+    with context.database.open_service_session("app_maintenance") as session:
+        session.execute(delete(Notification))
 
 
 def _create_analysed_case(
