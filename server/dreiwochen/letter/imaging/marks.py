@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from dreiwochen.letter.imaging.arrays import ByteImage, create_kernel
+from dreiwochen.letter.imaging.rings import find_rings
 
 # Capital height of the letter's print in a SignatureArea.
 CAP_HEIGHT = 20
@@ -14,7 +15,6 @@ MIN_MARK_LENGTH = 1.8 * CAP_HEIGHT
 MIN_COMPONENT_AREA = 14
 MIN_RULE_LENGTH = 7 * CAP_HEIGHT
 MIN_RING_DIAMETER = 3 * CAP_HEIGHT
-MIN_RING_COVERAGE = 0.75
 
 
 @dataclass(frozen=True)
@@ -29,7 +29,10 @@ class SignatureArea:
 def find_marks(area: SignatureArea) -> list[ByteImage]:
     """Return a mask for each run of neighbouring strokes, such as a signature, a stamp or a logo."""
     strokes = _binarize_strokes(area.ink)
-    mask = cv2.subtract(_erase_figures(strokes, _find_rules(strokes) | _find_rings(strokes)), area.print_mask)
+    mask = cv2.subtract(
+        _erase_figures(strokes, _find_rules(strokes) | find_rings(strokes, MIN_RING_DIAMETER)),
+        area.print_mask,
+    )
     # Closing rejoins a stroke where the pen skipped.
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(
         cv2.morphologyEx(mask, cv2.MORPH_CLOSE, create_kernel(3))
@@ -73,20 +76,6 @@ def _find_rules(mask: ByteImage) -> ByteImage:
     if segments is not None:
         cv2.polylines(rules, list(segments.reshape(-1, 2, 2)), False, 255, 5)
     return rules
-
-
-def _find_rings(mask: ByteImage) -> ByteImage:
-    """Return the outlines of a round or oval stamp. A loop drawn by hand is not regular enough."""
-    near_ink = cv2.dilate(mask, create_kernel(3))
-    rings = np.zeros_like(mask)
-    for contour in cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)[0]:
-        if min(cv2.boundingRect(contour)[2:]) < MIN_RING_DIAMETER:
-            continue
-        ellipse = cv2.fitEllipse(contour)
-        outline = cv2.ellipse(np.zeros_like(mask), ellipse, 255, 1)
-        if min(ellipse[1]) > MIN_RING_DIAMETER and cv2.mean(near_ink, outline)[0] > MIN_RING_COVERAGE * 255:
-            cv2.ellipse(rings, ellipse, 255, 9)
-    return rings
 
 
 def _erase_figures(mask: ByteImage, figures: ByteImage) -> ByteImage:

@@ -51,6 +51,16 @@ def test_round_stamp_on_a_signature_line_is_no_signature():
     assert not is_signed(page)
 
 
+def test_round_stamp_across_the_print_is_no_signature():
+    page = render_page()
+    draw = ImageDraw.Draw(page)
+    for radius in (55, 88):
+        draw.circle((330, 478), radius, outline=(60, 60, 170), width=3)
+    draw.text((330, 478), "Nordlicht GmbH", (60, 60, 170), anchor="mm", font_size=24)
+
+    assert not is_signed(page)
+
+
 def test_initials_are_a_signature():
     strokes = [
         [(175, 505), (196, 440), (214, 452), (186, 478)],
