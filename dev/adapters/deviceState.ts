@@ -14,6 +14,9 @@ export interface DeviceState {
 
 export const DEVICE_STATE_KEY = 'dreiwochen-preview-device';
 
+/** The localStorage key of the system's text size, such as `2` for 200 %. It is read at the start. */
+export const FONT_SCALE_KEY = 'preview-font-scale';
+
 /** Dispatch a `CustomEvent` of this name on `window`, with a reminder's `href` as its detail. */
 export const NOTIFICATION_TAP_EVENT = 'preview-notification-tap';
 

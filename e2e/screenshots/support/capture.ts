@@ -11,19 +11,28 @@ export const SCREENSHOT_STYLE = '.__expo_fast_refresh { display: none }';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-const MAX_HEIGHT = 3600;
+const MAX_HEIGHT = 6000;
 const LAYOUT_DELAY_MS = 250;
 
 const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
-const VARIANTS = [REGULAR_VIEWPORT, SMALL_VIEWPORT]
-  .flatMap((viewport) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${viewport.width}-${colorScheme}`,
-      viewport,
-      colorScheme,
-    })),
-  )
-  .filter(({ name }) => VARIANT_PATTERN.test(name));
+const REGULAR_TEXT_VARIANTS = [
+  { name: '390-light', viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
+  { name: '390-dark', viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
+  { name: '320-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
+  { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light' },
+] as const;
+const LARGE_TEXT_VARIANTS = [
+  { name: '390-light-large', viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
+] as const;
+
+/** The axe rules whose result depends on the colour scheme. */
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+
+/** The `metadata` of a Playwright project. */
+export interface ProjectSettings {
+  language: string;
+  isLargeText: boolean;
+}
 
 /**
  * Chromium drops the change event of a media query whose `matches` is read before the event's
@@ -76,20 +85,27 @@ async function resizeToContent(page: Page, viewport: typeof REGULAR_VIEWPORT): P
   await growViewport(page);
 }
 
-/** Saves the page as `<language>-<width>-<scheme>/<name>.png` and scans it with axe. */
-export async function captureState(page: Page, language: string, name: string): Promise<void> {
+/** Saves the page as `<language>-<variant>/<name>.png` and scans it with axe. */
+export async function captureState(
+  page: Page,
+  { language, isLargeText }: ProjectSettings,
+  name: string,
+): Promise<void> {
   let previousViewport;
-  for (const variant of VARIANTS) {
-    if (variant.viewport !== previousViewport) await resizeToContent(page, variant.viewport);
+  for (const variant of isLargeText ? LARGE_TEXT_VARIANTS : REGULAR_TEXT_VARIANTS) {
+    if (!VARIANT_PATTERN.test(variant.name)) continue;
+    const isNewViewport = variant.viewport !== previousViewport;
     previousViewport = variant.viewport;
     await page.emulateMedia({ colorScheme: variant.colorScheme });
+    if (isNewViewport) await resizeToContent(page, variant.viewport);
     await waitForLayout(page);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${language}-${variant.name}`, `${name}.png`),
       style: SCREENSHOT_STYLE,
     });
-    if (variant.viewport !== REGULAR_VIEWPORT) continue;
-    const violations = await listAccessibilityViolations(page);
+    if (isLargeText || variant.viewport !== REGULAR_VIEWPORT) continue;
+    const ruleIds = isNewViewport ? undefined : COLOR_RULE_IDS;
+    const violations = await listAccessibilityViolations(page, ruleIds);
     expect.soft(violations, `Accessibility of ${name} (${variant.name})`).toEqual([]);
   }
   await page.setViewportSize(REGULAR_VIEWPORT);

@@ -5,10 +5,10 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '@/locales';
 
-import { captureState, preserveMediaQueryEvents } from './capture';
+import { captureState, preserveMediaQueryEvents, type ProjectSettings } from './capture';
 import { test as base } from '../../support/test';
 
-function createApp(page: Page, language: string, subject: string) {
+function createApp(page: Page, settings: ProjectSettings, subject: string) {
   const findControl = (role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
     page.getByRole(role, { name }).last();
   const waitForText = (text: string | RegExp) =>
@@ -23,7 +23,7 @@ function createApp(page: Page, language: string, subject: string) {
     /** Waits for `expectedText`, if given, and saves the state in every variant. */
     async capture(name: string, expectedText?: string | RegExp): Promise<void> {
       if (expectedText) await waitForText(expectedText);
-      await captureState(page, language, `${subject}-${name}`);
+      await captureState(page, settings, `${subject}-${name}`);
     },
   };
 }
@@ -37,10 +37,11 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  t: ({}, provide, { project }) => provide(i18n.getFixedT(project.name)),
+  t: ({}, provide, { project }) => provide(i18n.getFixedT(project.metadata.language)),
 
   app: async ({ page }, provide, { project, file }) => {
     await preserveMediaQueryEvents(page);
-    await provide(createApp(page, project.name, path.basename(file, '.screens.ts')));
+    const subject = path.basename(file, '.screens.ts');
+    await provide(createApp(page, project.metadata as ProjectSettings, subject));
   },
 });
