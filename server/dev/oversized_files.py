@@ -1,9 +1,11 @@
 """Small files that expand past the upload limits, for tests and benchmarks."""
 
+import struct
 import zlib
 from io import BytesIO
 
 from PIL import Image
+from PIL.PngImagePlugin import putchunk
 
 MEBIBYTE = 2**20
 
@@ -13,6 +15,35 @@ def create_oversized_png() -> bytes:
     output = BytesIO()
     Image.new("1", (11_000, 11_000)).save(output, "PNG")
     return output.getvalue()
+
+
+def create_png_with_oversized_bitmap() -> bytes:
+    """108 megapixels of RGBA, which take 432 MB when decoded."""
+    width, height = 12_000, 9_000
+    compressor = zlib.compressobj(level=1)
+    # Each row starts with its filter type.
+    data = b"".join(compressor.compress(bytes(1 + 4 * width)) for _ in range(height)) + compressor.flush()
+    output = BytesIO()
+    output.write(b"\x89PNG\r\n\x1a\n")
+    putchunk(output, b"IHDR", struct.pack(">2I5B", width, height, 8, 6, 0, 0, 0))
+    putchunk(output, b"IDAT", data)
+    putchunk(output, b"IEND")
+    return output.getvalue()
+
+
+def create_oversized_progressive_jpeg() -> bytes:
+    """Declares 108 megapixels, whose coefficients take 648 MB."""
+    output = BytesIO()
+    Image.new("RGB", (120, 90)).save(output, "JPEG", progressive=True, subsampling=0)
+    return output.getvalue().replace(struct.pack(">2H", 90, 120), struct.pack(">2H", 9_000, 12_000), 1)
+
+
+def create_slow_jpeg() -> bytes:
+    """A progressive JPEG of 16 megapixels that repeats its last scan 20,000 times."""
+    output = BytesIO()
+    Image.new("L", (4000, 4000)).save(output, "JPEG", progressive=True)
+    body, end_marker = output.getvalue()[:-2], b"\xff\xd9"
+    return body + body[body.rindex(b"\xff\xda") :] * 20_000 + end_marker
 
 
 def create_pdf_with_oversized_image() -> bytes:
@@ -27,6 +58,11 @@ def create_pdf_with_oversized_image() -> bytes:
 def create_pdf_with_oversized_content() -> bytes:
     """Its page holds five million rectangles."""
     return _create_pdf(_create_stream(b"", b"0 0 9 9 re f\n" * 5_000_000), b"null")
+
+
+def create_slow_pdf() -> bytes:
+    """Fills its whole page 50,000 times, which takes little memory."""
+    return _create_pdf(_create_stream(b"", b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000), b"null")
 
 
 def _create_stream(entries: bytes, content: bytes) -> bytes:

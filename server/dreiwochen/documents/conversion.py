@@ -1,29 +1,34 @@
-"""Turns an uploaded file into what is stored. Images are re-encoded, which drops GPS and other metadata."""
+"""Turns an uploaded file into what is stored. The API's own process decodes nothing."""
 
-import threading
 from dataclasses import dataclass
-from io import BytesIO
+from functools import partial
 
-from PIL import Image
-
-from dreiwochen.core.images import decode_image, encode_jpeg
+from dreiwochen.core.errors import FileTooLargeError
+from dreiwochen.core.images import ImageTooLargeError
 from dreiwochen.core.media_types import MediaType, detect_media_type
-from dreiwochen.documents.page_images import THUMBNAIL_SIDE, PageImage, encode_page, encode_thumbnail
-from dreiwochen.documents.pdf_preview import render_pdf_preview
+from dreiwochen.documents.child_processes import run_tasks
+from dreiwochen.documents.renditions import (
+    THUMBNAIL_SIDE,
+    Rendition,
+    read_page_count,
+    render_attached_image,
+    render_letter_photo,
+    render_page,
+)
 from dreiwochen.letter.reading import MAX_PAGE_COUNT
 
-MAX_IMAGE_SIDE = 3500
 PDF_PAGE_IMAGE_SIDE = 1800
 
-# One conversion can take several hundred megabytes.
-_conversion_slots = threading.BoundedSemaphore(2)
+
+class PdfTooComplexError(FileTooLargeError):
+    code = "pdf_too_complex"
 
 
 @dataclass(frozen=True)
 class LetterFile:
     """`images` holds at most the first MAX_PAGE_COUNT of `page_count` pages."""
 
-    images: list[PageImage]
+    images: list[Rendition]
     page_count: int
     pdf: bytes | None
 
@@ -36,26 +41,19 @@ class AttachmentFile:
 
 
 def convert_letter_file(content: bytes) -> LetterFile:
-    media_type = detect_media_type(content)
-    with _conversion_slots:
-        if media_type == "application/pdf":
-            preview = render_pdf_preview(content, MAX_PAGE_COUNT, PDF_PAGE_IMAGE_SIDE)
-            return LetterFile(preview.images, preview.page_count, pdf=content)
-        return LetterFile([encode_page(decode_image(content, MAX_IMAGE_SIDE))], page_count=1, pdf=None)
+    if detect_media_type(content) != "application/pdf":
+        images = run_tasks([partial(render_letter_photo, content)], ImageTooLargeError)
+        return LetterFile(images, page_count=1, pdf=None)
+    (page_count,) = run_tasks([partial(read_page_count, content)], PdfTooComplexError)
+    page_indexes = range(min(page_count, MAX_PAGE_COUNT))
+    tasks = [partial(render_page, content, page_index, PDF_PAGE_IMAGE_SIDE) for page_index in page_indexes]
+    return LetterFile(run_tasks(tasks, PdfTooComplexError), page_count, pdf=content)
 
 
 def convert_attachment_file(content: bytes) -> AttachmentFile:
     media_type = detect_media_type(content)
-    with _conversion_slots:
-        if media_type == "application/pdf":
-            preview = render_pdf_preview(content, max_page_count=1, max_side=THUMBNAIL_SIDE)
-            return AttachmentFile(content, preview.images[0].thumbnail, media_type)
-        image = decode_image(content, MAX_IMAGE_SIDE)
-        encoded = _encode_png(image) if media_type == "image/png" else encode_jpeg(image)
-        return AttachmentFile(encoded, encode_thumbnail(image), media_type)
-
-
-def _encode_png(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "PNG", compress_level=3)
-    return output.getvalue()
+    if media_type == "application/pdf":
+        (first_page,) = run_tasks([partial(render_page, content, 0, THUMBNAIL_SIDE)], PdfTooComplexError)
+        return AttachmentFile(content, first_page.thumbnail, media_type)
+    (image,) = run_tasks([partial(render_attached_image, content, media_type)], ImageTooLargeError)
+    return AttachmentFile(image.content, image.thumbnail, media_type)

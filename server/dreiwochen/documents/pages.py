@@ -118,7 +118,7 @@ def _build_pages(
             upload_page_count=letter_file.page_count,
             width=image.width,
             height=image.height,
-            size_bytes=len(image.jpeg) + pdf_bytes_per_page,
+            size_bytes=len(image.content) + pdf_bytes_per_page,
         )
         for index, image in enumerate(images)
     ]
@@ -129,5 +129,5 @@ def _write_page_files(storage: FileStorage, pages: list[Page], letter_file: Lett
     if letter_file.pdf:
         storage.write_file(case_id, get_page_source_name(pages[0]), letter_file.pdf)
     for page, image in zip(pages, letter_file.images, strict=False):
-        storage.write_file(case_id, get_page_image_name(page.id, "full"), image.jpeg)
+        storage.write_file(case_id, get_page_image_name(page.id, "full"), image.content)
         storage.write_file(case_id, get_page_image_name(page.id, "thumbnail"), image.thumbnail)

@@ -1,0 +1,86 @@
+"""Runs each task in a child process with limited memory and CPU time.
+
+A small file can expand without bound, and its decoder cannot be interrupted. Only the child is lost then.
+"""
+
+import multiprocessing
+import os
+import resource
+import signal
+import sys
+from collections.abc import Callable, Iterable, Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager, suppress
+from functools import partial
+from multiprocessing.connection import Connection
+from pathlib import Path
+from typing import TypeVar
+
+from dreiwochen.core.errors import ApplicationError, FileTooLargeError
+
+Result = TypeVar("Result")
+
+MAX_MEMORY_BYTES = 272 * 2**20
+# CPU time instead of elapsed time, so that a busy machine refuses no file that an idle one accepts.
+MAX_DECODING_SECONDS = 1.5
+MAX_CHILD_COUNT = min(3, os.cpu_count() or 1)
+
+# Children are forked from a small server process, because forking the threaded API is unsafe.
+_processes = multiprocessing.get_context("forkserver")
+# Each child imports the parent's main script again, which in production imports uvicorn.
+_processes.set_forkserver_preload(["dreiwochen.documents.renditions", "uvicorn"])
+_executor = ThreadPoolExecutor(MAX_CHILD_COUNT)
+
+
+def run_tasks(tasks: Iterable[Callable[[], Result]], limit_error: type[FileTooLargeError]) -> list[Result]:
+    """Return the results in order. Raise a task's ApplicationError, or limit_error if it passed a limit."""
+    return list(_executor.map(partial(_run_task, limit_error=limit_error), tasks))
+
+
+@contextmanager
+def limit_decoding_time() -> Iterator[None]:
+    """Terminate the process with SIGPROF after MAX_DECODING_SECONDS. For use inside a task only."""
+    signal.setitimer(signal.ITIMER_PROF, MAX_DECODING_SECONDS)
+    try:
+        yield
+    finally:
+        signal.setitimer(signal.ITIMER_PROF, 0)
+
+
+def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) -> Result:
+    receiver, sender = _processes.Pipe(duplex=False)
+    process = _processes.Process(target=_send_result, args=(sender, task))
+    with receiver:
+        with sender:
+            process.start()
+        try:
+            result: Result | ApplicationError = receiver.recv()
+        except EOFError as error:
+            raise limit_error(
+                f"decoding must take at most {MAX_DECODING_SECONDS} s and {MAX_MEMORY_BYTES} bytes"
+            ) from error
+        finally:
+            process.join()
+    if isinstance(result, ApplicationError):
+        raise result
+    return result
+
+
+def _send_result(sender: Connection, task: Callable[[], object]) -> None:
+    # A core dump would write the letter to disk unencrypted.
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    # macOS does not support this limit.
+    if sys.platform == "linux":
+        max_data_bytes = _read_data_segment_bytes() + MAX_MEMORY_BYTES
+        resource.setrlimit(resource.RLIMIT_DATA, (max_data_bytes, max_data_bytes))
+    try:
+        # The parent takes a missing result as a passed limit.
+        with suppress(MemoryError):
+            sender.send(task())
+    except ApplicationError as error:
+        sender.send(error)
+
+
+def _read_data_segment_bytes() -> int:
+    """What the process uses before the task, which depends on the imports of the parent's main script."""
+    return int(Path("/proc/self/statm").read_text().split()[5]) * resource.getpagesize()
