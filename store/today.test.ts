@@ -23,6 +23,15 @@ test.each([
   expect(store.getState().today).toBe(after);
 });
 
+test("the device's date changes at its own midnight", () => {
+  const store = startTodayStore('2025-03-10T23:59:59');
+  expect(store.getState().deviceToday).toBe('2025-03-10');
+
+  jest.advanceTimersByTime(1000);
+
+  expect(store.getState().deviceToday).toBe('2025-03-11');
+});
+
 test('the date is refreshed on return to the foreground', () => {
   const store = startTodayStore('2025-03-10T10:00:00Z');
   jest.setSystemTime(new Date('2025-03-12T10:00:00Z'));

@@ -10,7 +10,7 @@ import { useTodayStore } from '@/store';
 export function DaySeparator({ timestamp }: { timestamp: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = parseISO(useTodayStore((state) => state.today));
+  const today = parseISO(useTodayStore((state) => state.deviceToday));
   const relativeNames = [t('common.today'), t('common.yesterday')];
   const label =
     relativeNames[differenceInCalendarDays(today, timestamp)] ??
