@@ -1,5 +1,6 @@
 import type { AccountScope } from './accountScope';
 import { createAppLockStore } from './appLock';
+import { evictCasesOnStart } from './caseEviction';
 import { createCaseStore } from './cases';
 import { createComposerStore } from './chat/composer';
 import { createChatHistoryStore } from './chat/history';
@@ -21,6 +22,7 @@ export function createAccountStores(scope: AccountScope) {
   const composer = createComposerStore(scope, cases);
   const documents = createDocumentStore(scope, cases);
   const outbox = createOutboxStore(scope, { cases, chatHistory, composer, documents });
+  evictCasesOnStart(scope, { cases, composer, outbox });
   const drafts = createDraftStore(scope, cases);
 
   return {

@@ -174,6 +174,18 @@ describe('for a lawyer', () => {
     expect(getCaseIds()).not.toContain('case-0');
   });
 
+  test('a restart keeps the typed text of an old case', async () => {
+    for (let index = 0; index < 40; index++)
+      getCases().storeCase(buildCase({ id: `case-${index}` }));
+    app.getAccountStores().composer.getState().setText('case-0', 'Not sent yet');
+
+    await app.restart();
+
+    expect(app.getAccountStores().composer.getState().textsByCaseId).toEqual({
+      'case-0': 'Not sent yet',
+    });
+  });
+
   test('a restart keeps an old case that was opened again', async () => {
     for (let index = 0; index < 21; index++)
       getCases().storeCase(buildCase({ id: `case-${index}` }));

@@ -9,9 +9,6 @@ import { subscribeToCaseEvents } from './caseEvents';
 import { createPersistedStore } from './persistence';
 import { createSerialRunner } from './serialRunner';
 
-// A lawyer's phone keeps only the cases that were opened last; an employee's keeps all.
-const LAWYER_CASE_LIMIT = 20;
-
 export interface CaseState {
   casesById: Record<string, CaseView>;
   /** Why the last load of a case failed. A cached case may exist all the same. */
@@ -32,6 +29,14 @@ export interface CaseState {
   storeCase(caseView: CaseView): void;
   /** Removes a case from the phone only. */
   removeCase(caseId: string): void;
+}
+
+function migrateFromVersion1({ casesById, isListLoaded }: CaseState): Partial<CaseState> {
+  const entries = Object.entries(casesById).map(([caseId, caseView]) => [
+    caseId,
+    { ...caseView, correctedAnswerNames: [] },
+  ]);
+  return { casesById: Object.fromEntries(entries), isListLoaded };
 }
 
 export function createCaseStore(scope: AccountScope) {
@@ -84,7 +89,13 @@ export function createCaseStore(scope: AccountScope) {
 
   const store = createPersistedStore<CaseState>(
     scope,
-    { name: 'cases', version: 1, persistedKeys: ['casesById', 'isListLoaded'], isCache: true },
+    {
+      name: 'cases',
+      version: 2,
+      persistedKeys: ['casesById', 'isListLoaded'],
+      isCache: true,
+      migrate: (state) => migrateFromVersion1(state as CaseState),
+    },
     (set, get) => ({
       casesById: {},
       errorsByCaseId: {},
@@ -125,7 +136,7 @@ export function createCaseStore(scope: AccountScope) {
       storeCase(caseView) {
         writeLog.push(caseView.id);
         set(({ casesById, errorsByCaseId }) => ({
-          // The key order decides which of a lawyer's cases, with their typed text, a restart keeps.
+          // The key order decides which of a lawyer's cases a restart keeps.
           casesById: {
             ...(scope.role === 'lawyer' ? omitKey(casesById, caseView.id) : casesById),
             [caseView.id]: caseView,
@@ -142,12 +153,7 @@ export function createCaseStore(scope: AccountScope) {
   );
 
   scope.onStart(() => {
-    const { casesById, loadCases } = store.getState();
-    if (scope.role === 'employee') void loadCases();
-    else
-      store.setState({
-        casesById: Object.fromEntries(Object.entries(casesById).slice(-LAWYER_CASE_LIMIT)),
-      });
+    if (scope.role === 'employee') void store.getState().loadCases();
     return subscribeToCaseEvents(scope, store);
   });
   return store;

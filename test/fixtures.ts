@@ -36,6 +36,7 @@ export function buildCase(overrides: Partial<CaseView> = {}): CaseView {
     deadlineStatus: 'open',
     claimFiledDate: null,
     correctedAt: null,
+    correctedAnswerNames: [],
     analysisStage: null,
     analysisRequestedAt: null,
     pages: [],

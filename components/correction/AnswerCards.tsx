@@ -7,6 +7,7 @@ import { Card, KeyValueRow, TextLink } from '@/components/ui';
 import { formatDate, formatMoney } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 
+import { type AnswerName, getAnswerLabel } from './answerLabels';
 import type { AnswerTopic } from './answerTopics';
 
 export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canCorrect: boolean }) {
@@ -15,8 +16,8 @@ export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canC
   const { employmentStart, monthlyGross, specialProtections } = caseView;
   const protections = specialProtections.map((item) => t(`details.protections.${item}.label`));
 
-  const renderRow = (label: string, value: string | null | undefined) => (
-    <KeyValueRow label={label} value={value || t('facts.notGiven')} />
+  const renderRow = (name: AnswerName, value: string | null | undefined) => (
+    <KeyValueRow label={getAnswerLabel(t, name)} value={value || t('facts.notGiven')} />
   );
   const renderLink = (topic: AnswerTopic) =>
     canCorrect && (
@@ -33,40 +34,22 @@ export function AnswerCards({ caseView, canCorrect }: { caseView: CaseView; canC
   return (
     <Group>
       <Topic>
-        {renderRow(
-          t('details.labels.receivedDate'),
-          formatDate(caseView.receivedDate, language, 'longWithWeekday'),
-        )}
+        {renderRow('receivedDate', formatDate(caseView.receivedDate, language, 'longWithWeekday'))}
         {renderLink('received')}
       </Topic>
       <Topic>
-        {renderRow(t('details.labels.employerName'), caseView.employerName)}
-        {renderRow(
-          t('details.labels.employmentStart'),
-          employmentStart && formatDate(employmentStart, language),
-        )}
-        {renderRow(
-          t('facts.answerLabels.employerSize'),
-          t(`details.sizes.${caseView.employerSize}`),
-        )}
-        {renderRow(t('facts.answerLabels.worksCouncil'), t(`common.${caseView.worksCouncil}`))}
-        {renderRow(
-          t('facts.answerLabels.signerIsPrincipal'),
-          t(`common.${caseView.signerIsPrincipal}`),
-        )}
-        {renderRow(
-          t('details.labels.monthlyGross'),
-          monthlyGross && formatMoney(monthlyGross, language),
-        )}
-        {renderRow(t('details.labels.age'), caseView.age?.toString())}
+        {renderRow('employerName', caseView.employerName)}
+        {renderRow('employmentStart', employmentStart && formatDate(employmentStart, language))}
+        {renderRow('employerSize', t(`details.sizes.${caseView.employerSize}`))}
+        {renderRow('worksCouncil', t(`common.${caseView.worksCouncil}`))}
+        {renderRow('signerIsPrincipal', t(`common.${caseView.signerIsPrincipal}`))}
+        {renderRow('monthlyGross', monthlyGross && formatMoney(monthlyGross, language))}
+        {renderRow('age', caseView.age?.toString())}
         {renderLink('workplace')}
       </Topic>
       <Topic>
-        {renderRow(t('details.labels.specialProtections'), protections.join(', '))}
-        {renderRow(
-          t('facts.answerLabels.hasLegalInsurance'),
-          t(`common.${caseView.hasLegalInsurance}`),
-        )}
+        {renderRow('specialProtections', protections.join(', '))}
+        {renderRow('hasLegalInsurance', t(`common.${caseView.hasLegalInsurance}`))}
         {renderLink('protection')}
       </Topic>
     </Group>

@@ -54,6 +54,7 @@ export const lawyer = {
     corrections: 'Von der Mandantschaft korrigiert',
     correctedBeforeAcceptance: 'Vor Ihrer Annahme, seither unverändert.',
     correctedOn: 'Angaben geändert am {{date}}, {{time}} Uhr',
+    correctedAnswers: 'Seit Ihrer Annahme geändert: {{answers}}.',
     correctedMessage:
       'Frist und Prüfung sind neu berechnet. Bitte gleichen Sie Ihren Fristenkalender ab.',
     noAnalysis:

@@ -17,7 +17,7 @@ export const lawyer: typeof de.lawyer = {
     deletedOn: 'Deleted on',
   },
   unknownEmployer: 'Employer not stated',
-  toMandates: 'Go to the mandates',
+  toMandates: 'Go to mandates',
   conflict: {
     title: 'Is there a conflict of interest?',
     message:
@@ -55,6 +55,7 @@ export const lawyer: typeof de.lawyer = {
     corrections: 'Corrected by the client',
     correctedBeforeAcceptance: 'Before you accepted, and unchanged since.',
     correctedOn: 'Details changed on {{date}} at {{time}}',
+    correctedAnswers: 'Changed since you accepted: {{answers}}.',
     correctedMessage: 'The deadline and checks were recomputed. Please check your deadline diary.',
     noAnalysis: 'The letter was not machine-readable. The deadline rests on the day of receipt.',
     attackPoints: 'Points of attack',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CaseView } from '@/api/generated';
+import { ANSWER_NAMES, getAnswerLabel } from '@/components/correction/answerLabels';
 import { isTopicCorrected } from '@/components/correction/factCorrections';
 import { FactRow } from '@/components/correction/FactRow';
 import { FACT_TOPICS } from '@/components/correction/factTopics';
@@ -8,17 +9,27 @@ import { ListGroup, Notice, Section, Text } from '@/components/ui';
 import { formatDate, formatTime } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 
-/** Says when the client last changed an answer or a fact after the firm had accepted. */
-export function CorrectionNotice({ correctedAt }: { correctedAt: string }) {
+/** Says when the client last changed anything after the firm had accepted, and which answers. */
+export function CorrectionNotice({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { correctedAt, correctedAnswerNames } = caseView;
+  if (!correctedAt) return null;
+
   const time = { date: formatDate(correctedAt, language), time: formatTime(correctedAt) };
+  const labels = ANSWER_NAMES.filter((name) => correctedAnswerNames.includes(name)).map((name) =>
+    getAnswerLabel(t, name),
+  );
+  const sentences = [
+    labels.length > 0 && t('lawyer.file.correctedAnswers', { answers: labels.join(', ') }),
+    t('lawyer.file.correctedMessage'),
+  ];
   return (
     <Notice
       tone="issue"
       icon="edit-3"
       title={t('lawyer.file.correctedOn', time)}
-      message={t('lawyer.file.correctedMessage')}
+      message={sentences.filter(Boolean).join(' ')}
     />
   );
 }

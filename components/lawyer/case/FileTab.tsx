@@ -32,7 +32,7 @@ import { CorrectionNotice, CorrectionSection } from './CorrectionSection';
 
 export function FileTab({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
-  const { id, analysis, handover, correctedAt, omittedPageCount } = caseView;
+  const { id, analysis, handover, omittedPageCount } = caseView;
   const [isClosingOpen, setIsClosingOpen] = useState(false);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const loadCase = useCaseStore((state) => state.loadCase);
@@ -56,7 +56,7 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
     <ScreenBody footer={footer} isFooterRaised onRefresh={() => loadCase(id)}>
       {isOnline && <ErrorNotice error={loadError} onRetry={() => loadCase(id)} />}
       {isOpen ? <CaseBanner caseView={caseView} /> : <ClosingNotice caseView={caseView} />}
-      {correctedAt && <CorrectionNotice correctedAt={correctedAt} />}
+      <CorrectionNotice caseView={caseView} />
       {isOpen && <ClaimFilingCard caseView={caseView} />}
       {handover && <ClientSection handover={handover} />}
       <Section title={t('facts.clientAnswers')}>

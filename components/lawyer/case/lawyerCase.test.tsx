@@ -73,6 +73,17 @@ test('the file shows which fact the client corrected and when', async () => {
   expect(screen.getByText(/2 January 2027\s.*4 January 2027/)).toBeVisible();
 });
 
+test('the file names the answers that the client changed', async () => {
+  await openCase(CLEARED_CASE, {
+    correctedAt: '2027-01-07T13:00:00Z',
+    correctedAnswerNames: ['monthlyGross', 'receivedDate'],
+  });
+
+  expect(
+    screen.getByText(/^Changed since you accepted: Received on, Monthly gross salary\./),
+  ).toBeVisible();
+});
+
 test('closing needs an outcome', async () => {
   await openCase();
   await pressButton('Close case');

@@ -1,6 +1,6 @@
 """The owner corrects answers or facts; deadline and assessment follow at once."""
 
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 from dreiwochen.analysis.assessment import is_readable, update_assessment
 from dreiwochen.analysis.models import Analysis
 from dreiwochen.cases.access import get_case
-from dreiwochen.cases.answers import change_answers
+from dreiwochen.cases.answers import change_answers, get_displayed_answers
+from dreiwochen.cases.models import Case
 from dreiwochen.cases.schemas import AnswerChanges
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import ConflictError
@@ -39,6 +40,7 @@ def correct_case(session: Session, context: Context, case_id: UUID, changes: Cas
         raise ConflictError("a closed case cannot be changed")
     analysis = session.get(Analysis, case_id)
 
+    previous_answers = get_displayed_answers(case)
     change_answers(session, case, changes, context.get_today())
     if changes.fact_corrections is not None:
         if analysis is None or not is_readable(analysis):
@@ -47,4 +49,14 @@ def correct_case(session: Session, context: Context, case_id: UUID, changes: Cas
 
     if case.status == "accepted" and session.is_modified(case):
         case.corrected_at = context.clock()
+        _record_corrected_answers(case, previous_answers)
     update_assessment(case, analysis)
+
+
+def _record_corrected_answers(case: Case, previous_answers: dict[str, Any]) -> None:
+    names = {name for name, value in get_displayed_answers(case).items() if value != previous_answers[name]}
+    names.update(case.corrected_answer_names)
+    # Removing every protection withdraws the consent, and the name would still reveal that there was one.
+    if not case.special_protections:
+        names.discard("special_protections")
+    case.corrected_answer_names = sorted(names)

@@ -75,6 +75,8 @@ class CaseView(CaseAnswers):
     deadline_status: DeadlineStatus
     claim_filed_date: date | None
     corrected_at: datetime | None
+    # camelCase names of the answers that the owner has changed since a firm accepted the case.
+    corrected_answer_names: list[str]
     analysis_stage: AnalysisStage | None
     analysis_requested_at: datetime | None
     pages: list[CasePage]

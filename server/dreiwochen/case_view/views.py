@@ -4,6 +4,7 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import case as sql_case
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -13,7 +14,7 @@ from dreiwochen.analysis.models import Analysis
 from dreiwochen.case_view.analysis_view import build_case_analysis, build_case_pages
 from dreiwochen.case_view.schemas import CaseStep, CaseView, Handover
 from dreiwochen.cases.access import format_case_reference
-from dreiwochen.cases.answers import ANSWER_FIELDS, get_rule_answers
+from dreiwochen.cases.answers import get_displayed_answers, get_rule_answers
 from dreiwochen.cases.models import Case
 from dreiwochen.cases.progress import is_waiting_risky
 from dreiwochen.chat.read_markers import select_unread_count
@@ -82,9 +83,8 @@ def _build_view(reader: Identity, row: AnyRow, pages: list[Page], today: date, l
     analysis = row.Analysis if row.Analysis and row.Analysis.assessment else None
     facts = get_corrected_facts(case, analysis) if analysis else None
     days_left = compute_days_left(case.deadline_date, today)
-    answers = {name: getattr(case, name) for name in ANSWER_FIELDS}
     return CaseView(
-        **answers | {"employer_name": case.employer_name or case.letter_employer_name},
+        **get_displayed_answers(case),
         id=case.id,
         reference=format_case_reference(case.id),
         status=case.status,
@@ -94,6 +94,7 @@ def _build_view(reader: Identity, row: AnyRow, pages: list[Page], today: date, l
         deadline_status=get_deadline_status(days_left),
         claim_filed_date=case.claim_filed_date,
         corrected_at=case.corrected_at,
+        corrected_answer_names=[to_camel(name) for name in case.corrected_answer_names],
         analysis_stage=case.analysis_stage,
         analysis_requested_at=case.analysis_requested_at,
         pages=build_case_pages(pages, row.Analysis),

@@ -1,6 +1,7 @@
 """Creating a case from the form's answers, and changing them."""
 
 from datetime import date
+from typing import Any
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy.dialects.postgresql import insert
@@ -70,6 +71,12 @@ def change_answers(session: Session, case: Case, changes: AnswerChanges, today: 
         for step in case.completed_steps
         if step not in PROTECTIONS_BY_STEP or PROTECTIONS_BY_STEP[step] in case.special_protections
     ]
+
+
+def get_displayed_answers(case: Case) -> dict[str, Any]:
+    """Return the answers by field name. `employer_name` defaults to the name in the letter."""
+    answers = {name: getattr(case, name) for name in ANSWER_FIELDS}
+    return answers | {"employer_name": case.employer_name or case.letter_employer_name}
 
 
 def get_rule_answers(case: Case) -> Answers:

@@ -49,6 +49,8 @@ class Case(Base):
     fact_corrections: Mapped[dict[str, Any]]
     # The last correction after a firm accepted the case.
     corrected_at: Mapped[datetime | None]
+    # CaseAnswers fields that the owner has changed since a firm accepted the case.
+    corrected_answer_names: Mapped[list[str]]
     completed_steps: Mapped[list[str]]
     deadline_date: Mapped[date]
     claim_filed_date: Mapped[date | None]

@@ -22,6 +22,7 @@ SELECT_FIRM_CASES = select(firm_cases, select_unread_count("lawyer", firm_cases.
 class FirmCaseFilter(ApiModel):
     status: Literal["accepted", "closed"] = "accepted"
     is_mine: bool = False
+    is_unread: bool = False
     # Each word must occur in the client's name, the employer's name or the reference.
     search: SingleLineText = ""
 
@@ -34,6 +35,8 @@ def list_firm_cases(
     query = SELECT_FIRM_CASES.where(columns.status == case_filter.status)
     if case_filter.is_mine:
         query = query.where(columns.accepted_by_user_id == lawyer.user_id)
+    if case_filter.is_unread:
+        query = query.where(query.selected_columns.unread_count > 0)
     searched_columns = (columns.client_name, columns.employer_name, func.format_case_reference(columns.id))
     query = apply_search(query, case_filter.search, searched_columns)
     sort_keys = (columns.deadline_date, columns.id)

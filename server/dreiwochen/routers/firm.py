@@ -61,11 +61,12 @@ def list_firm_cases(
     context: AppContext,
     status: Literal["accepted", "closed"] = "accepted",
     mine: bool = False,
+    unread: bool = False,
     search: Annotated[str, Query(max_length=100)] = "",
     cursor: Cursor = None,
     limit: PageLimit = 30,
 ) -> CursorPage[FirmCase]:
-    case_filter = firm.FirmCaseFilter(status=status, is_mine=mine, search=search)
+    case_filter = firm.FirmCaseFilter(status=status, is_mine=mine, is_unread=unread, search=search)
     with context.database.open_session(lawyer) as session:
         return firm.list_firm_cases(session, lawyer, case_filter, cursor, limit)
 

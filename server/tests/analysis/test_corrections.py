@@ -118,6 +118,38 @@ def test_added_special_protection_is_marked_for_the_firm(scenario, employee, law
     assert employee.patch(f"/cases/{case_id}", json=changes).json()["correctedAt"] is not None
 
 
+def test_firm_sees_every_answer_that_changed_after_acceptance(scenario, employee, lawyer):
+    case_id = scenario.create_accepted_case(employee, lawyer)
+    employee.patch(f"/cases/{case_id}", json={"receivedDate": "2025-03-06", "age": 41})
+    employee.patch(f"/cases/{case_id}", json={"monthlyGross": "5100"})
+
+    names = lawyer.get(f"/cases/{case_id}").json()["correctedAnswerNames"]
+
+    assert names == ["monthlyGross", "receivedDate"]
+
+
+def test_answer_that_changed_before_acceptance_is_not_marked(scenario, employee):
+    case_id = scenario.create_pooled_case(employee)
+
+    assert employee.patch(f"/cases/{case_id}", json={"age": 42}).json()["correctedAnswerNames"] == []
+
+
+def test_saving_the_displayed_employer_name_marks_no_answer(scenario, employee, lawyer):
+    case_id = scenario.create_accepted_case(employee, lawyer)
+    changes = {"employerName": employee.get(f"/cases/{case_id}").json()["employerName"]}
+
+    assert employee.patch(f"/cases/{case_id}", json=changes).json()["correctedAnswerNames"] == []
+
+
+def test_removed_special_protection_leaves_no_mark(scenario, employee, lawyer):
+    case_id = scenario.create_accepted_case(employee, lawyer)
+    for protections in (["pregnancy"], []):
+        changes = {"specialProtections": protections, "hasSpecialProtectionConsent": True}
+        employee.patch(f"/cases/{case_id}", json=changes)
+
+    assert lawyer.get(f"/cases/{case_id}").json()["correctedAnswerNames"] == []
+
+
 def test_correction_reaches_the_pool(scenario, employee, lawyer):
     correct_facts(employee, scenario.create_pooled_case(employee), effectiveDate="2025-06-30")
 

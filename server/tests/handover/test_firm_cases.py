@@ -66,6 +66,14 @@ def test_mine_filter_leaves_out_a_colleagues_case(scenario, employee, lawyer):
     assert get_item_ids(lawyer.get("/firm/cases", params={"mine": True})) == [own_id]
 
 
+def test_unread_filter_lists_only_cases_with_unread_messages(scenario, employee, lawyer):
+    unread_id, answered_id = (scenario.create_accepted_case(employee, lawyer) for _ in range(2))
+    scenario.send_message(employee, unread_id)
+    scenario.send_message(lawyer, answered_id)
+
+    assert get_item_ids(lawyer.get("/firm/cases", params={"unread": True})) == [unread_id]
+
+
 @pytest.mark.parametrize(
     ("search", "expected_count"),
     [("beispiel JANA", 1), ("jana müller", 1), ("MÜLLER", 1), ("schmidt", 0), ("%", 0), ("\0", 1)],
