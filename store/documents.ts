@@ -20,6 +20,12 @@ export interface CaseDocuments {
   openRequests: ChatMessage[];
 }
 
+interface UploadControls {
+  onProgress(fraction: number): void;
+  /** Replaces the session's signal, so the caller must also abort it when the session ends. */
+  signal: AbortSignal;
+}
+
 export interface DocumentState {
   documentsByCaseId: Record<string, CaseDocuments>;
   loadDocuments(caseId: string): Promise<void>;
@@ -28,7 +34,7 @@ export interface DocumentState {
     caseId: string,
     attachmentId: string,
     file: LocalFile,
-    onProgress: (fraction: number) => void,
+    controls: UploadControls,
   ): Promise<void>;
   deleteAttachment(caseId: string, attachmentId: string): Promise<void>;
 }
@@ -71,11 +77,12 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
         set({ documentsByCaseId: { ...get().documentsByCaseId, [caseId]: documents } });
       },
 
-      async uploadAttachment(caseId, id, file, onProgress) {
+      async uploadAttachment(caseId, id, file, { onProgress, signal }) {
         await sdk.uploadAttachment({
           client,
           path: { case_id: caseId },
           body: { id, file: await adapters.files.createFilePart(file) },
+          signal,
           ...createUploadOptions(onProgress),
         });
         await refreshDocuments(caseId);

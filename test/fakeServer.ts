@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
+import { AxiosError, type AxiosAdapter, type GenericAbortSignal } from 'axios';
 
 import type { ServerFrame } from '@/api/generated';
 
@@ -9,6 +9,7 @@ export interface FakeRequest {
   headers: Record<string, unknown>;
   /** The parsed JSON body, or the FormData of an upload. */
   body: any;
+  signal?: GenericAbortSignal;
 }
 
 export class FakeFailure {
@@ -34,6 +35,7 @@ export function createFakeServer() {
       query: Object.fromEntries(url.searchParams),
       headers: config.headers.toJSON(),
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      signal: config.signal,
     };
     requests.push(request);
 

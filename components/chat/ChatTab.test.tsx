@@ -63,6 +63,15 @@ describe('the history', () => {
     expect(screen.getAllByText('RAin Weber')).toHaveLength(2);
   });
 
+  test("a message of the device's day is from today while Berlin has the next day", async () => {
+    app = await startChatApp({ messages: [buildMessage(1, { sentAt: '2025-03-10T20:00:00' })] });
+    app.stores.today.setState({ today: '2025-03-11', deviceToday: '2025-03-10' });
+
+    await renderChat();
+
+    expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
   test('a failed first load can be retried', async () => {
     app = await startChatApp();
     const responses = [
@@ -243,13 +252,19 @@ describe('with 5,000 messages', () => {
   });
 
   test('fewer than 50 rows are mounted', () => {
+    const { conversations } = app.getAccountStores().chatHistory.getState();
+
+    expect(conversations['case-1']?.messages).toHaveLength(5000);
     expect(screen.getAllByText(/^Message \d+$/).length).toBeLessThan(50);
   });
 
-  test('a keystroke renders no row', () => {
+  test('a keystroke does not render the list', () => {
+    // An element gets a new props object in each render of its parent.
+    const previousProps = screen.getByLabelText('Messages').props;
+
     fireEvent.changeText(getInput(), 'a');
 
-    expect(formatTime).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Messages').props === previousProps).toBe(true);
   });
 
   test('a new message renders only its own row', async () => {

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ErrorNotice, ProgressBar, spacing, Text } from '@/components/ui';
 import { useOutboxStore } from '@/store';
-import type { Delivery, OutgoingMessage } from '@/store/chat/outbox';
+import type { Delivery } from '@/store/chat/delivery';
+import type { OutgoingMessage } from '@/store/chat/outbox';
 
 import { useIsConnected } from './useIsConnected';
 
@@ -29,8 +30,19 @@ export function DeliveryDetails({ message, delivery }: DeliveryDetailsProps) {
   if (delivery.status === 'sending') return null;
   if (delivery.status === 'uploading') {
     return (
-      <View style={styles.details}>
-        <ProgressBar progress={delivery.progress} label={describeDelivery(t, delivery)} />
+      <View style={styles.upload}>
+        <View style={styles.progress}>
+          <ProgressBar progress={delivery.progress} label={describeDelivery(t, delivery)} />
+        </View>
+        <Button
+          variant="text"
+          size="compact"
+          label={t('common.cancel')}
+          accessibilityLabel={t('chat.cancelUpload', { name: message.file?.name })}
+          // Once the last byte is sent, the server stores the file whatever the app does.
+          isDisabled={delivery.progress === 1}
+          onPress={() => discardMessage(message)}
+        />
       </View>
     );
   }
@@ -64,6 +76,8 @@ export function DeliveryDetails({ message, delivery }: DeliveryDetailsProps) {
 }
 
 const styles = StyleSheet.create({
+  upload: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  progress: { flex: 1 },
   details: { gap: spacing.sm, paddingTop: spacing.sm },
   actions: {
     flexDirection: 'row',

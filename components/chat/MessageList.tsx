@@ -8,8 +8,9 @@ import { useCaseUploads } from '@/components/documents/useCaseUploads';
 import { IconButton, radius, shadows, spacing, useAsyncAction } from '@/components/ui';
 import { getFirstSequence } from '@/lib/messageRange';
 import { useChatHistoryStore, useOutboxStore } from '@/store';
+import { selectDelivery } from '@/store/chat/delivery';
 import type { Conversation } from '@/store/chat/history';
-import { type OutgoingMessage, selectDelivery } from '@/store/chat/outbox';
+import type { OutgoingMessage } from '@/store/chat/outbox';
 
 import { ChatIntro } from './ChatIntro';
 import { MessageRow } from './MessageRow';

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { getFileTypeName } from '@/components/documents/fileTypes';
 import { spacing } from '@/components/ui';
 import { useOutboxStore } from '@/store';
-import { type OutgoingMessage, selectDelivery } from '@/store/chat/outbox';
+import { selectDelivery } from '@/store/chat/delivery';
+import type { OutgoingMessage } from '@/store/chat/outbox';
 
 import { Bubble } from './Bubble';
 import { DeliveryDetails, describeDelivery } from './DeliveryDetails';

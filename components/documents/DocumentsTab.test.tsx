@@ -93,6 +93,19 @@ test('an upload from an open request answers that request', async () => {
   );
 });
 
+test('cancelling an upload aborts its request and removes its row', async () => {
+  await openDocuments();
+  app.server.on(UPLOAD_ROUTE, () => new Promise(() => {}));
+  pressButton('Add document');
+  chooseFile();
+  await waitFor(() => expect(app.server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
+
+  pressButton('Cancel the upload of Kündigung März.pdf');
+
+  expect(app.server.getRequests(UPLOAD_ROUTE)[0]?.signal?.aborted).toBe(true);
+  expect(screen.getByText('No attachments yet')).toBeOnTheScreen();
+});
+
 test('a file above 20 MB is refused without an upload', async () => {
   await openDocuments();
 

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { DeliveryDetails, describeDelivery } from '@/components/chat/DeliveryDetails';
 import { ListRow, spacing } from '@/components/ui';
 import { useOutboxStore } from '@/store';
-import { type OutgoingMessage, selectDelivery } from '@/store/chat/outbox';
+import { selectDelivery } from '@/store/chat/delivery';
+import type { OutgoingMessage } from '@/store/chat/outbox';
 
 /** A file or a document request on its way to the server. */
 export function UploadRow({ message }: { message: OutgoingMessage }) {

@@ -23,6 +23,7 @@ export const chat = {
   closed: 'Der Fall ist abgeschlossen. Sie können den Chat weiter lesen.',
   sending: 'Wird gesendet …',
   uploading: 'Wird hochgeladen … {{percent}} %',
+  cancelUpload: 'Hochladen von {{name}} abbrechen',
   sent: 'Gesendet',
   read: 'Gelesen',
   notSent: 'Nicht gesendet',

@@ -9,7 +9,7 @@ export const chat: typeof de.chat = {
   acceptedForClient: '{{name}} has accepted your case',
   acceptedForFirm: '{{name}} has accepted the case',
   introForClient: 'Write to the firm directly here. Only you and the firm see this chat.',
-  introForFirm: 'Write to {{name}} directly here. Your firm can read along.',
+  introForFirm: 'Write to {{name}} directly here. Your colleagues can read this chat too.',
   secondDismissal:
     'Received another dismissal? Start a separate case for it at once. It has its own three-week deadline.',
   messages: 'Messages',
@@ -24,6 +24,7 @@ export const chat: typeof de.chat = {
   closed: 'The case is closed. You can still read the chat.',
   sending: 'Sending …',
   uploading: 'Uploading … {{percent}}%',
+  cancelUpload: 'Cancel the upload of {{name}}',
   sent: 'Sent',
   read: 'Read',
   notSent: 'Not sent',

@@ -5,7 +5,7 @@ import { FakeFailure } from '@/test/fakeServer';
 import { buildCase } from '@/test/fixtures';
 
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from './acknowledgement';
-import { selectDelivery } from './outbox';
+import { selectDelivery } from './delivery';
 
 const UPLOAD_ROUTE = 'POST /cases/case-1/attachments';
 
@@ -148,6 +148,39 @@ test('discarding a refused file returns its text to the composer', async () => {
   expect(app.getAccountStores().composer.getState().textsByCaseId).toEqual({
     'case-1': 'My contract',
   });
+});
+
+test('a cancelled upload posts no message and leaves no copy on the phone', async () => {
+  let respond = () => {};
+  app.server.on(UPLOAD_ROUTE, () => new Promise<void>((resolve) => (respond = resolve)));
+  const delivery = sendFile();
+  await waitFor(() => expect(app.server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
+
+  getOutbox().discardMessage(getOutgoingMessage());
+  respond();
+  await delivery;
+
+  expect(app.listSentMessages()).toEqual([]);
+  expect(app.device.files.size).toBe(0);
+});
+
+test('a file that is cancelled while it is copied is not uploaded', async () => {
+  const delivery = sendFile();
+
+  getOutbox().discardMessage(getOutgoingMessage());
+  await delivery;
+
+  expect(app.server.getRequests(UPLOAD_ROUTE)).toEqual([]);
+});
+
+test('the end of the session aborts a running upload', async () => {
+  app.server.on(UPLOAD_ROUTE, () => new Promise(() => {}));
+  void sendFile();
+  await waitFor(() => expect(app.server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
+
+  app.getAccountStores().scope.stop();
+
+  expect(app.server.getRequests(UPLOAD_ROUTE)[0]?.signal?.aborted).toBe(true);
 });
 
 test('a retry after a restart uploads the persisted copy of the file', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 
-import { ApiError, toApiError } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import type { ChatMessage } from '@/api/generated';
 import type { LocalFile } from '@/lib/adapters/types';
 import { omitKey } from '@/lib/records';
@@ -13,6 +13,7 @@ import type { DocumentState } from '../documents';
 import { createPersistedStore } from '../persistence';
 import { sendWithAcknowledgement } from './acknowledgement';
 import type { ComposerState } from './composer';
+import { type Delivery, describeFailure } from './delivery';
 import type { ChatHistoryState } from './history';
 
 interface MessageContent {
@@ -32,11 +33,6 @@ export interface OutgoingMessage extends Omit<MessageContent, 'file'> {
   isFileUploaded: boolean;
 }
 
-export type Delivery =
-  | { status: 'uploading'; progress: number }
-  | { status: 'sending' }
-  | { status: 'failed'; errorCode: string; isRetryable: boolean };
-
 export interface OutboxState {
   /** Messages that the history does not hold yet. A failed one is sent again only on request. */
   outgoingMessages: OutgoingMessage[];
@@ -46,7 +42,7 @@ export interface OutboxState {
   /** Moves the composer's text and file into a message. */
   sendComposedMessage(caseId: string): Promise<void>;
   retryMessage(message: OutgoingMessage): Promise<void>;
-  /** Text that accompanied a file returns to the composer, so that a refused file does not lose it. */
+  /** Also cancels a running upload. Text that accompanied a file returns to the composer. */
   discardMessage(message: OutgoingMessage): void;
 }
 
@@ -57,19 +53,6 @@ interface OutboxDependencies {
   documents: StoreApi<DocumentState>;
 }
 
-const INTERRUPTED: Delivery = { status: 'failed', errorCode: 'network', isRetryable: true };
-
-/** A message without a delivery was still outgoing when the app was last closed. */
-export function selectDelivery(state: OutboxState, messageId: string): Delivery {
-  return state.deliveriesById[messageId] ?? INTERRUPTED;
-}
-
-function describeFailure(error: unknown): Delivery {
-  const { code, isTransient } = toApiError(error);
-  const isRetryable = isTransient || code === 'too_many_messages' || code === 'too_many_requests';
-  return { status: 'failed', errorCode: code, isRetryable };
-}
-
 function throwMissingFileError(cause: unknown): never {
   throw new ApiError('attachment_file_missing', 'The attached file cannot be read', { cause });
 }
@@ -77,7 +60,8 @@ function throwMissingFileError(cause: unknown): never {
 export function createOutboxStore(scope: AccountScope, dependencies: OutboxDependencies) {
   const { cases, chatHistory, composer, documents } = dependencies;
   const { files } = scope.adapters;
-  const abortController = new AbortController();
+  // One for each running delivery, by message id.
+  const abortControllers = new Map<string, AbortController>();
   const getFilePath = (messageId: string) => `${scope.directory}/outbox/${messageId}`;
 
   const store = createPersistedStore<OutboxState>(
@@ -92,12 +76,10 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
         const fileInfo = file && { name: file.name, mimeType: file.mimeType };
         const message = { ...fields, id, file: fileInfo, isFileUploaded: false };
         set({ outgoingMessages: [...get().outgoingMessages, message] });
-        try {
-          if (file) await persistFile(id, file);
-          await deliverMessage(message);
-        } catch (error) {
-          setDelivery(id, describeFailure(error));
-        }
+        await runDelivery(id, async (signal) => {
+          if (file) await persistFile(id, file, signal);
+          await deliverMessage(message, signal);
+        });
       },
 
       async sendComposedMessage(caseId) {
@@ -112,7 +94,7 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
       },
 
       retryMessage: (message) =>
-        deliverMessage(message).catch((error) => setDelivery(message.id, describeFailure(error))),
+        runDelivery(message.id, (signal) => deliverMessage(message, signal)),
 
       discardMessage({ id, caseId, body, file }) {
         const { textsByCaseId, setText } = composer.getState();
@@ -123,6 +105,7 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
   );
 
   function removeMessage(messageId: string): void {
+    abortControllers.get(messageId)?.abort();
     void files.deleteFile(getFilePath(messageId));
     store.setState(({ outgoingMessages, deliveriesById }) => ({
       outgoingMessages: outgoingMessages.filter(({ id }) => id !== messageId),
@@ -136,17 +119,44 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
     store.setState({ deliveriesById: { ...deliveriesById, [messageId]: delivery } });
   }
 
-  /** A picked file is in the cache, which may be emptied before a retry. */
-  async function persistFile(messageId: string, { uri }: LocalFile): Promise<void> {
-    setDelivery(messageId, { status: 'uploading', progress: 0 });
-    await files.persistFile(uri, getFilePath(messageId)).catch(throwMissingFileError);
+  /** Runs `deliver` with a signal that the message's removal aborts, and records a failure. */
+  async function runDelivery(
+    messageId: string,
+    deliver: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    const abortController = new AbortController();
+    abortControllers.set(messageId, abortController);
+    try {
+      await deliver(abortController.signal);
+    } catch (error) {
+      setDelivery(messageId, describeFailure(error));
+    }
+    abortControllers.delete(messageId);
   }
 
-  async function uploadFile({ id, caseId }: OutgoingMessage, file: FileInfo): Promise<void> {
-    const setProgress = (progress: number) => setDelivery(id, { status: 'uploading', progress });
-    setProgress(0);
+  /** A picked file is in the cache, which may be emptied before a retry. */
+  async function persistFile(
+    messageId: string,
+    { uri }: LocalFile,
+    signal: AbortSignal,
+  ): Promise<void> {
+    setDelivery(messageId, { status: 'uploading', progress: 0 });
+    await files.persistFile(uri, getFilePath(messageId)).catch(throwMissingFileError);
+    // A removal during the copy found no file to delete.
+    if (signal.aborted) await files.deleteFile(getFilePath(messageId));
+  }
+
+  async function uploadFile(
+    { id, caseId }: OutgoingMessage,
+    file: FileInfo,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const onProgress = (progress: number) => setDelivery(id, { status: 'uploading', progress });
+    onProgress(0);
     const uri = await files.resolveFileUri(getFilePath(id)).catch(throwMissingFileError);
-    await documents.getState().uploadAttachment(caseId, id, { ...file, uri }, setProgress);
+    await documents
+      .getState()
+      .uploadAttachment(caseId, id, { ...file, uri }, { onProgress, signal });
     store.setState(({ outgoingMessages }) => ({
       outgoingMessages: outgoingMessages.map((message) =>
         message.id === id ? { ...message, isFileUploaded: true } : message,
@@ -154,14 +164,15 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
     }));
   }
 
-  async function deliverMessage(message: OutgoingMessage): Promise<void> {
+  async function deliverMessage(message: OutgoingMessage, signal: AbortSignal): Promise<void> {
     const { file, isFileUploaded, ...fields } = message;
-    if (file && !isFileUploaded) await uploadFile(message, file);
+    if (file && !isFileUploaded) await uploadFile(message, file, signal);
+    if (signal.aborted) return;
 
     if (message.body || cases.getState().casesById[message.caseId]?.status === 'accepted') {
       setDelivery(message.id, { status: 'sending' });
       const frame = { ...fields, event: 'message:send', attachmentId: file && message.id } as const;
-      const stored = await sendWithAcknowledgement(scope.socket, frame, abortController.signal);
+      const stored = await sendWithAcknowledgement(scope.socket, frame, signal);
       await chatHistory.getState().receiveMessage(stored);
     }
     removeMessage(message.id);
@@ -185,7 +196,7 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
       () => store.getState().outgoingMessages.map(({ caseId }) => caseId),
       (removedCaseId) => removeMessagesWhere(({ caseId }) => caseId === removedCaseId),
     ),
-    () => abortController.abort(),
+    () => abortControllers.forEach((abortController) => abortController.abort()),
   ]);
   return store;
 }
