@@ -1,16 +1,14 @@
+import type { StoreApi } from 'zustand';
+
 import { ApiError, ignoreApiError, toApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { CaseClosing, DeletedCase, FirmCase } from '@/api/generated';
+import { EMPTY_FILTER, isFilterActive, type MandateFilter } from '@/lib/mandateFilter';
 
 import type { AccountScope } from './accountScope';
 import { createCoalescedTask } from './coalescedTask';
 import { createPagedList, type PagedList, type PagedListState } from './pagedList';
 import { createPersistedStore } from './persistence';
-
-interface FirmCaseFilter {
-  search: string;
-  mine: boolean;
-}
 
 interface FirmCaseEntry {
   firmCase?: FirmCase;
@@ -23,15 +21,15 @@ export interface FirmCaseState {
   closedList: PagedList<FirmCase>;
   deletedList: PagedList<DeletedCase>;
   /** The start of the unfiltered open list, which leads to the cached files after an offline launch. */
-  cachedOpenCases: FirmCase[];
-  filter: FirmCaseFilter;
+  openCaseCache: StoreApi<{ items: FirmCase[] }>;
+  filter: MandateFilter;
   /** The cases that a screen has opened. */
   entriesById: Record<string, FirmCaseEntry | undefined>;
   /** This lawyer's unread messages in all open cases, whatever the filter. */
   unreadCount: number;
   /** The `deletedAt` of the latest deletion that this lawyer has seen. */
   seenDeletionTime: string | null;
-  changeFilter(changes: Partial<FirmCaseFilter>): void;
+  changeFilter(changes: Partial<MandateFilter>): void;
   /** Never rejects; a failure sets the entry's `error`. */
   loadFirmCase(caseId: string): Promise<void>;
   loadUnreadCount(): Promise<void>;
@@ -43,7 +41,6 @@ export interface FirmCaseState {
 }
 
 const CACHED_CASE_LIMIT = 50;
-const EMPTY_FILTER: FirmCaseFilter = { search: '', mine: false };
 
 export function createFirmCaseStore(scope: AccountScope) {
   const { client } = scope.api;
@@ -54,6 +51,11 @@ export function createFirmCaseStore(scope: AccountScope) {
   const openList = createList('accepted');
   const closedList = createList('closed');
   const deletedList = createPagedList((query) => sdk.listDeletedCases({ client, query }));
+  const openCaseCache = createPersistedStore<{ items: FirmCase[] }>(
+    scope,
+    { name: 'open-firm-cases', version: 1, persistedKeys: ['items'], isCache: true },
+    () => ({ items: [] }),
+  );
   const unreadCountTask = createCoalescedTask(() => store.getState().loadUnreadCount());
   // A load applies its result only if no later load or write has begun for the same case.
   const latestRequests = new Map<string, symbol>();
@@ -78,9 +80,7 @@ export function createFirmCaseStore(scope: AccountScope) {
   function handleDeletion({ caseId }: { caseId: string }): void {
     const error = new ApiError('case_deleted', `Case ${caseId} was deleted`, { status: 404 });
     setEntry(caseId, { error });
-    store.setState(({ cachedOpenCases }) => ({
-      cachedOpenCases: cachedOpenCases.filter(({ id }) => id !== caseId),
-    }));
+    openCaseCache.setState(({ items }) => ({ items: items.filter(({ id }) => id !== caseId) }));
     invalidateLists();
     deletedList.getState().invalidate();
   }
@@ -95,19 +95,24 @@ export function createFirmCaseStore(scope: AccountScope) {
     { items }: PagedListState<FirmCase>,
     previous: PagedListState<FirmCase>,
   ): void {
-    const { search, mine } = store.getState().filter;
-    if (items === previous.items || search || mine) return;
-    store.setState({ cachedOpenCases: items.slice(0, CACHED_CASE_LIMIT) });
+    if (items === previous.items || isFilterActive(store.getState().filter)) return;
+    openCaseCache.setState({ items: items.slice(0, CACHED_CASE_LIMIT) });
   }
 
   const store = createPersistedStore<FirmCaseState>(
     scope,
-    { name: 'firmCases', version: 1, persistedKeys: ['cachedOpenCases', 'seenDeletionTime'] },
+    {
+      name: 'firmCases',
+      version: 2,
+      persistedKeys: ['seenDeletionTime'],
+      // Version 1 also held the open cases, which outlasted the session.
+      migrate: (state) => ({ seenDeletionTime: (state as FirmCaseState).seenDeletionTime }),
+    },
     (set, get) => ({
       openList,
       closedList,
       deletedList,
-      cachedOpenCases: [],
+      openCaseCache,
       filter: EMPTY_FILTER,
       entriesById: {},
       unreadCount: 0,
@@ -162,7 +167,8 @@ export function createFirmCaseStore(scope: AccountScope) {
         [openList, closedList, deletedList].forEach((list) => list.getState().reset());
         unreadCountTask.cancel();
         latestRequests.clear();
-        set({ cachedOpenCases: [], filter: EMPTY_FILTER, entriesById: {}, unreadCount: 0 });
+        openCaseCache.setState({ items: [] });
+        set({ filter: EMPTY_FILTER, entriesById: {}, unreadCount: 0 });
       },
     }),
   );
@@ -170,7 +176,7 @@ export function createFirmCaseStore(scope: AccountScope) {
   scope.onStart(() => {
     const { role, socket } = scope;
     if (role !== 'lawyer') return [];
-    const items = store.getState().cachedOpenCases;
+    const { items } = openCaseCache.getState();
     if (items.length > 0) openList.setState({ items, status: 'loaded' });
     return [
       openList.subscribe(cacheOpenCases),

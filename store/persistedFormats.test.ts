@@ -78,6 +78,7 @@ test.each([
   ['outbox', 'chat-outbox', { outgoingMessages: [OUTGOING_MESSAGE_V1] }],
   ['handover', 'handover', { textsByCaseId: { 'case-1': HANDOVER_TEXTS_V1 } }],
   ['filing', 'filing', { editsByCaseId: { 'case-1': { employeeStreet: 'Hafenweg 1' } } }],
+  ['firmCases', 'firmCases', { seenDeletionTime: '2027-01-06T12:00:00Z' }],
   ['appLock', 'appLock', { isEnabled: true }],
   ['reminders', 'reminders', { isEnabled: false, isPromptAnswered: true }],
 ] as const)('the %s store opens version 1', async (storeName, storageName, state) => {
@@ -87,4 +88,15 @@ test.each([
   await app.signIn();
 
   expect(app.getAccountStores()[storeName].getState()).toMatchObject(state);
+});
+
+test('a cached case of version 1 has no corrected answers', async () => {
+  const app = await startTestApp();
+  await writeVersion1('cache/cases', { casesById: { a: { id: 'a' } }, isListLoaded: false });
+
+  await app.signIn({ role: 'lawyer' });
+
+  expect(app.getAccountStores().cases.getState().casesById).toEqual({
+    a: { id: 'a', correctedAnswerNames: [] },
+  });
 });

@@ -21,13 +21,16 @@ export default function LawyerLayout() {
   const insets = useSafeAreaInsets();
   const unreadCount = useFirmCaseStore((state) => state.unreadCount);
   const loadUnreadCount = useFirmCaseStore((state) => state.loadUnreadCount);
+  const openList = useFirmCaseStore((state) => state.openList);
   const deletedList = useFirmCaseStore((state) => state.deletedList);
   const newsCount = unreadCount + useUnseenDeletions().length;
 
   useEffect(() => {
     void loadUnreadCount();
+    // Stores the open mandates for offline use, also if their tab is never opened.
+    void openList.getState().refresh();
     void deletedList.getState().refresh();
-  }, [loadUnreadCount, deletedList]);
+  }, [loadUnreadCount, openList, deletedList]);
 
   return (
     <Tabs

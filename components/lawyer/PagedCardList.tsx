@@ -28,6 +28,8 @@ interface PagedCardListProps<Item> {
   renderItem: ListRenderItem<Item>;
   header: ReactNode;
   emptyState: ReactNode;
+  /** Replaces the error of a first load that failed while the phone is offline. */
+  offlineState?: ReactNode;
 }
 
 const getKey = ({ id }: { id: string }) => id;
@@ -53,13 +55,14 @@ function CardSkeletons({ count }: { count: number }) {
 
 /** A tab's screen: a virtualised list that loads itself, with its loading, error and empty states. */
 export function PagedCardList<Item extends { id: string }>(props: PagedCardListProps<Item>) {
-  const { list, renderItem, header, emptyState } = props;
+  const { list, renderItem, header, emptyState, offlineState } = props;
   const { items, nextCursor, status, error, refresh, loadMore } = useStore(list);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const refreshControl = useRefreshControl(refresh);
   const retry = useAsyncAction(refresh);
   const rows = props.rows ?? items;
   const isLoaded = status === 'loaded';
+  const errorState = <ErrorState error={error} onRetry={retry.run} isRetrying={retry.isPending} />;
 
   useEffect(() => {
     void refresh();
@@ -89,9 +92,7 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
           <View style={(isLoaded || error) && styles.status}>
             {isLoaded && emptyState}
             {!isLoaded && !error && <CardSkeletons count={3} />}
-            {!isLoaded && error && (
-              <ErrorState error={error} onRetry={retry.run} isRetrying={retry.isPending} />
-            )}
+            {!isLoaded && error && (isOnline ? errorState : (offlineState ?? errorState))}
           </View>
         }
         ListFooterComponent={

@@ -1,7 +1,7 @@
 /** One sentence per error code. A key is a request code or a field code, as the server or a form spells it. */
 export const errors = {
   // Requests
-  already_taken: 'Schon vergeben. Jemand war schneller, oder der Fall wurde zurückgezogen.',
+  already_taken: 'Schon vergeben oder zurückgezogen. Der Fall ist nicht mehr offen.',
   attachment_file_missing:
     'Diese Datei ist nicht mehr auf dem Telefon. Bitte hängen Sie sie erneut an.',
   bad_request: 'Die Anfrage ist fehlgeschlagen. Bitte aktualisieren Sie die App.',

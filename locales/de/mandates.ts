@@ -1,10 +1,12 @@
 export const mandates = {
   lists: { label: 'Stand der Mandate', open: 'Offen', closed: 'Geschlossen', deleted: 'Gelöscht' },
   searchLabel: 'Nach Name, Arbeitgeber oder Fallnummer suchen',
-  searchPlaceholder: 'Name oder Nr.',
+  searchPlaceholder: 'Name, Gegenseite, Nr.',
   clearSearch: 'Suche leeren',
   mine: 'Meine',
   mineLabel: 'Nur meine Mandate',
+  unread: 'Ungelesen',
+  unreadLabel: 'Nur Mandate mit ungelesenen Nachrichten',
   against: 'gegen {{employerName}}',
   conflictPending: 'Konfliktprüfung offen',
   unreadCount_one: '{{count}} ungelesen',

@@ -27,11 +27,15 @@ export const pool = {
   readAfterAccepting: 'Einsicht nach Annahme',
   accept: 'Annehmen',
   acceptCase: 'Annehmen: Frist {{date}}, Region {{region}}',
-  taken: 'Schon vergeben',
+  unavailable: 'Nicht mehr offen',
   listChanged:
     'Die Liste hat sich gerade geändert. Bitte prüfen Sie den Fall und tippen Sie erneut.',
   unconfirmed:
     'Keine Antwort vom Server. Falls die Annahme angekommen ist, steht der Fall unter „Mandate“.',
+  offline: {
+    title: 'Der Pool braucht eine Verbindung',
+    message: 'Ihre offenen Mandate und zuletzt geöffneten Akten können Sie auch offline lesen.',
+  },
   emptyTitles: { running: 'Gerade wartet kein Fall', expired: 'Keine abgelaufenen Fälle' },
   emptyMessage: 'Neue Fälle aus Ihren Regionen erscheinen hier von selbst.',
 };

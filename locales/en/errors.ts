@@ -2,7 +2,7 @@ import type * as de from '../de';
 
 export const errors: typeof de.errors = {
   // Requests
-  already_taken: 'Already taken. Someone else was first, or the case was withdrawn.',
+  already_taken: 'Already taken or withdrawn. The case is no longer open.',
   attachment_file_missing: 'This file is no longer on the phone. Please attach it again.',
   bad_request: 'The request failed. Please update the app.',
   camera_denied: 'The camera is blocked. Allow it in your phone’s settings, or choose a photo.',

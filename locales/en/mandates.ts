@@ -3,10 +3,12 @@ import type * as de from '../de';
 export const mandates: typeof de.mandates = {
   lists: { label: 'State of the mandates', open: 'Open', closed: 'Closed', deleted: 'Deleted' },
   searchLabel: 'Search by name, employer or case number',
-  searchPlaceholder: 'Name or number',
+  searchPlaceholder: 'Name, employer, number',
   clearSearch: 'Clear search',
   mine: 'Mine',
   mineLabel: 'Only my mandates',
+  unread: 'Unread',
+  unreadLabel: 'Only mandates with unread messages',
   against: 'v {{employerName}}',
   conflictPending: 'Conflict check pending',
   unreadCount_one: '{{count}} unread',

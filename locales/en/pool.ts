@@ -29,10 +29,14 @@ export const pool: typeof de.pool = {
   readAfterAccepting: 'Read it after accepting',
   accept: 'Accept',
   acceptCase: 'Accept: deadline {{date}}, region {{region}}',
-  taken: 'Already taken',
+  unavailable: 'No longer open',
   listChanged: 'The list has just changed. Please check the case and tap again.',
   unconfirmed:
     'No answer from the server. If your acceptance arrived, the case is under “Mandates”.',
+  offline: {
+    title: 'The pool needs a connection',
+    message: 'You can read your open mandates and recently opened files offline.',
+  },
   emptyTitles: { running: 'No case is waiting', expired: 'No expired cases' },
   emptyMessage: 'New cases from your regions appear here by themselves.',
 };

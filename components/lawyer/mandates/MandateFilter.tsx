@@ -5,6 +5,7 @@ import {
   fonts,
   Icon,
   IconButton,
+  type IconName,
   radius,
   sizes,
   spacing,
@@ -16,17 +17,17 @@ import { useFirmCaseStore } from '@/store';
 
 const MAX_SEARCH_LENGTH = 100;
 
-/** The search field and the "mine" toggle. */
+/** The search field and the toggles. */
 export function MandateFilter() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { search, mine } = useFirmCaseStore((state) => state.filter);
+  const search = useFirmCaseStore((state) => state.filter.search);
   const changeFilter = useFirmCaseStore((state) => state.changeFilter);
   const outline = { backgroundColor: colors.surface, borderColor: colors.inputBorder };
 
   return (
-    <View style={styles.row}>
-      <View style={[styles.control, styles.searchBox, outline]}>
+    <View style={styles.filter}>
+      <View style={[styles.searchBox, outline]}>
         <Icon name="search" size={18} color="textMuted" />
         <TextInput
           role="searchbox"
@@ -52,35 +53,45 @@ export function MandateFilter() {
           />
         )}
       </View>
-      <Touchable
-        role="checkbox"
-        aria-label={t('mandates.mineLabel')}
-        aria-checked={mine}
-        onPress={() => changeFilter({ mine: !mine })}
-        style={[
-          styles.control,
-          styles.toggle,
-          mine ? { backgroundColor: colors.primary, borderColor: colors.primary } : outline,
-        ]}
-      >
-        <Icon name={mine ? 'check' : 'user'} size={16} color={mine ? 'onPrimary' : 'textMuted'} />
-        <Text variant="label" color={mine ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.4}>
-          {t('mandates.mine')}
-        </Text>
-      </Touchable>
+      <View style={styles.toggles}>
+        <FilterToggle name="unread" icon="message-circle" />
+        <FilterToggle name="mine" icon="user" />
+      </View>
     </View>
   );
 }
 
+function FilterToggle({ name, icon }: { name: 'unread' | 'mine'; icon: IconName }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isChecked = useFirmCaseStore((state) => state.filter[name]);
+  const changeFilter = useFirmCaseStore((state) => state.changeFilter);
+  const textColor = isChecked ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t(`mandates.${name}Label`)}
+      aria-checked={isChecked}
+      onPress={() => changeFilter({ [name]: !isChecked })}
+      style={[styles.toggle, { backgroundColor: isChecked ? colors.primary : colors.surfaceMuted }]}
+    >
+      <Icon name={isChecked ? 'check' : icon} size={16} color={textColor} />
+      <Text variant="label" color={textColor} maxFontSizeMultiplier={1.4}>
+        {t(`mandates.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  control: {
+  filter: { gap: spacing.sm },
+  searchBox: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingLeft: spacing.md,
     borderRadius: radius.input,
     borderWidth: 1,
   },
-  searchBox: { flex: 1, paddingLeft: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,
@@ -91,5 +102,12 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  toggle: { gap: 6, paddingHorizontal: spacing.md },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+  },
 });

@@ -5,20 +5,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { DeletedCase, FirmCase } from '@/api/generated';
 import { Button, StatusView, Text } from '@/components/ui';
+import { EMPTY_FILTER, isFilterActive } from '@/lib/mandateFilter';
 import { useFirmCaseStore } from '@/store';
 
 import { PagedCardList } from '../PagedCardList';
 import { DeletedCaseCard } from './DeletedCaseCard';
 import { FirmCaseCard } from './FirmCaseCard';
 import { MandateFilter } from './MandateFilter';
+import { useOfflineMandates } from './useOfflineMandates';
 
 const renderFirmCase: ListRenderItem<FirmCase> = ({ item }) => <FirmCaseCard firmCase={item} />;
 
 export function FirmCaseList({ status, header }: { status: 'open' | 'closed'; header: ReactNode }) {
   const { t } = useTranslation();
   const list = useFirmCaseStore((state) => state[`${status}List`]);
-  const isFiltered = useFirmCaseStore(({ filter }) => filter.mine || filter.search.trim() !== '');
+  const isFiltered = useFirmCaseStore(({ filter }) => isFilterActive(filter));
   const changeFilter = useFirmCaseStore((state) => state.changeFilter);
+  const offlineMandates = useOfflineMandates();
 
   const emptyState = isFiltered ? (
     <StatusView
@@ -29,7 +32,7 @@ export function FirmCaseList({ status, header }: { status: 'open' | 'closed'; he
       <Button
         label={t('mandates.resetFilter')}
         variant="text"
-        onPress={() => changeFilter({ search: '', mine: false })}
+        onPress={() => changeFilter(EMPTY_FILTER)}
       />
     </StatusView>
   ) : (
@@ -47,6 +50,7 @@ export function FirmCaseList({ status, header }: { status: 'open' | 'closed'; he
   return (
     <PagedCardList
       list={list}
+      rows={status === 'open' ? offlineMandates : undefined}
       renderItem={renderFirmCase}
       emptyState={emptyState}
       header={

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import * as format from '@/lib/format';
 import { FakeFailure } from '@/test/fakeServer';
 import {
   advanceTime,
@@ -46,18 +48,73 @@ test('a case that a colleague accepts appears by itself', async () => {
   expect(screen.getByText('Conflict check pending')).toBeVisible();
 });
 
-test('the search and the "mine" filter reach the server', async () => {
+test('the search and the toggles reach the server', async () => {
   await renderLawyerScreens(app, '/mandates');
 
   fireEvent.changeText(screen.getByLabelText(/^Search by name/), 'Müller');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Only my mandates' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /unread messages/ }));
   await advanceTime(400);
 
   expect(app.server.getRequests('GET /firm/cases').at(-1)?.query).toMatchObject({
     search: 'Müller',
     mine: 'true',
+    unread: 'true',
     status: 'accepted',
   });
+});
+
+test('a keystroke in the search field renders no card', async () => {
+  serveList('GET /firm/cases', [buildFirmCase()]);
+  await renderLawyerScreens(app, '/mandates');
+  // Each render of a card formats its days left once.
+  const formatDaysLeft = jest.spyOn(format, 'formatDaysLeft');
+
+  fireEvent.changeText(screen.getByLabelText(/^Search by name/), 'J');
+  await advanceTime(400);
+
+  expect(formatDaysLeft).not.toHaveBeenCalled();
+});
+
+describe('after an offline launch of a phone that has only shown the pool', () => {
+  beforeEach(async () => {
+    const secondCase = buildFirmCase({ id: 'case-2', clientName: 'Tom Probe' });
+    serveList('GET /firm/cases', [buildFirmCase(), secondCase]);
+    (await renderLawyerScreens(app, '/pool')).unmount();
+    app.server.on('GET /pool', () => new FakeFailure(503));
+    app.server.on('GET /firm/cases', () => new FakeFailure(503));
+    await app.restart();
+    app.stores.connection.setState({ isOnline: false });
+  });
+
+  test('the pool leads to the stored mandates', async () => {
+    await renderLawyerScreens(app, '/pool');
+
+    await pressButton('Go to mandates');
+
+    expect(screen.getByText('Jana Beispiel')).toBeVisible();
+  });
+
+  test('the search filters the stored mandates', async () => {
+    await renderLawyerScreens(app, '/mandates');
+
+    fireEvent.changeText(screen.getByLabelText(/^Search by name/), 'probe');
+    await advanceTime(100);
+
+    expect(screen.getByText('Tom Probe')).toBeVisible();
+    expect(screen.queryByText('Jana Beispiel')).toBeNull();
+  });
+});
+
+test("an expired session leaves no client's name on the phone", async () => {
+  serveList('GET /firm/cases', [buildFirmCase()]);
+  await renderLawyerScreens(app, '/mandates');
+
+  act(() => app.server.closeSockets(4401));
+  await advanceTime(100);
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain('Jana Beispiel');
 });
 
 test('the open cases are still listed after a launch without a server', async () => {

@@ -22,7 +22,7 @@ import { useTodayStore } from '@/store';
 
 interface PoolCardProps {
   poolCase: PoolCase;
-  state: 'available' | 'accepting' | 'taken';
+  state: 'available' | 'accepting' | 'unavailable';
   onAccept: (caseId: string) => void;
 }
 
@@ -37,10 +37,10 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
   const activeTitleColor = isUrgent ? 'danger' : 'text';
 
   return (
-    <Card testID={`pool-case-${id}`} style={state === 'taken' && styles.takenCard}>
+    <Card testID={`pool-case-${id}`} style={state === 'unavailable' && styles.unavailableCard}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Heading variant="title" color={state === 'taken' ? 'textMuted' : activeTitleColor}>
+          <Heading variant="title" color={state === 'unavailable' ? 'textMuted' : activeTitleColor}>
             {formatDaysLeft(t, daysLeft)}
           </Heading>
           <Text variant="small" color="textMuted">
@@ -56,9 +56,9 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
       </View>
       <View style={[styles.row, styles.actionRow, isLargeText && styles.stack]}>
         <Estimate summary={summary} />
-        {state === 'taken' ? (
+        {state === 'unavailable' ? (
           <View>
-            <Badge icon="lock" label={t('pool.taken')} />
+            <Badge icon="lock" label={t('pool.unavailable')} />
           </View>
         ) : (
           <Button
@@ -117,7 +117,7 @@ function Estimate({ summary }: { summary: PoolSummary | null }) {
 }
 
 const styles = StyleSheet.create({
-  takenCard: { backgroundColor: 'transparent', borderStyle: 'dashed' },
+  unavailableCard: { backgroundColor: 'transparent', borderStyle: 'dashed' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actionRow: { minHeight: sizes.touchTarget },
   stack: { flexDirection: 'column', alignItems: 'stretch' },

@@ -1,9 +1,10 @@
 import type { ListRenderItem } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PoolCase } from '@/api/generated';
-import { StatusView } from '@/components/ui';
+import { Button, StatusView } from '@/components/ui';
 import { usePoolStore } from '@/store';
 import type { PoolListName } from '@/store/pool';
 
@@ -21,7 +22,7 @@ export function PoolList({ listName, header }: { listName: PoolListName; header:
 
   const renderItem = useCallback<ListRenderItem<PoolCase>>(
     ({ item }) => {
-      const settledState = availableIds.has(item.id) ? 'available' : 'taken';
+      const settledState = availableIds.has(item.id) ? 'available' : 'unavailable';
       const state = item.id === pendingCaseId ? 'accepting' : settledState;
       return <PoolCard poolCase={item} state={state} onAccept={accept} />;
     },
@@ -34,6 +35,15 @@ export function PoolList({ listName, header }: { listName: PoolListName; header:
       rows={rows}
       renderItem={renderItem}
       header={header}
+      offlineState={
+        <StatusView icon="wifi-off" tone="neutral" {...t('pool.offline', { returnObjects: true })}>
+          <Button
+            label={t('lawyer.toMandates')}
+            variant="text"
+            onPress={() => router.navigate('/mandates')}
+          />
+        </StatusView>
+      }
       emptyState={
         <StatusView
           icon="inbox"

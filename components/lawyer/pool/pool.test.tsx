@@ -91,15 +91,23 @@ test('a pool that failed to load can be retried', async () => {
   expect(screen.getByText('19 days left')).toBeVisible();
 });
 
-test('of 1,000 loaded cases fewer than 40 are mounted', async () => {
+test('at the end of 1,000 cases fewer than 40 are mounted', async () => {
   await openPool(Array.from({ length: 1000 }, (_, index) => buildPoolCase({ id: `${index}` })));
   const list = app.getAccountStores().pool.getState().lists.running;
 
   await act(async () => {
     while (list.getState().nextCursor) await list.getState().loadMore();
   });
+  fireEvent.scroll(screen.getByTestId('pool-case-0'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 99_100 },
+      contentSize: { width: 400, height: 100_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+  await advanceTime(100);
 
-  expect(list.getState().items).toHaveLength(1000);
+  expect(screen.getByTestId('pool-case-999')).toBeOnTheScreen();
   expect(screen.getAllByTestId(/pool-case/).length).toBeLessThan(40);
 });
 
@@ -113,11 +121,11 @@ test('a refresh renders only the changed card', async () => {
   expect(formatDaysLeft.mock.calls.map(([, daysLeft]) => daysLeft)).toEqual([20]);
 });
 
-test('a case that another firm takes keeps its row for a moment', async () => {
+test('a case that is taken or withdrawn keeps its row for a moment', async () => {
   await openPool([FIRST_CASE, SECOND_CASE]);
 
   await changePool([SECOND_CASE]);
-  expect(screen.getAllByTestId(/pool-case/)[0]).toHaveTextContent(/Region 20.*Already taken/);
+  expect(screen.getAllByTestId(/pool-case/)[0]).toHaveTextContent(/Region 20.*No longer open/);
 
   await advanceTime(6000);
   expect(screen.queryByTestId('pool-case-case-1')).toBeNull();
@@ -143,7 +151,7 @@ test.each([
 
   await pressButton(/^Accept/);
 
-  expect(screen.getByText(/^Already taken\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Already taken or withdrawn\./)).toBeOnTheScreen();
 });
 
 test('repeating an acceptance whose response was lost opens the case', async () => {
@@ -156,12 +164,12 @@ test('repeating an acceptance whose response was lost opens the case', async () 
   expect(view.getPathname()).toBe('/cases/case-1');
 });
 
-test('a case whose acceptance got no response is not shown as taken', async () => {
+test('a case whose acceptance got no response is not shown as unavailable', async () => {
   await openPool([FIRST_CASE]);
   await pressButton(/^Accept/);
 
   await changePool([]);
 
   expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Already taken/)).toBeNull();
+  expect(screen.queryByText('No longer open')).toBeNull();
 });

@@ -6,7 +6,7 @@ import { restoreRemovedItems } from '@/lib/listChanges';
 import { usePoolStore } from '@/store';
 import type { PagedList } from '@/store/pagedList';
 
-const TAKEN_ROW_DURATION_MS = 6000;
+const REMOVED_ROW_DURATION_MS = 6000;
 
 /** The list's cases. A case that leaves the pool keeps its row for a moment, so that no other row moves. */
 export function usePoolRows(list: PagedList<PoolCase>) {
@@ -17,7 +17,7 @@ export function usePoolRows(list: PagedList<PoolCase>) {
 
   if (shown.items !== items) {
     const rows = restoreRemovedItems(shown.rows, items, nextCursor !== null).filter(
-      // The lawyer's own case must not read as taken.
+      // The lawyer's own case must not read as unavailable.
       ({ id }) => availableIds.has(id) || !claimedCaseIds.includes(id),
     );
     setShown({ items, rows });
@@ -27,7 +27,7 @@ export function usePoolRows(list: PagedList<PoolCase>) {
     if (shown.rows.length === shown.items.length) return;
     const timeout = setTimeout(
       () => setShown({ items: shown.items, rows: shown.items }),
-      TAKEN_ROW_DURATION_MS,
+      REMOVED_ROW_DURATION_MS,
     );
     return () => clearTimeout(timeout);
   }, [shown]);
