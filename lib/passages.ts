@@ -1,19 +1,30 @@
+import { clamp } from './clamp';
 import { fitSize, type Point, rotateSize, type Size } from './zoom';
 
 /** x and y, as the API sends them. */
 type Corner = readonly [number, number];
+/** Clockwise from the top left, as the text is read. */
+type Quadrilateral = Corner[];
 
 /** The share of the viewport's height that the passages may fill. */
 const MAX_HEIGHT_SHARE = 0.86;
 /** The share of a page's width that its text takes at most. */
-export const TEXT_WIDTH = 0.86;
+const MAX_TEXT_WIDTH = 0.86;
+/** The space that stays beside the outermost text, in line heights. */
+const TEXT_MARGIN = 1;
+
+interface MarkedPage extends Size {
+  rotation: number;
+  /** Every known passage of the page. They show where its text is, and how large. */
+  allPassages: Quadrilateral[];
+}
 
 interface PassageView {
   viewport: Size;
   /** The space around the page at scale 1. */
   margin: number;
-  /** The share of the page's width that is shown around a shorter passage; at most `TEXT_WIDTH`. */
-  contextWidth: number;
+  /** The length of text to show, in line heights, so that it is as large in a photo from any distance. */
+  contextLength: number;
 }
 
 function getExtent(values: number[]) {
@@ -21,27 +32,48 @@ function getExtent(values: number[]) {
   return { centre: (minimum + maximum) / 2, length: maximum - minimum };
 }
 
-/** Returns `positions` and the ends of a span of `contextWidth` around them that avoids the page's margins. */
-function addContext(positions: number[], contextWidth: number): number[] {
-  const maxOffset = (TEXT_WIDTH - contextWidth) / 2;
-  const centre = Math.min(0.5 + maxOffset, Math.max(0.5 - maxOffset, getExtent(positions).centre));
+/** Returns the median height in pixels, which ignores the signature and the letterhead. */
+function measureLineHeight({ allPassages, width, height }: MarkedPage): number {
+  const heights = allPassages
+    .map(([topLeft = [0, 0], , , bottomLeft = topLeft]) =>
+      Math.hypot((topLeft[0] - bottomLeft[0]) * width, (topLeft[1] - bottomLeft[1]) * height),
+    )
+    .sort((first, second) => first - second);
+  return heights[Math.floor((heights.length - 1) / 2)] ?? height;
+}
+
+/** Returns the positions of `passages` along the lines, and the ends of the context around them. */
+function listLinePositions(passages: Quadrilateral[], page: MarkedPage, contextLength: number) {
+  const axis = page.rotation % 180 === 0 ? 0 : 1;
+  const listPositions = (items: Quadrilateral[]) => items.flat().map((corner) => corner[axis]);
+  const lineHeight = measureLineHeight(page) / rotateSize(page, page.rotation).width;
+  const contextWidth = Math.min(MAX_TEXT_WIDTH, contextLength * lineHeight);
+  const positions = listPositions(passages);
+
+  // The context follows the passages, but stays on the text.
+  const text = getExtent(listPositions(page.allPassages));
+  const maxOffset = Math.max(0, (text.length - contextWidth) / 2 + TEXT_MARGIN * lineHeight);
+  const centre = clamp(
+    getExtent(positions).centre,
+    text.centre - maxOffset,
+    text.centre + maxOffset,
+  );
   return [...positions, centre - contextWidth / 2, centre + contextWidth / 2];
 }
 
 /**
- * Returns the point and the zoom at which all `corners` are in view, with the text around them.
+ * Returns the point and the zoom at which all `passages` are in view, with the text around them.
  * Positions are fractions of the stored page before `rotation`.
  */
 export function computePassageFocus(
-  corners: Corner[],
-  page: Size & { rotation: number },
-  { viewport, margin, contextWidth }: PassageView,
+  passages: Quadrilateral[],
+  page: MarkedPage,
+  { viewport, margin, contextLength }: PassageView,
 ): Point & { scale: number } {
   const isSideways = page.rotation % 180 !== 0;
-  const xValues = corners.map(([x]) => x);
-  const yValues = corners.map(([, y]) => y);
-  const horizontal = getExtent(isSideways ? xValues : addContext(xValues, contextWidth));
-  const vertical = getExtent(isSideways ? addContext(yValues, contextWidth) : yValues);
+  const linePositions = listLinePositions(passages, page, contextLength);
+  const horizontal = getExtent(isSideways ? passages.flat().map(([x]) => x) : linePositions);
+  const vertical = getExtent(isSideways ? linePositions : passages.flat().map(([, y]) => y));
   const area = rotateSize({ width: horizontal.length, height: vertical.length }, page.rotation);
   const fittedPage = fitSize(rotateSize(page, page.rotation), {
     width: viewport.width - 2 * margin,
@@ -55,7 +87,7 @@ export function computePassageFocus(
 }
 
 /** Returns a quadrilateral in the page's pixels, with each side moved outwards by `padding` pixels. */
-export function padQuadrilateral(corners: Corner[], page: Size, padding: number): Point[] {
+export function padQuadrilateral(corners: Quadrilateral, page: Size, padding: number): Point[] {
   const points = corners.map(([x, y]) => ({ x: x * page.width, y: y * page.height }));
   return points.map((point, index) => {
     const neighbours = points.filter((_, otherIndex) => (otherIndex + index) % 2 === 1);

@@ -48,7 +48,7 @@ export function EvidenceView({
       }
     >
       {page ? (
-        <PassageViewer caseId={caseView.id} page={page} evidence={evidence} />
+        <PassageViewer caseView={caseView} page={page} evidence={evidence} />
       ) : (
         <View style={styles.empty}>
           <StatusView

@@ -7,7 +7,8 @@ import { IconTile, radius, spacing, Touchable, useTheme } from '@/components/ui'
 
 import { PassageViewer } from './PassageViewer';
 
-const CLOSE_UP_WIDTH = 0.62;
+/** In line heights. */
+const CLOSE_UP_LENGTH = 24;
 
 interface PassagePreviewProps {
   caseView: CaseView;
@@ -30,10 +31,10 @@ export function PassagePreview({ caseView, subject, evidence }: PassagePreviewPr
     >
       <View aria-hidden style={styles.page}>
         <PassageViewer
-          caseId={caseView.id}
+          caseView={caseView}
           page={page}
           evidence={evidence}
-          contextWidth={CLOSE_UP_WIDTH}
+          contextLength={CLOSE_UP_LENGTH}
         />
       </View>
       <View style={styles.icon}>

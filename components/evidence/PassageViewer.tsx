@@ -4,40 +4,46 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Polygon } from 'react-native-svg';
 
 import { getPagePath } from '@/api/filePaths';
-import type { CasePage, Evidence } from '@/api/generated';
+import type { CasePage, CaseView, Evidence } from '@/api/generated';
 import { IMAGE_MARGIN, ZoomableImage } from '@/components/documents/ZoomableImage';
 import { useTheme } from '@/components/ui';
-import { computePassageFocus, padQuadrilateral, TEXT_WIDTH } from '@/lib/passages';
+import { computePassageFocus, padQuadrilateral } from '@/lib/passages';
 import type { Size } from '@/lib/zoom';
 
+/** The length of a letter's whole line, in line heights. */
+const LINE_LENGTH = 36;
 const HIGHLIGHT_OPACITY = 0.3;
 // Fractions of the page's longer side.
 const HIGHLIGHT_PADDING = 0.003;
 const HIGHLIGHT_BORDER_WIDTH = 0.0018;
 
 interface PassageViewerProps {
-  caseId: string;
+  caseView: CaseView;
   page: CasePage;
   /** Entries of other pages are ignored. At least one must be on `page`. */
   evidence: Evidence[];
-  /** The share of the page's width to show. By default whole lines are in view. */
-  contextWidth?: number;
+  /** The length of text to show, in line heights. By default whole lines are in view. */
+  contextLength?: number;
 }
 
 /** Fills its parent with the upright page, zoomed to its highlighted passages. */
 export function PassageViewer({
-  caseId,
+  caseView,
   page,
   evidence,
-  contextWidth = TEXT_WIDTH,
+  contextLength = LINE_LENGTH,
 }: PassageViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Size | null>(null);
   const { width, height } = page;
-  const polygons = evidence
-    .filter(({ pageId }) => pageId === page.id)
-    .map(({ corners }) => corners);
+  const listPolygons = (entries: Evidence[]) =>
+    entries.filter(({ pageId }) => pageId === page.id).map(({ corners }) => corners);
+  const polygons = listPolygons(evidence);
+  const markedPage = {
+    ...page,
+    allPassages: listPolygons(caseView.analysis?.evidence ?? evidence),
+  };
   const longerSide = Math.max(width, height);
   // Two facts can share a passage.
   const pointLists = new Set(
@@ -56,16 +62,16 @@ export function PassageViewer({
     >
       <ZoomableImage
         key={page.id}
-        path={getPagePath(caseId, page.id)}
+        path={getPagePath(caseView.id, page.id)}
         label={t('evidence.pageLabel')}
         size={page}
         rotation={page.rotation}
         focus={
           viewport
-            ? computePassageFocus(polygons.flat(), page, {
+            ? computePassageFocus(polygons, markedPage, {
                 viewport,
                 margin: IMAGE_MARGIN,
-                contextWidth,
+                contextLength,
               })
             : undefined
         }
