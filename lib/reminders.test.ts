@@ -34,6 +34,12 @@ describe('planReminders', () => {
     expect(planTimes([DEADLINES], new Date(2027, 0, 23, 9))).toEqual(['2027-01-25 09:00']);
   });
 
+  test('reminds on the last day once the reminder of the day before has passed', () => {
+    expect(planReminders([DEADLINES], 'en', new Date(2027, 0, 25, 10))).toMatchObject([
+      { triggerAt: new Date(2027, 0, 26, 9), title: 'Your deadline is today' },
+    ]);
+  });
+
   test('keeps 09:00 across the change to summer time', () => {
     expect(planTimes([{ ...DEADLINES, deadlineDate: '2027-03-29' }]).slice(2)).toEqual([
       '2027-03-26 09:00',

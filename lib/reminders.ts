@@ -9,8 +9,7 @@ import { type ClaimProgress, isOwnerResponsible } from './claimProgress';
 import { formatDate } from './format';
 
 const REMINDER_HOUR = 9;
-const FILING_DAYS_LEFT = [14, 7, 3, 1];
-const STEP_DAYS_LEFT = 1;
+const EARLY_FILING_DAYS_LEFT = [14, 7, 3];
 
 /** iOS discards pending notifications beyond this count. */
 export const MAX_REMINDER_COUNT = 64;
@@ -58,33 +57,37 @@ function getTriggerTime(date: string, daysLeft: number): Date {
   return setHours(parseISO(addCalendarDays(date, -daysLeft)), REMINDER_HOUR);
 }
 
+/** The final reminder comes on the day before `date` or, once that time has passed, on `date`. */
+function getFinalDaysLeft(date: string, now: Date): number {
+  return getTriggerTime(date, 1) > now ? 1 : 0;
+}
+
 function planCaseReminders(deadlines: CaseDeadlines, language: Language, now: Date): Reminder[] {
   const { caseId, deadlineDate, stepDates } = deadlines;
   const t = i18n.getFixedT(language);
   const href = `/cases/${caseId}`;
 
   const filingReminders = deadlineDate
-    ? FILING_DAYS_LEFT.map((daysLeft) => ({
+    ? [...EARLY_FILING_DAYS_LEFT, getFinalDaysLeft(deadlineDate, now)].map((daysLeft) => ({
         id: `${caseId}/filing/${daysLeft}`,
         triggerAt: getTriggerTime(deadlineDate, daysLeft),
-        title: t('reminders.filingTitle', { count: daysLeft }),
+        title:
+          daysLeft === 0
+            ? t('reminders.lastDayTitle')
+            : t('reminders.filingTitle', { count: daysLeft }),
         body: t('reminders.filingBody', {
           date: formatDate(deadlineDate, language, 'longWithWeekday'),
         }),
         href,
       }))
     : [];
-  const stepReminders = stepDates.map((date) => {
-    const dayBefore = getTriggerTime(date, STEP_DAYS_LEFT);
-    return {
-      id: `${caseId}/step/${date}`,
-      // A step that is still open after the day before is recalled on its last day.
-      triggerAt: dayBefore > now ? dayBefore : getTriggerTime(date, 0),
-      title: t('reminders.stepTitle'),
-      body: t('reminders.stepBody', { date: formatDate(date, language, 'longWithWeekday') }),
-      href,
-    };
-  });
+  const stepReminders = stepDates.map((date) => ({
+    id: `${caseId}/step/${date}`,
+    triggerAt: getTriggerTime(date, getFinalDaysLeft(date, now)),
+    title: t('reminders.stepTitle'),
+    body: t('reminders.stepBody', { date: formatDate(date, language, 'longWithWeekday') }),
+    href,
+  }));
   return [...filingReminders, ...stepReminders];
 }
 

@@ -13,6 +13,7 @@ import { useStores } from './context';
 import type { DateConfirmationState } from './dateConfirmations';
 import type { DocumentState } from './documents';
 import type { DraftState } from './drafts/store';
+import type { FilingState } from './filing';
 import type { FilingOverviewState } from './filingOverviews';
 import type { FirmCaseState } from './firmCases';
 import type { HandoverState } from './handover';
@@ -64,6 +65,10 @@ export function useDateConfirmationStore<Value>(
 
 export function useHandoverStore<Value>(selector: (state: HandoverState) => Value): Value {
   return useStore(useAccountStores().handover, selector);
+}
+
+export function useFilingStore<Value>(selector: (state: FilingState) => Value): Value {
+  return useStore(useAccountStores().filing, selector);
 }
 
 export function useFilingOverviewStore<Value>(

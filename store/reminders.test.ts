@@ -100,6 +100,14 @@ test('a permission that was withdrawn in the background is noticed on return', a
   expect(app.getAccountStores().reminders.getState().permission).toBe('denied');
 });
 
+test('a return to the foreground plans anew, since the time zone may have changed', async () => {
+  const replaceReminders = jest.mocked(app.adapters.notifications.replaceReminders).mockClear();
+
+  await returnToForeground();
+
+  expect(replaceReminders).toHaveBeenCalledTimes(1);
+});
+
 test('a failed schedule is repeated on return to the foreground', async () => {
   jest.mocked(app.adapters.notifications.replaceReminders).mockRejectedValueOnce(new Error('Full'));
   await storeCase({ deadlineDate: '2099-01-27' });

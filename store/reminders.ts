@@ -25,6 +25,10 @@ export interface ReminderState {
   dismissPrompt(): void;
 }
 
+export function selectAreRemindersOn({ isEnabled, permission }: ReminderState): boolean {
+  return isEnabled && permission === 'granted';
+}
+
 export function createReminderStore(
   scope: AccountScope,
   cases: StoreApi<CaseState>,
@@ -51,11 +55,10 @@ export function createReminderStore(
   );
 
   async function updateSchedule(): Promise<void> {
-    const { isEnabled, permission } = store.getState();
-    if (permission === null || !scope.isActive()) return;
+    if (store.getState().permission === null || !scope.isActive()) return;
     const { language } = scope.settings.getState();
     const deadlines =
-      scope.role === 'employee' && isEnabled && permission === 'granted'
+      scope.role === 'employee' && selectAreRemindersOn(store.getState())
         ? listCaseDeadlines(
             Object.values(cases.getState().casesById),
             listDraftDeadlines(drafts.getState().draftsById),
@@ -78,20 +81,20 @@ export function createReminderStore(
     }
   }
 
-  /** The permission can change in the system's settings while the app is in the background. */
-  async function refreshPermission(): Promise<void> {
-    if (store.getState().hasSchedulingFailed) scheduledInputKey = null;
+  /** The permission, the time of day and the time zone can all change while the app is in the background. */
+  async function refreshSchedule(): Promise<void> {
+    scheduledInputKey = null;
     store.setState({ permission: await notifications.getPermission() });
   }
 
   scope.onStart(() => {
-    void refreshPermission();
+    void refreshSchedule();
     return [
       ...[store, cases, drafts, scope.settings, scope.today].map((source) =>
         source.subscribe(() => void updateSchedule()),
       ),
       scope.connection.subscribe(({ isForeground }, previous) => {
-        if (isForeground && !previous.isForeground) void refreshPermission();
+        if (isForeground && !previous.isForeground) void refreshSchedule();
       }),
     ];
   });

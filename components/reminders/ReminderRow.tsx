@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorNotice, Notice, spacing, SwitchRow, useAsyncAction } from '@/components/ui';
 import { useAdapters } from '@/lib/adapters/context';
 import { useReminderStore } from '@/store';
+import { selectAreRemindersOn } from '@/store/reminders';
 
 /** The switch in Settings. It is on only while reminders can really arrive. */
 export function ReminderRow() {
@@ -18,7 +19,7 @@ export function ReminderRow() {
     if (permission === 'denied') await openSystemSettings();
   });
 
-  const isOn = isEnabled && permission === 'granted';
+  const isOn = selectAreRemindersOn(reminders);
   const isBlocked = isEnabled && permission === 'denied';
   const error = change.error ?? openSettings.error;
   const hasFailed = isOn && reminders.hasSchedulingFailed;

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListRow, useToast } from '@/components/ui';
 import { translateError } from '@/locales/translateError';
-import { useDraftStore, useSessionStore } from '@/store';
-import { selectHasUnsentDrafts } from '@/store/drafts/selectors';
+import { useSessionStore } from '@/store';
+
+import { useSignOutWarnings } from './useSignOutWarnings';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const showToast = useToast();
   const signOut = useSessionStore((state) => state.signOut);
-  const hasUnsentDrafts = useDraftStore(selectHasUnsentDrafts);
+  const warnings = useSignOutWarnings();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function endSession() {
@@ -24,13 +25,13 @@ export function SignOutRow() {
         icon="log-out"
         title={t('settings.signOut.action')}
         hasChevron={false}
-        onPress={hasUnsentDrafts ? () => setIsDialogOpen(true) : endSession}
+        onPress={warnings.length > 0 ? () => setIsDialogOpen(true) : endSession}
       />
       <ConfirmDialog
         isOpen={isDialogOpen}
         isDestructive
         title={t('settings.signOut.title')}
-        message={t('settings.signOut.message')}
+        message={warnings.join('\n\n')}
         confirmLabel={t('settings.signOut.confirm')}
         onConfirm={endSession}
         onCancel={() => setIsDialogOpen(false)}

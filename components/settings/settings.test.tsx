@@ -42,7 +42,7 @@ describe('Settings', () => {
     expect(screen.getByRole('switch', { name: /E-mail notifications/ })).toBeChecked();
   });
 
-  test('signing out without a draft asks nothing', async () => {
+  test('signing out with nothing to lose asks nothing', async () => {
     await pressButton('Sign out');
 
     expect(app.stores.session.getState().status).toBe('signedOut');
@@ -54,8 +54,32 @@ describe('Settings', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText('Your draft will be lost')).toBeVisible();
+    expect(screen.getByText(/A letter hasn’t been uploaded yet/)).toBeVisible();
     expect(app.stores.session.getState().status).toBe('signedIn');
+  });
+
+  test('signing out warns that the reminders of a running deadline end', async () => {
+    await pressControl('switch', /Reminders/);
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/26 January 2027. This phone won’t remind you/)).toBeVisible();
+  });
+
+  test('signing out warns of what was typed into a template', async () => {
+    act(() => app.getAccountStores().filing.getState().saveEdits('case-1', { jobTitle: 'Koch' }));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/typed into the templates will be lost/)).toBeVisible();
+  });
+
+  test('signing out warns of an unsent chat message', async () => {
+    act(() => app.getAccountStores().composer.getState().setText('case-1', 'Hello'));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/messages that you haven’t sent will be lost/)).toBeVisible();
   });
 });
 

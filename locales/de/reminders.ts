@@ -11,6 +11,7 @@ export const reminders = {
   openSystemSettings: 'Im Telefon erlauben',
   schedulingFailed:
     'Die Erinnerungen ließen sich nicht planen. Bitte tragen Sie die Frist in Ihren Kalender ein.',
+  lastDayTitle: 'Ihre Frist endet heute',
   filingTitle_one: 'Ihre Frist endet morgen',
   filingTitle_other: 'Noch {{count}} Tage bis zu Ihrer Frist',
   filingBody: 'Sie endet am {{date}}. Tippen Sie, um zu sehen, was zu tun ist.',

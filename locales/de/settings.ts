@@ -24,8 +24,11 @@ export const settings = {
   },
   signOut: {
     action: 'Abmelden',
-    title: 'Entwurf geht verloren',
-    message:
+    title: 'Wirklich abmelden?',
+    messages: 'Nicht gesendete Chat-Nachrichten gehen verloren.',
+    templates: 'Ihre Eingaben in den Vorlagen gehen verloren.',
+    reminders: 'Ihre Klagefrist endet am {{date}}. Dieses Telefon erinnert Sie dann nicht mehr.',
+    drafts:
       'Ein Schreiben ist noch nicht hochgeladen. Beim Abmelden werden seine Seiten und Angaben von diesem Telefon gelöscht. Ihre Frist läuft weiter.',
     confirm: 'Trotzdem abmelden',
   },

@@ -13,6 +13,7 @@ export const reminders: typeof de.reminders = {
   openSystemSettings: 'Allow in phone settings',
   schedulingFailed:
     'The reminders could not be scheduled. Please add the deadline to your calendar.',
+  lastDayTitle: 'Your deadline is today',
   filingTitle_one: 'Your deadline is tomorrow',
   filingTitle_other: '{{count}} days left until your deadline',
   filingBody: 'It ends on {{date}}. Tap to see what to do.',

@@ -26,8 +26,11 @@ export const settings: typeof de.settings = {
   },
   signOut: {
     action: 'Sign out',
-    title: 'Your draft will be lost',
-    message:
+    title: 'Sign out of this phone?',
+    messages: 'Chat messages that you haven’t sent will be lost.',
+    templates: 'What you typed into the templates will be lost.',
+    reminders: 'Your filing deadline is {{date}}. This phone won’t remind you any more.',
+    drafts:
       'A letter hasn’t been uploaded yet. Signing out deletes its pages and details from this phone. Your deadline keeps running.',
     confirm: 'Sign out anyway',
   },
