@@ -9,11 +9,21 @@ export interface ClaimProgress extends CaseProgress {
   handover: (CaseProgress['handover'] & { isSelfFilingUrged: boolean }) | null;
 }
 
-type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
+export type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
 
 /** Whether the case is open and no firm holds it, which includes a case closed with `no_mandate`. */
 export function isOwnerResponsible(progress: ClaimProgress): boolean {
   return progress.status !== 'accepted' && !isCaseFinished(progress);
+}
+
+/** Returns why the deadline alone is a reason to file now, or null if it is far enough away. */
+export function getDeadlineFilingReason(
+  deadlineDate: string,
+  today: string,
+): SelfFilingReason | null {
+  const deadlineStatus = getDeadlineStatus(countDaysLeft(deadlineDate, today));
+  if (deadlineStatus === 'open') return null;
+  return deadlineStatus === 'passed' ? 'passed' : 'fewDaysLeft';
 }
 
 /** Returns why the owner should file the claim alone now, or null if nothing presses. */
@@ -22,10 +32,8 @@ export function getSelfFilingReason(
   today: string,
 ): SelfFilingReason | null {
   if (progress.claimFiledDate || !isOwnerResponsible(progress)) return null;
-  const deadlineStatus = getDeadlineStatus(countDaysLeft(progress.deadlineDate, today));
-  if (deadlineStatus === 'passed') return 'passed';
-  if (deadlineStatus !== 'open') return 'fewDaysLeft';
-  return progress.handover?.isSelfFilingUrged ? 'noFirm' : null;
+  const poolReason = progress.handover?.isSelfFilingUrged ? 'noFirm' : null;
+  return getDeadlineFilingReason(progress.deadlineDate, today) ?? poolReason;
 }
 
 /** The form for the day on which the claim arrived at the court. Its messages are error codes. */

@@ -6,6 +6,7 @@ import CropScreen from '@/app/(employee)/scan/crop';
 import DetailsScreen from '@/app/(employee)/scan/details';
 import CameraScreen from '@/app/(employee)/scan/index';
 import PagesScreen from '@/app/(employee)/scan/pages';
+import FilingRoute from '@/app/cases/[caseId]/filing/index';
 import CaseScreen from '@/app/cases/[caseId]/index';
 
 import { serveCase } from './fakeCaseServer';
@@ -18,6 +19,7 @@ const ROUTES = {
   'scan/crop': CropScreen,
   'scan/details': DetailsScreen,
   'cases/[caseId]/index': CaseScreen,
+  'cases/[caseId]/filing/index': FilingRoute,
 };
 
 /** Starts the app on 10 March 2025, signed in, on a server that knows `case-1` only. */

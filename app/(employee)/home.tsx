@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
-import { DraftCard } from '@/components/drafts/DraftCard';
-import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
-import { CaseCard } from '@/components/home/CaseCard';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
+import { OpenCaseList } from '@/components/home/OpenCaseList';
 import { ScanButtons } from '@/components/home/ScanButtons';
 import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
 import { DraftSteps } from '@/components/steps/DraftSteps';
@@ -54,7 +51,7 @@ export default function HomeScreen() {
     <Screen
       header={<LogoHeader action={settingsButton} />}
       footer={<ScanButtons isMainAction={isEmpty} />}
-      isFooterRaised={openCases.length > 0}
+      isFooterRaised={hasContent}
       onRefresh={loadCases}
     >
       {isUnloaded && !listError && <CaseSkeleton />}
@@ -63,15 +60,7 @@ export default function HomeScreen() {
       )}
       {!isUnloaded && isOnline && <ErrorNotice error={listError} onRetry={retry.run} />}
       {isEmpty && <EmptyHome />}
-      {drafts.map((draft) => (
-        <DraftCard key={draft.id} draft={draft} />
-      ))}
-      {openCases.map((caseView) => (
-        <Fragment key={caseView.id}>
-          <CaseCard caseView={caseView} />
-          <SelfFilingOffer caseView={caseView} />
-        </Fragment>
-      ))}
+      <OpenCaseList drafts={drafts} cases={openCases} />
       {mostUrgentCase && <CaseReminderPrompt caseView={mostUrgentCase} />}
       {mostUrgentCase && (
         <NextSteps
@@ -80,7 +69,7 @@ export default function HomeScreen() {
           hasCaseName={openCases.length + drafts.length > 1}
         />
       )}
-      {!mostUrgentCase && drafts[0] && <DraftSteps deadlineDate={drafts[0].deadlineDate} />}
+      {!mostUrgentCase && drafts[0] && <DraftSteps draft={drafts[0]} />}
       <FinishedCaseList cases={cases.filter(isCaseFinished)} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { CorrectableFactsOutput } from '@/api/generated';
+import { DISMISSAL_KINDS } from '@/lib/filingForm';
 import type { facts as texts } from '@/locales/de';
 
 export type Facts = CorrectableFactsOutput;
@@ -40,14 +41,7 @@ const kindTopic: FactTopic = {
   code: 'kind',
   defaults: { documentKind: 'dismissal', dismissalKind: null, fixedTermEndDate: null },
   choices: [
-    ...(
-      [
-        'ordinary',
-        'extraordinary',
-        'extraordinary_with_ordinary_fallback',
-        'altered_terms',
-      ] as const
-    ).map((code) => ({ code, facts: { dismissalKind: code } })),
+    ...DISMISSAL_KINDS.map((code) => ({ code, facts: { dismissalKind: code } })),
     {
       code: 'fixed_term_end',
       facts: { documentKind: 'fixed_term_end' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusSummary } from '@/components/analysing/StatusSummary';
 import { DeadlineBanner } from '@/components/case/DeadlineBanner';
+import { DraftFilingOffer } from '@/components/filing/DraftFilingOffer';
 import { DraftSteps } from '@/components/steps/DraftSteps';
 import { Button, ErrorNotice, Header, navigateBack, Screen } from '@/components/ui';
 import { useConnectionStore, useDraftStore } from '@/store';
@@ -58,7 +59,8 @@ export function DraftScreen({ draft, phase }: DraftScreenProps) {
       <RefusalNotice draft={draft} />
       {isWaiting && isOnline && <ErrorNotice error={upload?.errorCode} />}
       {draft.deadlineDate && <DeadlineBanner deadlineDate={draft.deadlineDate} />}
-      <DraftSteps deadlineDate={draft.deadlineDate} />
+      <DraftFilingOffer draft={draft} />
+      <DraftSteps draft={draft} />
       <DiscardDraftDialog
         draft={draft}
         isOpen={isDiscardOpen}

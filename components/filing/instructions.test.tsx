@@ -45,7 +45,7 @@ test('a document that does not apply says so', async () => {
   expect(screen.getByText('This template does not fit your details')).toBeOnTheScreen();
 });
 
-test("without the server, the court's claims office is named", async () => {
+test("without the server, the court's filing office is named", async () => {
   const app = await startAppWithCases([buildAnalysedCase()]);
 
   await renderCaseScreens(app, '/cases/case-1/filing');

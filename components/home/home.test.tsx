@@ -67,6 +67,15 @@ test('the most urgent case comes first', async () => {
   expect(screen.getAllByTestId('deadline-banner')[0]).toHaveTextContent(/Sooner GmbH/);
 });
 
+test('an urgent case comes before a draft with a later deadline', async () => {
+  const app = await openHome(buildAnalysedCase({ deadlineDate: '2027-01-08' }));
+  const { updateDraft } = app.getAccountStores().drafts.getState();
+
+  await act(() => updateDraft('draft-1', { deadlineDate: '2027-01-27' }));
+
+  expect(screen.getAllByTestId('deadline-banner')[0]).toHaveTextContent(/Nordlicht/);
+});
+
 test('a card with unread messages opens the chat', async () => {
   const { view } = await openHome(
     buildAnalysedCase({ status: 'accepted', handover: buildHandover(), unreadCount: 2 }),

@@ -10,12 +10,13 @@ import {
   useAsyncAction,
   useToast,
 } from '@/components/ui';
-import { useAccountStores, useReminderStore } from '@/store';
+import { useAccountStores, useReminderStore, useTodayStore } from '@/store';
 
 /** Explains the reminders before the system asks for its permission. Place it under a deadline. */
-export function ReminderPrompt({ hasRunningDeadline }: { hasRunningDeadline: boolean }) {
+export function ReminderPrompt({ deadlineDate }: { deadlineDate: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const today = useTodayStore((state) => state.today);
   const { reminders } = useAccountStores();
   const { permission, isPromptAnswered, enableReminders, dismissPrompt } = useReminderStore(
     (state) => state,
@@ -25,7 +26,8 @@ export function ReminderPrompt({ hasRunningDeadline }: { hasRunningDeadline: boo
     if (reminders.getState().permission === 'granted') showToast(t('reminders.enabled'));
   });
 
-  if (!hasRunningDeadline || permission !== 'undetermined' || isPromptAnswered) return null;
+  // From the last day on, no reminder is left to promise.
+  if (deadlineDate <= today || permission !== 'undetermined' || isPromptAnswered) return null;
   return (
     <Card style={styles.card}>
       <ListRow

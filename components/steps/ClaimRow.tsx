@@ -9,12 +9,14 @@ import { ActionSheet, ListRow } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 import { canHandOver } from '@/lib/handover';
 import { useLanguage } from '@/locales/useLanguage';
+import { useTodayStore } from '@/store';
 
 /** The step that keeps the filing deadline, by who is to take it. */
 export function ClaimRow({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { id, status, claimFiledDate } = caseView;
+  const today = useTodayStore((state) => state.today);
+  const { id, status, claimFiledDate, deadlineDate } = caseView;
 
   if (claimFiledDate) {
     return (
@@ -39,12 +41,13 @@ export function ClaimRow({ caseView }: { caseView: CaseView }) {
     );
   }
   if (canHandOver(caseView)) return <HandoverChoiceRow caseView={caseView} />;
+  const topic = deadlineDate < today ? 'fileLate' : 'keepDeadline';
   return (
     <ListRow
       icon="file-text"
       tone="issue"
-      title={t('steps.claim.keepDeadline')}
-      subtitle={t('steps.claim.keepDeadlineHint')}
+      title={t(`steps.claim.${topic}`)}
+      subtitle={t(`steps.claim.${topic}Hint`)}
       onPress={() => openFiling(id)}
     />
   );

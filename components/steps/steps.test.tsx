@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { CaseView } from '@/api/generated';
+import { createDraft } from '@/store/drafts/draft';
 import { buildAnalysedCase, buildHandover } from '@/test/caseFixtures';
 import { renderCaseScreens, startAppWithCases } from '@/test/caseScreens';
 import { buildStep } from '@/test/filingFixtures';
@@ -78,7 +79,7 @@ test('the calendar entry holds the deadline and nothing personal', async () => {
 
   expect(app.adapters.calendar.openEventDialog).toHaveBeenCalledWith({
     title: 'Last day of the deadline',
-    notes: 'What counts is arrival by midnight, not posting. The app has the details.',
+    notes: 'What counts is arrival by midnight German time, not posting. The app has the details.',
     date: '2027-01-26',
   });
 });
@@ -86,7 +87,7 @@ test('the calendar entry holds the deadline and nothing personal', async () => {
 test('a draft shows the steps that hold for everyone', async () => {
   const app = await startAppWithCases([]);
 
-  app.render(<DraftSteps deadlineDate={null} />);
+  app.render(<DraftSteps draft={createDraft('draft-1', undefined)} />);
 
   expect(screen.getByText('Register as job-seeking')).toBeOnTheScreen();
   expect(screen.getByText('Sign nothing')).toBeOnTheScreen();
@@ -102,6 +103,16 @@ test.each(['/home', '/cases/case-1', '/cases/case-1?tab=chat'])(
     expect(queryOffer()).toBeOnTheScreen();
   },
 );
+
+test('a passed deadline is not presented as one to keep', async () => {
+  await openScreen('/home', {
+    status: 'handed_over',
+    handover: buildHandover(),
+    deadlineDate: '2027-01-06',
+  });
+
+  expect(screen.getByText('The court can admit a late claim')).toBeOnTheScreen();
+});
 
 test('five days left offer self-filing without a handover', async () => {
   await openScreen('/home', { deadlineDate: '2027-01-12' });

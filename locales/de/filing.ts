@@ -19,6 +19,17 @@ export const filing = {
   notApplicable: 'Diese Vorlage passt nicht zu Ihren Angaben',
   courtOfficeFallback:
     'Es geht auch ohne Vorlage: Die Rechtsantragstelle des Arbeitsgerichts nimmt Ihre Klage kostenlos auf. Bringen Sie Ausweis, Kündigung, Arbeitsvertrag und die letzte Gehaltsabrechnung mit.',
+  draft: {
+    complete: {
+      message:
+        'Sie müssen nicht auf die Prüfung Ihres Schreibens warten. Wir speichern Ihre Angaben in Ihrem Konto und tragen sie in die Vorlage ein.',
+      action: 'Vorlage öffnen',
+    },
+    incomplete: {
+      message: 'Für die Vorlage fehlen noch ein paar Angaben zu Ihrer Kündigung.',
+      action: 'Angaben ergänzen',
+    },
+  },
   offer: {
     fewDaysLeft: {
       title: 'Die Zeit wird knapp',

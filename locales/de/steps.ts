@@ -16,9 +16,12 @@ export const steps = {
     handOver: 'Fall übergeben',
     orFileYourself: 'Oder selbst Klage einreichen',
     choiceTitle: 'Wer soll die Klage einreichen?',
-    handOverHint: 'Die Frist läuft bis zur Klage weiter',
+    handOverHint: 'Das hält die Frist nicht an',
     keepDeadline: 'Klagefrist wahren',
-    keepDeadlineHint: 'Sie können jederzeit selbst klagen',
+    keepDeadlineHint: 'Sie können ohne Anwalt klagen',
+    fileLate: 'Trotzdem sofort handeln',
+    fileLateHint: 'Das Gericht kann eine späte Klage zulassen',
+    withoutCheck: 'Geht auch ohne Prüfung',
     askFirm: 'Klage mit der Kanzlei klären',
     askFirmHint: 'Fragen Sie, wann sie eingereicht wird',
     filed: 'Eingegangen am {{date}}',
@@ -28,7 +31,7 @@ export const steps = {
     subtitle: 'Damit nichts untergeht',
     eventTitle: 'Letzter Tag der Frist',
     eventNotes:
-      'Es zählt der Eingang bis Mitternacht, nicht das Absenden. Alles Weitere steht in der App.',
+      'Es zählt der Eingang bis Mitternacht deutscher Zeit, nicht das Absenden. Alles Weitere steht in der App.',
     denied: 'Der Kalender ist gesperrt. Erlauben Sie ihn in den Einstellungen Ihres Telefons.',
   },
   universal: {

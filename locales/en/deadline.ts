@@ -10,7 +10,7 @@ export const deadline: typeof de.deadline = {
   lastDay: 'Last day',
   passed: 'Deadline passed',
   endsOn: 'Filing deadline is <strong>{{date}}</strong>',
-  endsToday: 'Filing deadline is midnight today:\n<strong>{{date}}</strong>',
+  endsToday: 'Filing deadline is midnight today, German time:\n<strong>{{date}}</strong>',
   endedOn: 'Filing deadline was <strong>{{date}}</strong>',
   lateAdmission: 'A lawyer may still check late admission.',
   ifDismissal: 'If this is a dismissal:',

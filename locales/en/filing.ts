@@ -20,7 +20,18 @@ export const filing: typeof de.filing = {
     'A firm has accepted your case. Talk to them before you hand in anything yourself. They record the claim’s arrival at the court.',
   notApplicable: 'This template does not fit your details',
   courtOfficeFallback:
-    'You can do without the template: the labour court’s claims office (Rechtsantragstelle) records your claim free of charge. Bring your ID, the letter, your contract and your last payslip.',
+    'You can do without the template: the labour court’s filing office (Rechtsantragstelle) records your claim free of charge. Bring your ID, the letter, your contract and your last payslip.',
+  draft: {
+    complete: {
+      message:
+        'You don’t have to wait for the check of your letter. We save your details to your account and fill them into the template.',
+      action: 'Open the template',
+    },
+    incomplete: {
+      message: 'The template needs a few details about your dismissal first.',
+      action: 'Complete your details',
+    },
+  },
   offer: {
     fewDaysLeft: {
       title: 'Time is running out',

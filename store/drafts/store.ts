@@ -21,6 +21,7 @@ import {
   getPageFilePath,
   type LocalPage,
 } from './draft';
+import { sendAnswers } from './uploadDraft';
 import { startUploadQueue } from './uploadQueue';
 
 export interface UploadState {
@@ -42,6 +43,8 @@ export interface DraftState {
   saveValues(draftId: string, values: AnswerValues): Promise<void>;
   /** Queues the upload. `answers` is null in a rescan. */
   submitDraft(draftId: string, answers: Answers | null): Promise<void>;
+  /** Creates the case from `answers` alone. The draft keeps its pages, as that case's rescan. */
+  storeAnswers(draftId: string, answers: Answers): Promise<void>;
   /** Takes a submitted draft out of the queue. */
   reopenDraft(draftId: string): Promise<void>;
   /** Also deletes the case that the draft created, unless its analysis has started. */
@@ -114,6 +117,21 @@ export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>
         set({ uploadsById: { ...get().uploadsById, [draftId]: undefined } });
         const status = { kind: 'submitted', requestId: randomUUID(), answers } as const;
         return get().updateDraft(draftId, { status });
+      },
+
+      async storeAnswers(draftId, answers) {
+        const draft = getDraft(draftId);
+        await get().updateDraft(draftId, { mayExistOnServer: true });
+        const storedCase = await sendAnswers(api, draft, answers);
+        // The queue may have finished the upload meanwhile, and stored a newer state of the case.
+        const status = get().draftsById[draftId]?.status;
+        if (!status) return;
+        cases.getState().storeCase(storedCase);
+        await get().updateDraft(draftId, {
+          values: null,
+          deadlineDate: null,
+          status: status.kind === 'submitted' ? { ...status, answers: null } : status,
+        });
       },
 
       async reopenDraft(draftId) {

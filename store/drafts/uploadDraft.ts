@@ -2,6 +2,7 @@ import { ApiError, toApiError } from '@/api/errors';
 import * as sdk from '@/api/generated';
 import type { CaseView, PageInfo } from '@/api/generated';
 import { createUploadOptions } from '@/api/upload';
+import type { Answers } from '@/lib/answers';
 
 import type { AccountScope } from '../accountScope';
 import {
@@ -33,6 +34,19 @@ function isServerPageOf(page: DraftPage, serverPage: PageInfo): boolean {
   return page.id === (page.kind === 'stored' ? serverPage.id : serverPage.uploadId);
 }
 
+/** Creates the case of `draft`, or replaces its answers. */
+export async function sendAnswers(
+  { client }: AccountScope['api'],
+  { id, mayExistOnServer }: Draft,
+  answers: Answers,
+  signal?: AbortSignal,
+): Promise<CaseView> {
+  const { data } = await sdk.createCase({ client, signal, body: { ...answers, id } });
+  // A repeated creation keeps the answers of the first one.
+  if (!mayExistOnServer) return data;
+  return (await sdk.updateCase({ client, signal, path: { case_id: id }, body: answers })).data;
+}
+
 /**
  * Makes the server's case equal to `draft` and starts its analysis. Every request is idempotent
  * and is derived from the server's current state, so an attempt can fail at any point and be repeated.
@@ -45,14 +59,6 @@ export async function uploadDraft(
 ): Promise<CaseView> {
   const { client } = api;
   const request = { client, signal, path: { case_id: draft.id } };
-
-  async function sendAnswers(): Promise<CaseView> {
-    if (!answers) return (await sdk.getCase(request)).data;
-    const { data } = await sdk.createCase({ client, signal, body: { ...answers, id: draft.id } });
-    // A repeated creation keeps the answers of the first one.
-    if (!draft.mayExistOnServer) return data;
-    return (await sdk.updateCase({ ...request, body: answers })).data;
-  }
 
   async function readPageFile(page: LocalPage): Promise<Blob> {
     const path = getPageFilePath(directory, draft.id, page);
@@ -95,7 +101,9 @@ export async function uploadDraft(
     await sdk.reorderPages({ ...request, body: { pageIds } });
   }
 
-  const storedCase = await sendAnswers();
+  const storedCase = answers
+    ? await sendAnswers(api, draft, answers, signal)
+    : (await sdk.getCase(request)).data;
   try {
     await sendPages(storedCase.pages);
     return (await sdk.analyseCase({ ...request, body: { requestId } })).data;
