@@ -1,12 +1,16 @@
+import { recordClaimFiling } from '@/api/generated';
+
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
+import { createAcceptedCase } from '../support/handover';
 import { openPath } from '../support/navigation';
+import { holdRequests } from '../support/requests';
 import { chooseAnswer } from '../support/scan';
 import { authenticateUser, openAppAs } from '../support/signIn';
 
 const LETTER_KINDS = ['authority_rejection', 'pregnancy_notice', 'disability_notice'] as const;
 
-test('next steps, the claim and letters to the employer', async ({ page, app, t }) => {
+test('next steps, the claim and letters to the employer', async ({ page, context, app, t }) => {
   async function fillAddress(street: string, postcode: string): Promise<void> {
     await app.fill(t('filing.labels.employeeStreet'), street);
     await app.fill(t('filing.labels.employeePostcode'), postcode);
@@ -49,6 +53,10 @@ test('next steps, the claim and letters to the employer', async ({ page, app, t 
   await app.press(t('common.continue'));
   await app.capture('form-dismissal', t('filing.steps.dismissal.explanation'));
   await chooseAnswer(page, t('filing.labels.isSignedOriginalMissing'), t('common.no'));
+  await context.setOffline(true);
+  await app.press(t('filing.createPdf'));
+  await app.capture('form-offline', t('errors.network'));
+  await context.setOffline(false);
   await app.press(t('filing.createPdf'));
   await app.capture('claim-ready', t('filing.ready.title'));
 
@@ -62,4 +70,29 @@ test('next steps, the claim and letters to the employer', async ({ page, app, t 
     await app.capture(`${kind}-form`, t('filing.createPdf'));
     await openPath(page, '/home');
   }
+});
+
+test('the claim after the deadline', async ({ page, app, t }) => {
+  const user = await authenticateUser();
+  const { id } = await createAnalysedCase(user, { receivedDate: '2025-01-10' });
+  const overview = await holdRequests(page, `/cases/${id}/filing`);
+  await openAppAs(page, user, `/cases/${id}/filing`);
+  await app.capture('loading', t('filing.kinds.claim'));
+  await overview.fail();
+  await app.capture('error', t('filing.courtOfficeFallback'));
+  await overview.release();
+  await app.press(t('common.retry'));
+  await app.capture('claim-deadline-passed', t('filing.instructions'));
+
+  const body = { filedDate: '2025-03-07' };
+  await recordClaimFiling({ client: user.client, path: { case_id: id }, body });
+  await app.capture('claim-filed-late', t('deadline.claimFiled'));
+  await openPath(page, `/cases/${id}/filing?kind=pregnancy_notice`);
+  await app.capture('not-applicable', t('filing.notApplicable'));
+});
+
+test('the claim while a firm holds the case', async ({ page, app, t }) => {
+  const { employee, caseId } = await createAcceptedCase();
+  await openAppAs(page, employee, `/cases/${caseId}/filing`);
+  await app.capture('claim-with-firm', t('filing.heldByFirm'));
 });

@@ -1,9 +1,13 @@
-import { recordClaimFiling, updateCase } from '@/api/generated';
+import { closeCase, recordClaimFiling, updateCase } from '@/api/generated';
 
 import { holdRequests, stubResponse } from '../support/requests';
+import { sendMessage } from './support/messages';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
-import { handOverToPool } from '../support/handover';
+import { createPdf, pickFile } from '../support/files';
+import { createAcceptedCase, handOverToPool } from '../support/handover';
+import { openPath } from '../support/navigation';
+import { chooseAnswer } from '../support/scan';
 import { authenticateUser, openAppAs } from '../support/signIn';
 
 const LONG_EMPLOYER_NAME = 'Gebäudereinigung Schmidt-Hohenlohe & Söhne GmbH & Co. KG';
@@ -41,6 +45,48 @@ test('home', async ({ page, context, app, t }) => {
   await handOverToPool(user, pooledCase.id);
   await recordClaimFiling({ client, path, body: { filedDate: '2025-01-20' } });
   await app.capture('several-cases', t('deadline.claimFiled'));
+});
+
+test('a case with a firm', async ({ page, app, t }) => {
+  const { employee, lawyer, caseId } = await createAcceptedCase();
+  await openAppAs(page, employee);
+  await app.waitForText(t('home.status.accepted'));
+  await sendMessage(page, lawyer, { caseId, body: 'Guten Tag' });
+  await app.capture('unread', t('home.openChat'));
+
+  await closeCase({
+    client: lawyer.client,
+    path: { case_id: caseId },
+    body: { outcome: 'settled' },
+  });
+  await app.capture('finished', t('home.finishedCases'));
+});
+
+test('the claim for a draft', async ({ page, context, app, t }) => {
+  await openAppAs(page, await authenticateUser());
+  await app.press(t('home.pickFile'));
+  await pickFile(page, /PDF$/, createPdf('Kündigung.pdf'));
+  await app.press(t('common.continue'));
+  await app.fill(t('details.labels.receivedDate'), '20.02.2025');
+  await openPath(page, '/home');
+  await app.capture('draft-urgent', t('filing.offer.fewDaysLeft.title'));
+  await app.press(t('filing.fileYourself'));
+  await app.capture('draft-claim-incomplete', t('filing.draft.incomplete.message'));
+
+  await app.press(t('filing.draft.incomplete.action'));
+  await app.press(t('common.continue'));
+  await app.press(t('common.continue'));
+  await chooseAnswer(page, t('details.labels.employerSize'), t('details.sizes.over_20'));
+  await chooseAnswer(page, t('details.labels.worksCouncil'), t('common.yes'));
+  await chooseAnswer(page, t('details.labels.signerIsPrincipal'), t('common.no'));
+  await openPath(page, '/home');
+  await app.press(t('filing.fileYourself'));
+  await context.setOffline(true);
+  await app.press(t('filing.draft.complete.action'));
+  await app.capture('draft-claim-offline', t('errors.network'));
+  await context.setOffline(false);
+  await app.press(t('filing.draft.complete.action'));
+  await app.capture('draft-claim', t('filing.instructions'));
 });
 
 test('recovery from a render error', async ({ page, app, t, pageErrors }) => {

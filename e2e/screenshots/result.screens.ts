@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import { type CaseChanges, recordClaimFiling, updateCase } from '@/api/generated';
+import { DISMISSAL_KINDS } from '@/lib/filingForm';
 
 import { holdRequests } from '../support/requests';
 import { test } from './support/test';
@@ -8,11 +10,7 @@ import { createAnalysedCase } from '../support/cases';
 import { openPath } from '../support/navigation';
 import { authenticateUser, openAppAs } from '../support/signIn';
 
-const DISMISSAL_KINDS = [
-  'extraordinary',
-  'extraordinary_with_ordinary_fallback',
-  'altered_terms',
-] as const;
+const DISTANT_PHOTO_PATH = path.join(__dirname, '../fixtures/distantDismissal.jpg');
 
 const OTHER_DOCUMENT_KINDS = [
   'fixed_term_end',
@@ -74,6 +72,8 @@ test('result, evidence and corrections', async ({ page, app, t }) => {
   await app.press(t('common.back'));
   await app.press(t('facts.changeAnswers.received'));
   await app.capture('correction-received', t('details.received.title'));
+  await openPath(page, `/cases/${id}/evidence?subject=powerOfAttorney`);
+  await app.capture('evidence-none', t('evidence.noPassageTitle'));
 
   const missingId = randomUUID();
   const missingCase = await holdRequests(page, `/cases/${missingId}`);
@@ -84,6 +84,24 @@ test('result, evidence and corrections', async ({ page, app, t }) => {
   await missingCase.release();
   await app.press(t('common.retry'));
   await app.capture('missing', t('caseScreen.missingTitle'));
+});
+
+test('a photo from a distance, and a lost connection', async ({ page, context, app, t }) => {
+  const user = await authenticateUser();
+  const employerName = 'Gebäudereinigung Schmidt-Hohenlohe & Söhne GmbH & Co. KG';
+  const { id } = await createAnalysedCase(user, { employerName }, [DISTANT_PHOTO_PATH]);
+  await openAppAs(page, user, `/cases/${id}/evidence?subject=notice_period`);
+  await page.getByTestId('highlight').last().waitFor();
+  await app.capture('evidence-distant');
+
+  await app.press(t('evidence.correct'));
+  await app.waitForText(t('facts.topics.endDate.question'));
+  await page.getByTestId('highlight').nth(1).waitFor({ state: 'attached' });
+  await context.setOffline(true);
+  await app.press(t('common.save'));
+  await app.capture('correction-offline', t('errors.network'));
+  await openPath(page, `/cases/${id}`);
+  await app.capture('offline-long-name', t('result.chances'));
 });
 
 test.describe('changed case', () => {
@@ -114,7 +132,7 @@ test.describe('changed case', () => {
   });
 
   test('document kinds', async ({ app }) => {
-    for (const dismissalKind of DISMISSAL_KINDS) {
+    for (const dismissalKind of DISMISSAL_KINDS.filter((kind) => kind !== 'ordinary')) {
       await changeCase({ factCorrections: { dismissalKind } });
       await app.capture(`kind-${dismissalKind}`);
     }

@@ -1,9 +1,10 @@
 import { holdRequests } from '../support/requests';
 import { test } from './support/test';
+import { createAnalysedCase } from '../support/cases';
 import { setDeviceState } from '../support/device';
 import { createAcceptedCase } from '../support/handover';
 import { openPath } from '../support/navigation';
-import { createEmail, openAppAs } from '../support/signIn';
+import { authenticateUser, createEmail, openAppAs } from '../support/signIn';
 
 test('settings', async ({ page, app, t }) => {
   const { employee } = await createAcceptedCase();
@@ -12,6 +13,12 @@ test('settings', async ({ page, app, t }) => {
 
   await openPath(page, '/settings/profile');
   await app.capture('profile', t('settings.profile.employeeHint'));
+  await app.fill(t('settings.profile.postcode'), '202');
+  await app.press(t('common.save'));
+  await app.capture('profile-invalid', t('errors.invalid_postcode'));
+  await app.fill(t('settings.profile.postcode'), '20257');
+  await app.press(t('common.save'));
+  await app.waitForText(t('settings.profile.saved'));
   await openPath(page, '/settings/email');
   await app.capture('email', t('settings.email.heading'));
   await app.fill(t('settings.email.label'), createEmail());
@@ -30,8 +37,15 @@ test('settings', async ({ page, app, t }) => {
   await app.press(t('settings.deletion.confirm'));
   await app.capture('delete', t('settings.deletion.firmTitle'));
 
+  const legalTexts = await holdRequests(page, '/legal');
   await openPath(page, '/legal');
   await app.capture('legal', t('settings.legal.imprint'));
+  await app.press(t('settings.legal.terms'));
+  await app.capture('legal-loading');
+  await legalTexts.fail();
+  await app.capture('legal-error', t('common.retry'));
+  await legalTexts.release();
+  await app.press(t('common.back'));
   for (const legalPage of ['terms', 'privacy', 'imprint'] as const) {
     await app.press(t(`settings.legal.${legalPage}`));
     await app.capture(`legal-${legalPage}`, t('settings.legal.updatedOn', { date: '' }));
@@ -48,4 +62,14 @@ test('settings', async ({ page, app, t }) => {
   await setDeviceState(page, { isAuthenticationSuccessful: false });
   await page.reload();
   await app.capture('locked', t('settings.lock.lockedTitle'));
+});
+
+test('signing out while a deadline runs', async ({ page, app, t }) => {
+  const user = await authenticateUser();
+  await createAnalysedCase(user);
+  await openAppAs(page, user);
+  await app.press(t('reminders.enable'));
+  await app.press(t('home.settings'));
+  await app.press(t('settings.signOut.action'));
+  await app.capture('sign-out', t('settings.signOut.title'));
 });
