@@ -27,6 +27,8 @@ from dreiwochen.routers.dependencies import AppContext, RequestLocale
 from dreiwochen.rules.texts.formatting import format_long_date
 
 CONSOLE_PATH = "/admin"
+# These say that the action was not carried out.
+REFUSAL_NOTICE_KEYS = ("notice.revoke_first", "notice.invite_used")
 
 templates = Environment(
     loader=PackageLoader("dreiwochen.admin"),
@@ -57,6 +59,7 @@ class Page:
             "format_date": self._format_date,
             "csrf_token": compute_csrf_token(self.context.settings, self.request, csrf_secret),
             "notice_key": notice_key if notice_key in TEXTS else None,
+            "notice_tone": "danger" if notice_key in REFUSAL_NOTICE_KEYS else "pass",
             "values": {},
             "errors": {},
         }
@@ -70,7 +73,7 @@ class Page:
 
 
 def redirect_to(path: str, notice: str | None = None) -> RedirectResponse:
-    """`notice` names a text that the next page shows as confirmation."""
+    """`notice` names a text that the next page shows."""
     return RedirectResponse(CONSOLE_PATH + path + (f"?notice={notice}" if notice else ""), 303)
 
 

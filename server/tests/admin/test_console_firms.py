@@ -163,6 +163,12 @@ def test_verification_of_a_pending_lawyer_can_be_undone(console, scenario):
     assert "Verify bar admission" in console.submit_form(f"{path}/undo")
 
 
+def test_refusal_does_not_look_like_a_confirmation(console, lawyer):
+    console.submit_form(f"/lawyers/{lawyer.identity.user_id}/verify/bar-admission/undo")
+
+    assert console.find_match(r'class="notice (\w+)"') == "danger"
+
+
 def test_undo_cannot_end_a_lawyers_access(console, lawyer):
     text = console.submit_form(f"/lawyers/{lawyer.identity.user_id}/verify/bar-admission/undo")
 

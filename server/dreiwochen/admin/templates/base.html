@@ -20,7 +20,7 @@
     {% block navigation %}{% endblock %}
   </header>
   <main class="{% block width %}{% endblock %}">
-    {% if notice_key %}{{ controls.notice(t(notice_key), "pass") }}{% endif %}
+    {% if notice_key %}{{ controls.notice(t(notice_key), notice_tone) }}{% endif %}
     {% block content %}{% endblock %}
   </main>
   {% block footer %}{% endblock %}
