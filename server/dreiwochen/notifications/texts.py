@@ -46,8 +46,8 @@ _FIRM_DEADLINE_BODY = Text(
     "Ein Eingang bei Gericht ist noch nicht eingetragen. Bitte prüfen Sie die Frist und tragen Sie den Tag "
     "des Eingangs in der App ein. Ihre Mandantschaft erhält ebenfalls einen Hinweis.",
     "The last day of the deadline in case {reference}: {deadline}.\n\n"
-    "No arrival at the court has been recorded yet. Please check the deadline and record the day of "
-    "arrival in the app. Your client is being told as well.",
+    "No filing has been recorded yet. Please check the deadline and record in the app the day on which "
+    "the court received the claim. We are also notifying your client.",
 )
 
 _EMPLOYEE_TEXTS: dict[NotificationKind, MailText] = {
@@ -82,7 +82,7 @@ _EMPLOYEE_TEXTS: dict[NotificationKind, MailText] = {
             "Ihr letzter Tag: {deadline}.\n\n"
             "Sie können auch ohne Kanzlei handeln. Die App bereitet das Schreiben dafür vor.",
             "No law firm has accepted your case {reference} yet. Waiting does not stop your deadline. "
-            "Its last day: {deadline}.\n\n"
+            "Your last day: {deadline}.\n\n"
             "You can also act without a law firm. The app prepares the document for you.",
         ),
     ),
@@ -118,7 +118,7 @@ _LAWYER_TEXTS: dict[NotificationKind, MailText] = {
         Text("Ein Fall wurde geschlossen", "A case was closed"),
         Text(
             "Ihre Mandantschaft hat im Fall {reference} die Zusammenarbeit über die App beendet.",
-            "Your client has ended the cooperation through the app in case {reference}.",
+            "Your client has stopped working with you through the app in case {reference}.",
         ),
     ),
     "case_deleted": MailText(

@@ -4,7 +4,8 @@ CATALOG = InstructionCatalog(
     documents={
         "claim": (
             "Claim for the labour court",
-            "The claim keeps your three-week deadline. You need no lawyer for it and pay no fee in advance.",
+            "Filing the claim meets your three-week deadline. You do not need a lawyer for it and pay no fee "
+            "in advance.",
         ),
         "authority_rejection": (
             "Rejection of the dismissal",
@@ -61,8 +62,8 @@ CATALOG = InstructionCatalog(
     steps={
         "find_court": (
             "Find the court",
-            "File with the labour court (Arbeitsgericht) of your usual workplace or of the employer’s seat. "
-            "Look up its address by postcode in the Justizportal’s court finder.",
+            "File with the labour court (Arbeitsgericht) of your usual workplace or of the employer’s "
+            "registered office. Look up its address by postcode in the Justizportal’s court finder.",
         ),
         "check_claim": (
             "Check the details",
@@ -103,13 +104,13 @@ CATALOG = InstructionCatalog(
             "Prokurist, the rejection usually fails.",
         ),
         "notify_of_pregnancy": (
-            "Give notice within two weeks",
+            "Tell your employer within two weeks",
             "The notice must reach your employer within two weeks after you received the dismissal. If you "
             "missed that through no fault of your own, for example because you did not know you were "
-            "pregnant, give notice at once.",
+            "pregnant, tell your employer at once.",
         ),
         "notify_of_disability": (
-            "Give notice within three weeks",
+            "Tell your employer within three weeks",
             "The notice must reach your employer within three weeks after you received the dismissal. If "
             "that time is over, deliver it now anyway. The employer needs the integration office’s consent "
             "only after six months of employment.",
