@@ -49,6 +49,9 @@ class FileStorage:
             temporary_path.replace(case_directory / name)
             _sync_directory(case_directory)
         except OSError as error:
+            # On a full disk, each retry of the upload would leave another fragment.
+            with suppress(OSError):
+                temporary_path.unlink()
             raise StorageUnavailableError(f"cannot write to storage: {error.strerror}") from error
 
     def read_file(self, case_id: UUID, name: str) -> bytes:

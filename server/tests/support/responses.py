@@ -11,8 +11,8 @@ def get_item_ids(response):
     return [item["id"] for item in response.json()["items"]]
 
 
-def receive_frame(socket, event):
-    """Return the next frame of this event, skipping others."""
-    while (frame := socket.receive_json())["event"] != event:
+def receive_frame(socket, *events):
+    """Return the next frame of one of these events, skipping others."""
+    while (frame := socket.receive_json())["event"] not in events:
         pass
     return frame

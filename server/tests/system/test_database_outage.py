@@ -4,6 +4,7 @@ import psycopg
 import pytest
 from psycopg import sql
 
+from benchmarks.processes import WORKER_COMMAND, run_process, wait_until
 from tests.support.responses import get_error, receive_frame
 
 
@@ -44,6 +45,22 @@ def test_queued_analysis_finishes_after_the_outage(scenario, employee, stop_data
     scenario.run_worker()
 
     assert employee.get(f"/cases/{case_id}").json()["status"] == "analysed"
+
+
+@pytest.mark.usefixtures("use_system_time")
+def test_worker_process_resumes_after_the_outage(
+    context, scenario, employee, stop_database, environment, log_path
+):
+    case_id = scenario.create_draft_case(employee, receivedDate=str(context.get_today()))
+    with run_process(WORKER_COMMAND, environment, log_path):
+        with stop_database():
+            wait_until(lambda: "OperationalError" in log_path.read_text())
+
+        employee.post(f"/cases/{case_id}/analyse").raise_for_status()
+
+        wait_until(lambda: employee.get(f"/cases/{case_id}").json()["status"] != "analysing")
+
+    assert "analysis_finished" in log_path.read_text()
 
 
 def test_open_socket_resyncs_and_receives_again_after_the_outage(scenario, employee, lawyer, stop_database):

@@ -8,42 +8,14 @@ from uuid import uuid4
 import httpx2
 import pytest
 
-from benchmarks.processes import (
-    API_COMMAND,
-    WORKER_COMMAND,
-    build_environment,
-    run_api,
-    run_process,
-    wait_until,
-)
+from benchmarks.processes import API_COMMAND, WORKER_COMMAND, run_api, run_process, wait_until
 from dev.sample_letter import draw_sample_letter
-from dev.smtp_server import run_smtp_server
-from dreiwochen.core.clock import get_system_time
 from tests.support.files import create_image
 from tests.support.scenario import DEFAULT_HANDOVER
 
 LETTER = draw_sample_letter("Nordlicht Logistik GmbH", date(2025, 3, 4), date(2025, 4, 30))
 
-
-@pytest.fixture(autouse=True)
-def use_system_time(context):
-    context.clock.now = get_system_time()
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
-
-
-@pytest.fixture
-def environment(context, smtp_server):
-    return build_environment(context.settings, smtp_server.port)
-
-
-@pytest.fixture
-def log_path(tmp_path):
-    return tmp_path / "log"
+pytestmark = pytest.mark.usefixtures("use_system_time")
 
 
 @pytest.fixture

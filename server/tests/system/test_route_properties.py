@@ -1,4 +1,6 @@
 import json
+from itertools import product
+from uuid import uuid4
 
 import pytest
 from hypothesis import HealthCheck, Phase, given, settings
@@ -6,7 +8,8 @@ from hypothesis import strategies as st
 
 from dev.context import SERVER_DIRECTORY
 from tests.support.files import create_image, create_pdf
-from tests.system.schema_strategies import build_strategy, replace_one_field, texts
+from tests.support.responses import receive_frame
+from tests.system.schema_strategies import EDGE_TEXTS, build_strategy, replace_one_field, texts
 
 DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text(encoding="utf-8"))
 OPERATIONS = [
@@ -72,3 +75,16 @@ def test_route_never_fails_with_a_server_error(scenario, employee, lawyer, metho
         assert response.status_code < 500
 
     send_request()
+
+
+def test_socket_answers_a_message_with_any_text_in_any_field(scenario, employee, lawyer):
+    frame = {"event": "message:send", "caseId": scenario.create_accepted_case(employee, lawyer), "body": "x"}
+    answers = set()
+
+    with employee.open_socket() as socket:
+        for field, text in product(("id", "caseId", "kind", "body", "attachmentId"), EDGE_TEXTS):
+            socket.send_text(json.dumps({"id": str(uuid4()), **frame, field: text}))
+            answer = receive_frame(socket, "message:ack", "message:rejected")
+            answers.add(answer["error"]["code"] if "error" in answer else "stored")
+
+    assert answers == {"stored", "invalid_input"}
