@@ -1,15 +1,16 @@
 """Queues the mail that keeps a claim from expiring unnoticed. Any number of workers may run this."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Exists, Uuid, cast, exists, func, select
+from sqlalchemy import ColumnElement, Exists, Uuid, cast, exists, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from dreiwochen.cases.progress import is_waiting_risky
+from dreiwochen.cases.progress import MAX_POOL_WORKING_DAYS, is_waiting_risky
 from dreiwochen.core.context import Context
+from dreiwochen.firms.models import verified_lawyers
 from dreiwochen.notifications.models import CaseReminder, ReminderKind, case_states
 from dreiwochen.rules.dates import add_months
 from dreiwochen.rules.filing_deadline import LATE_ADMISSION_MONTHS, MAX_URGENT_DAYS_LEFT
@@ -37,7 +38,7 @@ def queue_reminders(context: Context) -> None:
                 last_imminent_date + timedelta(days=1),
                 today + timedelta(days=MAX_URGENT_DAYS_LEFT),
             ),
-            *_list_self_filing_reminders(session, today),
+            *_list_self_filing_reminders(session, context.clock(), today),
         ]
     # A transaction each, so that no case stays locked while the others are queued.
     for reminder in due_reminders:
@@ -59,7 +60,7 @@ def _list_deadline_reminders(
     return [(row.id, kind, row.deadline_date) for row in rows]
 
 
-def _list_self_filing_reminders(session: Session, today: date) -> list[DueReminder]:
+def _list_self_filing_reminders(session: Session, now: datetime, today: date) -> list[DueReminder]:
     @cache
     def count_firms(region: str, *excluded_firm_ids: UUID) -> int:
         firm_count: int = session.execute(
@@ -71,6 +72,7 @@ def _list_self_filing_reminders(session: Session, today: date) -> list[DueRemind
         select(case_states).where(
             cases.status == "handed_over",
             cases.claim_filed_date.is_(None),
+            _may_waiting_be_risky(now, today),
             ~_select_has_reminder("self_filing_urged"),
         )
     ).all()
@@ -81,6 +83,16 @@ def _list_self_filing_reminders(session: Session, today: date) -> list[DueRemind
             row.handed_over_at, row.deadline_date, count_firms(row.region, *row.excluded_firm_ids), today
         )
     ]
+
+
+def _may_waiting_be_risky(now: datetime, today: date) -> ColumnElement[bool]:
+    """True for every case that is_waiting_risky accepts, so that the others need not be loaded."""
+    return (
+        (cases.handed_over_at < now - timedelta(days=MAX_POOL_WORKING_DAYS - 1))
+        | (cases.deadline_date <= today + timedelta(days=MAX_URGENT_DAYS_LEFT))
+        | (func.cardinality(cases.excluded_firm_ids) > 0)
+        | cases.region.not_in(select(func.unnest(verified_lawyers.c.region_prefixes)))
+    )
 
 
 def _select_has_reminder(kind: ReminderKind) -> Exists:

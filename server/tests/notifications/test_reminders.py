@@ -24,6 +24,15 @@ def test_self_filing_is_urged_once_after_two_working_days(scenario, context, emp
     assert collect_daily_subjects(context, mailbox, employee, 18) == {12: [IMPORTANT]}
 
 
+def test_self_filing_is_urged_as_the_second_working_day_begins(scenario, context, employee, mailbox):
+    context.clock.advance(hours=13, minutes=59)  # 23:59 in Berlin.
+    scenario.create_pooled_case(employee)
+
+    context.clock.advance(days=1, minutes=1)
+
+    assert mailbox.deliver_subjects(employee) == [IMPORTANT]
+
+
 def test_self_filing_is_urged_at_once_without_a_firm(scenario, employee, mailbox):
     scenario.hand_over_case(employee, scenario.create_analysed_case(employee), postcode="04109")
 
