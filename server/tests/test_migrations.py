@@ -1,7 +1,12 @@
+import psycopg
+import pytest
+from alembic import command
 from alembic.autogenerate import compare_metadata
+from alembic.config import Config
 from alembic.migration import MigrationContext
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import NullPool, create_engine, make_url
 
+from dev.database import ALEMBIC_INI, create_database, drop_database, migrate_database
 from dreiwochen.models import Base
 
 
@@ -10,3 +15,27 @@ def test_models_match_the_migrated_schema(database_url):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+@pytest.fixture
+def empty_database_url(database_url):
+    base_url = make_url(database_url)
+    url = base_url.set(database=f"{base_url.database}_upgrade").render_as_string(hide_password=False)
+    drop_database(url)
+    create_database(url)
+    yield url
+    drop_database(url)
+
+
+def test_mail_queued_by_the_first_release_gets_a_delivery_id(empty_database_url):
+    command.upgrade(Config(ALEMBIC_INI, attributes={"database_url": empty_database_url}), "0008")
+    with psycopg.connect(empty_database_url, autocommit=True) as connection:
+        connection.execute(
+            "INSERT INTO users (email, role, locale) VALUES ('jana@example.com', 'employee', 'de');"
+            " SELECT queue_notifications(ARRAY[id], 'case_closed', id) FROM users"
+        )
+
+        migrate_database(empty_database_url)
+
+        rows = connection.execute("SELECT kind, delivery_id IS NOT NULL FROM notifications").fetchall()
+    assert rows == [("case_closed", True)]

@@ -16,7 +16,10 @@ UsageKind = Literal["case", "analysis", "report"]
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (Index("ix_users_operators", "id", postgresql_where=text("role = 'admin'")),)
+    __table_args__ = (
+        Index("ix_users_operators", "id", postgresql_where=text("role = 'admin'")),
+        Index("ix_users_purge", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=FetchedValue())
     # None once the account is deleted, which frees the address.
@@ -54,7 +57,7 @@ class LoginSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=FetchedValue())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    last_used_at: Mapped[datetime] = mapped_column(server_default=FetchedValue())
+    last_used_at: Mapped[datetime] = mapped_column(server_default=FetchedValue(), index=True)
 
 
 class EmailCode(Base):

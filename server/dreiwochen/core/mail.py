@@ -1,9 +1,10 @@
 import smtplib
 import ssl
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid, parseaddr
+from email.utils import formatdate, parseaddr
 from typing import Protocol
+from uuid import uuid4
 
 from email_validator import validate_email
 
@@ -28,6 +29,8 @@ class Mail:
     to: str
     subject: str
     body: str
+    # The part of the Message-ID before the sender's domain.
+    id: str = field(default_factory=lambda: uuid4().hex)
 
 
 class MailSender(Protocol):
@@ -60,13 +63,14 @@ class SmtpMailSender:
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
 
     def _build_message(self, mail: Mail) -> EmailMessage:
+        sender_domain = parseaddr(self._settings.sender)[1].rpartition("@")[2]
         message = EmailMessage()
         message["From"] = self._settings.sender
         # Not every relay supports SMTPUTF8, which only a local part outside ASCII needs.
         message["To"] = validate_email(mail.to, check_deliverability=False).ascii_email or mail.to
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=parseaddr(self._settings.sender)[1].rpartition("@")[2])
+        message["Message-ID"] = f"<{mail.id}@{sender_domain}>"
         message.set_content(mail.body, cte="quoted-printable")
         return message
 

@@ -1,6 +1,7 @@
 """Turns a queued notification into a mail, from the state at the time of sending."""
 
 from typing import get_args
+from uuid import uuid5
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -56,7 +57,10 @@ def compose_mail(session: Session, notification: Notification) -> Mail | None:
     paragraphs = [text.body.render(locale, **parameters)]
     if recipient.role != "admin":
         paragraphs.append((REMINDER_FOOTER if is_reminder else OPT_OUT_FOOTER).render(locale))
-    return Mail(to=recipient.email, subject=text.subject.render(locale), body="\n\n".join(paragraphs) + "\n")
+    body = "\n\n".join(paragraphs) + "\n"
+    # A mailbox may drop a repeated Message-ID, so a retry with a corrected deadline needs a new one.
+    mail_id = uuid5(notification.delivery_id, body).hex
+    return Mail(to=recipient.email, subject=text.subject.render(locale), body=body, id=mail_id)
 
 
 def _is_lawyer_entitled(session: Session, notification: Notification, case: AnyRow | None) -> bool:

@@ -1,11 +1,12 @@
 """The worker's side of the mail queue.
 
 A mail is claimed with a lease and sent outside any transaction, so a slow SMTP server holds no lock.
-If the worker dies in between, the mail is sent again when its lease ends.
+If the worker dies in between, the mail is sent again when its lease ends, with the same Message-ID.
 """
 
 from datetime import timedelta
 from typing import Any
+from uuid import uuid4
 
 import structlog
 from sqlalchemy import ColumnElement, delete, func, select, update
@@ -53,6 +54,8 @@ def _claim_notification(context: Context) -> Notification | None:
             .with_for_update(skip_locked=True)
         )
         if notification:
+            if notification.attempt_count == 0:
+                notification.delivery_id = uuid4()
             notification.attempt_count += 1
             notification.available_at = context.clock() + LEASE_DURATION
     return notification

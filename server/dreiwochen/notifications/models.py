@@ -33,6 +33,7 @@ class Notification(Base):
     __table_args__ = (
         UniqueConstraint("subject_id", "kind", "recipient_id"),
         Index("ix_notifications_pending", "available_at", postgresql_where=text("sent_at IS NULL")),
+        Index("ix_notifications_purge", "sent_at", postgresql_where=text("kind <> 'messages_unread'")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -42,6 +43,8 @@ class Notification(Base):
     subject_id: Mapped[UUID]
     # For messages_unread, the last message that the recipient has to read.
     message_sequence: Mapped[int | None]
+    # Shared by all attempts at one mail. A row that a later event reuses gets a new one.
+    delivery_id: Mapped[UUID]
     attempt_count: Mapped[int]
     refusal_count: Mapped[int]
     available_at: Mapped[datetime]

@@ -24,6 +24,13 @@ def test_mail_arrives_with_its_umlauts():
     assert message.get_content().strip() == "Grüße"
 
 
+def test_message_id_comes_from_the_mail():
+    with run_smtp_server() as server:
+        create_sender(server, security="none").send_mail(replace(MAIL, id="abc"))
+
+    assert server.messages[0]["Message-ID"] == "<abc@example.org>"
+
+
 def test_domain_with_an_umlaut_needs_no_smtputf8():
     with run_smtp_server() as server:
         create_sender(server, security="none").send_mail(replace(MAIL, to="jana@müller.example.com"))

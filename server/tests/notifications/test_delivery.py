@@ -13,17 +13,34 @@ from tests.support.doubles import RecordingMailSender
 
 
 class RefusingMailSender(RecordingMailSender):
-    def __init__(self, refused_email, error):
+    def __init__(self, refused_email):
         super().__init__()
         self.refusal_count = 0
         self._refused_email = refused_email
-        self._error = error
 
     def send_mail(self, mail):
         if mail.to == self._refused_email:
             self.refusal_count += 1
-            raise self._error
+            raise MailRefusedError
         super().send_mail(mail)
+
+
+class CrashingMailSender(RecordingMailSender):
+    """The worker dies after the SMTP server has taken the mail."""
+
+    def send_mail(self, mail):
+        super().send_mail(mail)
+        raise SystemExit
+
+
+def crash_while_sending(context):
+    """Return the mail that went out before the crash."""
+    context.mail_sender = CrashingMailSender()
+    with pytest.raises(SystemExit):
+        send_notifications(context)
+    (mail,) = context.mail_sender.mails
+    context.mail_sender = RecordingMailSender()
+    return mail
 
 
 @pytest.fixture
@@ -60,14 +77,14 @@ def test_failed_mail_waits_before_the_next_attempt(context, employee, closed_cas
 
 
 def test_refused_recipient_blocks_nobody(scenario, context, employee, lawyer, closed_case_id, mailbox):
-    context.mail_sender = RefusingMailSender(employee.email, MailRefusedError())
+    context.mail_sender = RefusingMailSender(employee.email)
     scenario.create_pooled_case(employee)
 
     assert mailbox.deliver_recipients() == [lawyer.email]
 
 
 def test_refused_mail_is_abandoned_after_seven_attempts(context, employee, closed_case_id, mailbox):
-    context.mail_sender = RefusingMailSender(employee.email, MailRefusedError())
+    context.mail_sender = RefusingMailSender(employee.email)
 
     for _ in range(10):
         mailbox.deliver_mails()
@@ -77,14 +94,39 @@ def test_refused_mail_is_abandoned_after_seven_attempts(context, employee, close
 
 
 def test_mail_of_a_crashed_worker_is_sent_after_its_lease(context, employee, closed_case_id, mailbox):
-    context.mail_sender = RefusingMailSender(employee.email, SystemExit())
-    with pytest.raises(SystemExit):
-        send_notifications(context)
-    context.mail_sender = RecordingMailSender()
+    crash_while_sending(context)
 
     assert mailbox.deliver_mails() == []
     context.clock.advance(minutes=5)
     assert mailbox.deliver_recipients() == [employee.email]
+
+
+def test_repeated_mail_keeps_its_id(context, closed_case_id, mailbox):
+    first_mail = crash_while_sending(context)
+    context.clock.advance(minutes=5)
+
+    assert [mail.id for mail in mailbox.deliver_mails()] == [first_mail.id]
+
+
+def test_repeated_mail_with_another_text_gets_a_new_id(context, employee, closed_case_id, mailbox):
+    first_mail = crash_while_sending(context)
+    employee.patch("/account", json={"locale": "en"}).raise_for_status()
+    context.clock.advance(minutes=5)
+
+    (second_mail,) = mailbox.deliver_mails()
+
+    assert second_mail.id != first_mail.id
+
+
+def test_same_mail_for_a_later_event_gets_a_new_id(context, employee, case_id, mailbox):
+    mails = []
+
+    for age in (42, 43):
+        employee.patch(f"/cases/{case_id}", json={"age": age}).raise_for_status()
+        context.clock.advance(minutes=11)
+        mails += mailbox.deliver_mails()
+
+    assert len({mail.id for mail in mails}) == 2
 
 
 def test_concurrent_workers_send_each_mail_once(scenario, context, lawyer, mailbox):
