@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "0009"
-down_revision = "0008"
+revision = "0010"
+down_revision = "0009"
 
 MAIL_IDS = """
 ALTER TABLE notifications ADD COLUMN delivery_id uuid NOT NULL DEFAULT gen_random_uuid();
