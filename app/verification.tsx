@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PendingVerification } from '@/components/lawyer/verification/PendingVerification';
+import { SettingsButton } from '@/components/shell/SettingsButton';
 import {
   Button,
   ErrorNotice,
-  IconButton,
   LogoHeader,
   Screen,
   StatusView,
@@ -20,17 +20,8 @@ export default function VerificationScreen() {
   const signOut = useAsyncAction(useSessionStore((state) => state.signOut));
   if (!firm) return null;
 
-  const settingsButton = (
-    <IconButton
-      icon="settings"
-      tone="neutral"
-      label={t('lawyer.tabs.settings')}
-      onPress={() => router.push('/settings')}
-    />
-  );
-
   return (
-    <Screen header={<LogoHeader action={settingsButton} />} onRefresh={refresh.run}>
+    <Screen header={<LogoHeader action={<SettingsButton />} />} onRefresh={refresh.run}>
       <ErrorNotice error={refresh.error ?? signOut.error} />
       {firm.verificationStatus === 'revoked' ? (
         <StatusView

@@ -1,28 +1,18 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
 import { OpenCaseList } from '@/components/home/OpenCaseList';
 import { ScanButtons } from '@/components/home/ScanButtons';
 import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
+import { SettingsButton } from '@/components/shell/SettingsButton';
 import { DraftSteps } from '@/components/steps/DraftSteps';
 import { NextSteps } from '@/components/steps/NextSteps';
-import {
-  ErrorNotice,
-  ErrorState,
-  IconButton,
-  LogoHeader,
-  Screen,
-  useAsyncAction,
-} from '@/components/ui';
+import { ErrorNotice, ErrorState, LogoHeader, Screen, useAsyncAction } from '@/components/ui';
 import { isCaseFinished, sortCasesByUrgency } from '@/lib/cases';
 import { useCaseStore, useConnectionStore, useTodayStore } from '@/store';
 import { useNewCaseDrafts } from '@/store/drafts/hooks';
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
   const today = useTodayStore((state) => state.today);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const { casesById, isListLoaded, listError, loadCases } = useCaseStore((state) => state);
@@ -38,18 +28,9 @@ export default function HomeScreen() {
   const isEmpty = isListLoaded && !hasContent;
   const isUnloaded = !isListLoaded && !hasContent;
 
-  const settingsButton = (
-    <IconButton
-      icon="settings"
-      tone="neutral"
-      label={t('home.settings')}
-      onPress={() => router.push('/settings')}
-    />
-  );
-
   return (
     <Screen
-      header={<LogoHeader action={settingsButton} />}
+      header={<LogoHeader action={<SettingsButton />} />}
       footer={<ScanButtons isMainAction={isEmpty} />}
       isFooterRaised={hasContent}
       onRefresh={loadCases}

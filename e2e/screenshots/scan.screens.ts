@@ -68,7 +68,7 @@ test('camera, pages and details', async ({ page, context, app, t }) => {
   await app.press(t('common.cancel'));
   await openPath(page, '/home');
   await app.capture('draft-on-home', t('drafts.refused.action'));
-  await app.press(t('home.settings'));
+  await app.press(t('settings.title'));
   await app.press(t('settings.signOut.action'));
   await app.capture('draft-sign-out', t('settings.signOut.title'));
 });

@@ -69,7 +69,7 @@ test('signing out while a deadline runs', async ({ page, app, t }) => {
   await createAnalysedCase(user);
   await openAppAs(page, user);
   await app.press(t('reminders.enable'));
-  await app.press(t('home.settings'));
+  await app.press(t('settings.title'));
   await app.press(t('settings.signOut.action'));
   await app.capture('sign-out', t('settings.signOut.title'));
 });

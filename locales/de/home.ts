@@ -1,5 +1,4 @@
 export const home = {
-  settings: 'Einstellungen',
   scan: 'Schreiben scannen',
   pickFile: 'Foto oder PDF wählen',
   emptyTitle: 'Noch keine Kündigung erfasst',

@@ -1,7 +1,6 @@
 import type * as de from '../de';
 
 export const home: typeof de.home = {
-  settings: 'Settings',
   scan: 'Scan letter',
   pickFile: 'Choose a photo or PDF',
   emptyTitle: 'No dismissal recorded yet',
