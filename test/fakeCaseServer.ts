@@ -7,6 +7,7 @@ import { buildCase } from './fixtures';
 import type { TestApp } from './testApp';
 
 const PDF_PAGE_COUNT = 2;
+const MAX_PAGE_COUNT = 6;
 
 export function buildPage(overrides: Partial<CasePage> = {}): CasePage {
   const { id = 'page-1' } = overrides;
@@ -27,6 +28,7 @@ export function buildPage(overrides: Partial<CasePage> = {}): CasePage {
 export function serveCase({ server }: TestApp, initialCase?: CaseView) {
   const state = {
     storedCase: initialCase,
+    attachmentIds: [] as string[],
     startedRequestIds: [] as string[],
     /** The next request to one of these routes takes effect, but its response is lost. */
     lostResponseRoutes: new Set<string>(),
@@ -63,13 +65,19 @@ export function serveCase({ server }: TestApp, initialCase?: CaseView) {
   registerRoute('DELETE /cases/case-1', () => void (state.storedCase = undefined));
   registerRoute('POST /cases/case-1/pages', ({ body }) => {
     const uploadId = body.get('id');
-    const length = body.get('file').type === 'application/pdf' ? PDF_PAGE_COUNT : 1;
+    const filePageCount = body.get('file').type === 'application/pdf' ? PDF_PAGE_COUNT : 1;
+    const length = Math.min(filePageCount, MAX_PAGE_COUNT - getPages().length);
+    if (length === 0) return new FakeFailure(409, { code: 'page_limit_reached' });
     const newPages = Array.from({ length }, (_, index) =>
       buildPage({ id: index === 0 ? uploadId : `${uploadId}-${index}`, uploadId }),
     );
     newPages.forEach(handlePageDeletion);
-    changeCase({ pages: [...getPages(), ...newPages] });
+    changeCase({ pages: [...getPages(), ...newPages], omittedPageCount: filePageCount - length });
     return newPages;
+  });
+  registerRoute('POST /cases/case-1/attachments', ({ body }) => {
+    state.attachmentIds.push(body.get('id'));
+    return { id: body.get('id') };
   });
   registerRoute('PUT /cases/case-1/page-order', ({ body }) =>
     changeCase({

@@ -17,6 +17,7 @@ export function AnalysisGate({ caseId, children }: { caseId: string; children: R
   const isNewCase = useNewCaseDrafts().includes(draft);
   const isAnalysing = useAnalysisPolling(caseId);
 
+  if (caseView?.handover) return children;
   if (phase === 'uploading') {
     return (
       <AnalysisProgress

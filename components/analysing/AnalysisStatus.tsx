@@ -17,7 +17,7 @@ export function AnalysisStatus({ caseView }: { caseView: CaseView }) {
     <>
       {status === 'analysing' && <DelayedSummary />}
       {needsAnalysis && <MissingAnalysisSummary caseView={caseView} />}
-      {draft && <RescanNotice draft={draft} />}
+      {draft && <RescanNotice caseView={caseView} draft={draft} />}
       {!draft && needsAnalysis && <RescanPrompt caseView={caseView} />}
       {!draft && status === 'analysed' && <UnreadablePages caseView={caseView} />}
     </>

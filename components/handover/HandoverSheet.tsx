@@ -20,10 +20,11 @@ export function HandoverSheet({ isOpen, ...props }: HandoverSheetProps) {
 
 function OpenHandoverSheet({ caseView, onClose }: Omit<HandoverSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
-  const { control, submitForm, isPending, error } = useHandoverForm(caseView, onClose);
+  const { control, hasRescan, submitForm, isPending, error } = useHandoverForm(caseView, onClose);
   return (
     <Sheet isOpen onClose={onClose} title={t('handover.title')}>
       <VisibilitySummary caseView={caseView} />
+      {hasRescan && <Notice tone="issue" message={t('drafts.rescan.beforeHandover')} />}
       <HandoverFields caseId={caseView.id} control={control} />
       <Notice title={t('handover.costsTitle')} message={t('handover.costs')} />
       <ConsentField control={control} />

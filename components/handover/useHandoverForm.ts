@@ -8,7 +8,7 @@ import { ignoreApiError, toApiError } from '@/api/errors';
 import type { CaseView } from '@/api/generated';
 import { useAsyncAction, useToast } from '@/components/ui';
 import { handoverSchema, type HandoverValues } from '@/lib/handover';
-import { useHandoverStore, useSessionStore } from '@/store';
+import { useDraftStore, useHandoverStore, useSessionStore } from '@/store';
 
 const TEXT_FIELDS = ['name', 'postcode', 'phone', 'note'] as const;
 
@@ -21,6 +21,8 @@ export function useHandoverForm({ id, handover }: CaseView, onHandedOver: () => 
   const saveTexts = useHandoverStore((state) => state.saveTexts);
   const handOverCase = useHandoverStore((state) => state.handOverCase);
   const savedTexts = useHandoverStore((state) => state.textsByCaseId[id]);
+  const hasRescan = useDraftStore((state) => id in state.draftsById) && !handover;
+  const submitDraft = useDraftStore((state) => state.submitDraft);
 
   const { control, handleSubmit, setError, subscribe } = useForm<HandoverValues>({
     resolver: zodResolver(handoverSchema),
@@ -53,6 +55,7 @@ export function useHandoverForm({ id, handover }: CaseView, onHandedOver: () => 
       if (pooledCaseId !== id) {
         router.replace({ pathname: '/cases/[caseId]', params: { caseId: pooledCaseId } });
       }
+      if (hasRescan) await submitDraft(id, null);
     } catch (requestError) {
       const { fieldErrors } = toApiError(requestError);
       const invalidFields = TEXT_FIELDS.filter((field) => field in fieldErrors);
@@ -64,5 +67,5 @@ export function useHandoverForm({ id, handover }: CaseView, onHandedOver: () => 
   });
 
   const submitForm = () => void handleSubmit((values) => run(values))();
-  return { control, submitForm, isPending, error };
+  return { control, hasRescan, submitForm, isPending, error };
 }

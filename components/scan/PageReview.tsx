@@ -14,7 +14,7 @@ import {
   Text,
   useAsyncAction,
 } from '@/components/ui';
-import { useDraftStore } from '@/store';
+import { useCaseStore, useDraftStore } from '@/store';
 import { type Draft, MAX_PAGE_COUNT } from '@/store/drafts/draft';
 
 import { AddPageButtons } from './AddPageButtons';
@@ -28,6 +28,7 @@ export function PageReview({ draft }: { draft: Draft }) {
   const { id, pages, values } = draft;
   const pageImport = usePageImport(draft);
   const isPersisted = useDraftStore((state) => id in state.draftsById);
+  const caseView = useCaseStore((state) => state.casesById[id]);
   const submitDraft = useDraftStore((state) => state.submitDraft);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const sourceProps = { pageImport, onOpenCamera: () => openCamera(id) };
@@ -44,11 +45,12 @@ export function PageReview({ draft }: { draft: Draft }) {
       onPress={() => setIsDiscardOpen(true)}
     />
   );
-  const footer = pages.length > 0 && (
+  const rescanAction = caseView?.handover ? 'drafts.rescan.attach' : 'details.submit';
+  const footer = pages.length > 0 && caseView?.status !== 'closed' && (
     <>
       <ErrorNotice error={submission.error} />
       <Button
-        label={t(values ? 'common.continue' : 'details.submit')}
+        label={t(values ? 'common.continue' : rescanAction)}
         isDisabled={pageImport.isPending}
         isLoading={submission.isPending}
         onPress={values ? () => openDetails(id) : submission.run}

@@ -25,8 +25,17 @@ export const drafts = {
   rescan: {
     unsent: 'Sie haben Seiten geändert, aber noch nicht zur Prüfung gesendet.',
     waiting: 'Wir prüfen Ihr Schreiben erneut, sobald die App wieder Verbindung hat.',
+    beforeHandover:
+      'Ihre geänderten Seiten sind noch nicht geprüft. Wenn Sie jetzt übergeben, sieht die Kanzlei das bisherige Schreiben, und neue Seiten legen wir zu Ihren Dokumenten.',
+    unattached:
+      'Ihre geänderten Seiten wurden vor der Übergabe nicht gesendet. Neue Seiten können Sie zu den Dokumenten legen.',
+    attaching:
+      'Wir legen Ihre neuen Seiten zu den Dokumenten. Dafür braucht die App eine Verbindung.',
+    closed: 'Der Fall ist abgeschlossen. Ihre geänderten Seiten liegen nur auf diesem Telefon.',
     open: 'Seiten öffnen',
+    attach: 'Zu den Dokumenten legen',
   },
+  attachmentName: 'Kündigung Seite {{pageNumber}}',
   confirmDiscard: 'Verwerfen',
   discard: {
     label: 'Entwurf verwerfen',

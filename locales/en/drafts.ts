@@ -27,8 +27,16 @@ export const drafts: typeof de.drafts = {
   rescan: {
     unsent: 'You have changed pages, but not yet sent them to be checked.',
     waiting: 'We’ll check your letter again as soon as the app is connected.',
+    beforeHandover:
+      'Your changed pages haven’t been checked yet. If you hand over now, the firm sees the letter as it was, and we’ll add new pages to your documents.',
+    unattached:
+      'Your changed pages weren’t sent before the handover. You can add new pages to the documents.',
+    attaching: 'We’re adding your new pages to the documents. The app needs a connection for that.',
+    closed: 'The case is closed. Your changed pages are only on this phone.',
     open: 'Open pages',
+    attach: 'Add to documents',
   },
+  attachmentName: 'Dismissal page {{pageNumber}}',
   confirmDiscard: 'Discard',
   discard: {
     label: 'Discard draft',

@@ -5,8 +5,9 @@ import { toApiError } from '@/api/errors';
 import type { AccountScope } from '../accountScope';
 import type { CaseState } from '../cases';
 import type { Draft, Submission } from './draft';
+import { PageUploadError } from './pageTransfer';
 import type { DraftState, UploadState } from './store';
-import { PageUploadError, uploadDraft } from './uploadDraft';
+import { uploadDraft } from './uploadDraft';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
