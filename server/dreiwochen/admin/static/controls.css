@@ -70,6 +70,11 @@
   background: none;
   color: var(--primary);
 }
+/* The confirmation of a revocation, which stands below a notice in the muted danger colours. */
+button.danger {
+  background: var(--banner-urgent);
+  color: var(--on-banner);
+}
 .narrow .button:not(.plain) {
   min-height: 54px;
   font-size: 1rem;

@@ -198,6 +198,18 @@ a.card:is(:hover, :active) {
   }
 }
 
+/* The badge moves below the text, which would otherwise have a third of the row. */
+@media (max-width: 480px) {
+  a.row {
+    display: grid;
+    grid-template-columns: 1fr auto;
+    justify-items: start;
+  }
+  a.row > .icon {
+    grid-area: 1 / 2 / 3;
+  }
+}
+
 @media (max-width: 760px) {
   main {
     padding-top: 12px;
