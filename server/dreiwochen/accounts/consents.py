@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from dreiwochen.accounts.models import Consent, ConsentKind
 
 REQUIRED_CONSENT_KINDS: frozenset[ConsentKind] = frozenset({"terms", "disclaimer"})
+SELECT_ACCOUNT_CONSENT_KINDS = select(Consent.kind).where(Consent.case_id.is_(None))
 
 
 def record_consent(session: Session, kind: ConsentKind, case_id: UUID | None = None) -> None:
@@ -13,7 +14,7 @@ def record_consent(session: Session, kind: ConsentKind, case_id: UUID | None = N
 
 
 def list_account_consent_kinds(session: Session) -> set[ConsentKind]:
-    return set(session.scalars(select(Consent.kind).where(Consent.case_id.is_(None))))
+    return set(session.scalars(SELECT_ACCOUNT_CONSENT_KINDS))
 
 
 def record_account_consents(session: Session, kinds: set[ConsentKind]) -> None:

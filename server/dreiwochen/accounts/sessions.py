@@ -1,9 +1,11 @@
 """Session tokens. A token only names a session row, so deleting the row ends it at once."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
@@ -17,8 +19,9 @@ IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, which keeps reads free of writes.
 LAST_USE_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
+# A token has no expiry claim, so what it decodes to never changes.
+DECODED_TOKEN_CACHE_SIZE = 4096
 
-# Built once, because every request runs it.
 SELECT_SESSION = (
     select(User.id, User.role, LoginSession.last_used_at)
     .join(LoginSession)
@@ -39,7 +42,7 @@ def encode_token(settings: Settings, identity: Identity) -> str:
 
 
 def authenticate_token(context: Context, token: str) -> Identity:
-    session_id = _decode_session_id(context.settings, token)
+    session_id = _decode_session_id(context.settings.secret_key, token)
     now = context.clock()
     with context.database.authentication_engine.connect() as connection:
         row = connection.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
@@ -57,9 +60,10 @@ def end_session(context: Context, identity: Identity) -> None:
         session.execute(delete(LoginSession).where(LoginSession.id == identity.session_id))
 
 
-def _decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(DECODED_TOKEN_CACHE_SIZE)
+def _decode_session_id(secret_key: SecretStr, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, secret_key.get_secret_value(), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("the token is invalid") from error
     return UUID(claims["sid"])

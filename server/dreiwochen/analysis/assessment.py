@@ -51,4 +51,4 @@ def update_assessment(case: Case, analysis: Analysis | None) -> None:
 
     # An apprentice's notice period is "unclear", so even the verdicts could give a protection away.
     formal_assessment = assess_letter(answers.model_copy(update={"special_protections": ()}), facts)
-    case.pool_summary = PoolSummary.model_validate(formal_assessment).model_dump(mode="json")
+    case.pool_summary = PoolSummary.from_object(formal_assessment).model_dump(mode="json")

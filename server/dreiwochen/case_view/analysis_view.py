@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 from datetime import date
+from functools import cache
 
 from pydantic.alias_generators import to_camel
 
-from dreiwochen.analysis.assessment import get_corrected_facts
 from dreiwochen.analysis.corrections import CorrectableFacts
 from dreiwochen.analysis.models import Analysis
 from dreiwochen.case_view.schemas import CaseAnalysis, CasePage, Evidence
@@ -14,12 +14,16 @@ from dreiwochen.documents.models import Page
 from dreiwochen.documents.schemas import PageInfo
 from dreiwochen.letter.reading import LetterReading, PageReading
 from dreiwochen.rules.assessment import Assessment
+from dreiwochen.rules.facts import LetterFacts
 from dreiwochen.rules.report import render_report
 
+get_fact_alias = cache(to_camel)
 
-def build_case_analysis(case: Case, analysis: Analysis, today: date, locale: Locale) -> CaseAnalysis:
+
+def build_case_analysis(
+    case: Case, analysis: Analysis, facts: LetterFacts, today: date, locale: Locale
+) -> CaseAnalysis:
     reading = LetterReading.model_validate(analysis.reading)
-    facts = get_corrected_facts(case, analysis)
     assessment = Assessment.model_validate(analysis.assessment)
     report = render_report(get_rule_answers(case), facts, assessment, today, locale)
     is_filed_in_time = case.claim_filed_date is not None and case.claim_filed_date <= case.deadline_date
@@ -30,12 +34,12 @@ def build_case_analysis(case: Case, analysis: Analysis, today: date, locale: Loc
         extracted_text=reading.text,
         notice_date=facts.notice_date,
         effective_date=facts.effective_date,
-        facts=CorrectableFacts.model_validate(facts),
-        read_facts=CorrectableFacts.model_validate(reading.facts),
-        corrected_fact_names=sorted(to_camel(name) for name in case.fact_corrections),
+        facts=CorrectableFacts.from_object(facts),
+        read_facts=CorrectableFacts.from_object(reading.facts),
+        corrected_fact_names=sorted(get_fact_alias(name) for name in case.fact_corrections),
         evidence=[
             Evidence(
-                fact_name=to_camel(name),
+                fact_name=get_fact_alias(name),
                 page_id=analysis.page_ids[highlight.page_index],
                 corners=highlight.corners,
             )
@@ -51,7 +55,7 @@ def build_case_pages(pages: Sequence[Page], analysis: Analysis | None) -> list[C
     page_readings = dict(zip(analysis.page_ids, analysis.reading["pages"], strict=True)) if analysis else {}
     return [
         CasePage(
-            **dict(PageInfo.model_validate(page)),
+            **dict(PageInfo.from_object(page)),
             **dict(PageReading.model_validate(page_readings.get(page.id, {}))),
         )
         for page in pages

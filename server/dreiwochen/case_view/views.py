@@ -1,39 +1,33 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
-from functools import cache
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import case as sql_case
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.analysis.assessment import get_corrected_facts
-from dreiwochen.analysis.models import Analysis
 from dreiwochen.case_view.analysis_view import build_case_analysis, build_case_pages
+from dreiwochen.case_view.queries import CASE_ROWS, SELECT_CASE_ROW, SELECT_PAGES
 from dreiwochen.case_view.schemas import CaseStep, CaseView, Handover
-from dreiwochen.cases.access import format_case_reference
+from dreiwochen.cases.access import CaseNotFoundError, format_case_reference
 from dreiwochen.cases.answers import get_displayed_answers, get_rule_answers
 from dreiwochen.cases.models import Case
 from dreiwochen.cases.progress import is_waiting_risky
-from dreiwochen.chat.read_markers import select_unread_count
-from dreiwochen.core.database import AnyRow, AnySelect
-from dreiwochen.core.errors import NotFoundError
-from dreiwochen.core.identity import Identity, UserRole
+from dreiwochen.core.database import AnyRow
+from dreiwochen.core.identity import Identity
 from dreiwochen.core.locale import Locale
-from dreiwochen.core.pagination import CursorPage, fetch_page
+from dreiwochen.core.pagination import CursorPage
 from dreiwochen.documents.models import Page
 from dreiwochen.documents.pages import count_omitted_pages
-from dreiwochen.firms.models import Firm
 from dreiwochen.rules.filing_deadline import compute_days_left, get_deadline_status
 from dreiwochen.rules.next_steps import list_next_steps
 
 
 def get_case_view(session: Session, reader: Identity, case_id: UUID, today: date, locale: Locale) -> CaseView:
-    row = session.execute(_select_cases(reader.role).where(Case.id == case_id)).one_or_none()
+    row = session.execute(SELECT_CASE_ROW, {"case_id": case_id, "reader_role": reader.role}).one_or_none()
     if row is None:
-        raise NotFoundError(f"case {case_id} does not exist")
+        raise CaseNotFoundError(case_id)
     return _build_views(session, reader, [row], today, locale)[0]
 
 
@@ -41,39 +35,15 @@ def list_case_views(
     session: Session, reader: Identity, today: date, locale: Locale, cursor: str | None, limit: int
 ) -> CursorPage[CaseView]:
     """List the reader's cases, newest first."""
-    sort_keys = (Case.created_at, Case.id)
-    rows, next_cursor = fetch_page(
-        session, _select_cases(reader.role), sort_keys, cursor, limit, is_descending=True
-    )
+    rows, next_cursor = CASE_ROWS.fetch_page(session, cursor, limit, reader_role=reader.role)
     return CursorPage(items=_build_views(session, reader, rows, today, locale), next_cursor=next_cursor)
-
-
-@cache
-def _select_cases(reader_role: UserRole) -> AnySelect:
-    firm_count = sql_case(
-        (Case.status == "handed_over", func.count_region_firms(Case.region, Case.excluded_firm_ids))
-    )
-    return (
-        select(
-            Case,
-            Analysis,
-            select(Firm.name).where(Firm.id == Case.accepted_firm_id).scalar_subquery().label("firm_name"),
-            firm_count.label("firm_count"),
-            select_unread_count(reader_role, Case.id).label("unread_count"),
-        )
-        .outerjoin(Analysis)
-        # A transition changes the row behind the session's back.
-        .execution_options(populate_existing=True)
-    )
 
 
 def _build_views(
     session: Session, reader: Identity, rows: Sequence[AnyRow], today: date, locale: Locale
 ) -> list[CaseView]:
     pages_by_case_id = defaultdict(list)
-    for page in session.scalars(
-        select(Page).where(Page.case_id.in_(row.Case.id for row in rows)).order_by(Page.position)
-    ):
+    for page in session.scalars(SELECT_PAGES, {"case_ids": [row.Case.id for row in rows]}):
         pages_by_case_id[page.case_id].append(page)
     return [_build_view(reader, row, pages_by_case_id[row.Case.id], today, locale) for row in rows]
 
@@ -99,7 +69,7 @@ def _build_view(reader: Identity, row: AnyRow, pages: list[Page], today: date, l
         analysis_requested_at=case.analysis_requested_at,
         pages=build_case_pages(pages, row.Analysis),
         omitted_page_count=count_omitted_pages(pages),
-        analysis=build_case_analysis(case, analysis, today, locale) if analysis else None,
+        analysis=build_case_analysis(case, analysis, facts, today, locale) if analysis and facts else None,
         next_steps=[
             CaseStep(**dict(step), is_done=step.code in case.completed_steps)
             for step in list_next_steps(get_rule_answers(case), facts, today, locale)

@@ -5,18 +5,34 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from psycopg.errors import ForeignKeyViolation, InsufficientPrivilege
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.models import Case, CaseStatus
 from dreiwochen.core.errors import ConflictError, NotFoundError
 
+# A transition changes the row behind the session's back, hence populate_existing.
+SELECT_CASE = select(Case).where(Case.id == bindparam("case_id")).execution_options(populate_existing=True)
+SELECT_CASE_ID = select(Case.id).where(Case.id == bindparam("case_id"))
+
+
+class CaseNotFoundError(NotFoundError):
+    def __init__(self, case_id: UUID) -> None:
+        super().__init__(f"case {case_id} does not exist")
+
 
 def get_case(session: Session, case_id: UUID, *, lock: bool = False) -> Case:
-    case = session.get(Case, case_id, with_for_update=lock or None, populate_existing=True)
+    case = session.scalar(SELECT_CASE.with_for_update() if lock else SELECT_CASE, {"case_id": case_id})
     if case is None:
-        raise NotFoundError(f"case {case_id} does not exist")
+        raise CaseNotFoundError(case_id)
     return case
+
+
+def require_case(session: Session, case_id: UUID) -> None:
+    """Raise unless the caller can see the case."""
+    if session.scalar(SELECT_CASE_ID, {"case_id": case_id}) is None:
+        raise CaseNotFoundError(case_id)
 
 
 @contextmanager
@@ -26,7 +42,7 @@ def translate_lost_case_errors(case_id: UUID) -> Iterator[None]:
         yield
     except DBAPIError as error:
         if isinstance(error.orig, ForeignKeyViolation | InsufficientPrivilege):
-            raise NotFoundError(f"case {case_id} no longer exists") from error
+            raise CaseNotFoundError(case_id) from error
         raise
 
 

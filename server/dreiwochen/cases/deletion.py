@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, insert, select
 from sqlalchemy.orm import Session
 
+from dreiwochen.cases.access import CaseNotFoundError
 from dreiwochen.cases.models import Case, DeletedCaseId
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import NotFoundError
@@ -19,7 +20,7 @@ def delete_case(context: Context, owner: Identity, case_id: UUID) -> None:
         if session.scalar(delete(Case).where(Case.id == case_id).returning(Case.id)):
             session.execute(insert(DeletedCaseId).values(case_id=case_id))
         elif not _is_deleted(session, case_id):
-            raise NotFoundError(f"case {case_id} does not exist")
+            raise CaseNotFoundError(case_id)
     context.storage.delete_case_files(case_id)
 
 

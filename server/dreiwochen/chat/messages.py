@@ -2,14 +2,14 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, func, insert, select
+from sqlalchemy import bindparam, exists, func, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, aliased
 
-from dreiwochen.cases.access import get_case, translate_lost_case_errors
+from dreiwochen.cases.access import require_case, translate_lost_case_errors
 from dreiwochen.chat.models import Message
 from dreiwochen.chat.read_markers import get_counterpart_read_sequence
-from dreiwochen.chat.schemas import ChatMessage, MessagePage, NewMessage
+from dreiwochen.chat.schemas import MAX_SEQUENCE, ChatMessage, MessagePage, NewMessage
 from dreiwochen.core.context import Context
 from dreiwochen.core.database import acquire_transaction_lock
 from dreiwochen.core.errors import ConflictError, InvalidFieldError, LimitReachedError
@@ -17,6 +17,19 @@ from dreiwochen.core.identity import Identity
 from dreiwochen.documents.attachments import get_attachment
 
 RATE_LIMIT_WINDOW = timedelta(minutes=1)
+
+SELECT_CASE_MESSAGES = select(Message).where(Message.case_id == bindparam("case_id"))
+SELECT_MESSAGE_RANGE = SELECT_CASE_MESSAGES.where(
+    Message.sequence > bindparam("after_sequence"), Message.sequence < bindparam("before_sequence")
+).limit(bindparam("row_limit"))
+SELECT_FIRST_MESSAGES = SELECT_MESSAGE_RANGE.order_by(Message.sequence)
+SELECT_LAST_MESSAGES = SELECT_MESSAGE_RANGE.order_by(Message.sequence.desc())
+
+Answer = aliased(Message)
+SELECT_OPEN_DOCUMENT_REQUESTS = SELECT_CASE_MESSAGES.where(
+    Message.kind == "document_request",
+    ~exists().where(Answer.case_id == Message.case_id, Answer.answered_request_id == Message.id),
+).order_by(Message.sequence)
 
 
 class MessageLimitError(LimitReachedError):
@@ -36,7 +49,7 @@ def send_message(session: Session, context: Context, sender: Identity, new_messa
     acquire_transaction_lock(session, f"messages of {sender.user_id}")
     if stored_message := find_message(session, new_message.case_id, new_message.id):
         return stored_message
-    get_case(session, new_message.case_id)
+    require_case(session, new_message.case_id)
     _validate_message(session, sender, new_message)
     _enforce_rate_limit(session, context, sender)
     try:
@@ -51,35 +64,27 @@ def list_messages(
     session: Session, case_id: UUID, after_sequence: int | None, before_sequence: int | None, limit: int
 ) -> MessagePage:
     """Return the first messages after after_sequence or, without it, the last before before_sequence."""
-    get_case(session, case_id)
-    query = select(Message).where(Message.case_id == case_id).limit(limit + 1)
-    if before_sequence is not None:
-        query = query.where(Message.sequence < before_sequence)
-    if after_sequence is not None:
-        query = query.where(Message.sequence > after_sequence).order_by(Message.sequence)
-    else:
-        query = query.order_by(Message.sequence.desc())
-    messages = session.scalars(query).all()
+    require_case(session, case_id)
+    messages = session.scalars(
+        SELECT_LAST_MESSAGES if after_sequence is None else SELECT_FIRST_MESSAGES,
+        {
+            "case_id": case_id,
+            "after_sequence": after_sequence or 0,
+            "before_sequence": MAX_SEQUENCE if before_sequence is None else before_sequence,
+            "row_limit": limit + 1,
+        },
+    ).all()
     page_messages = sorted(messages[:limit], key=lambda message: message.sequence)
     return MessagePage(
-        items=[ChatMessage.model_validate(message) for message in page_messages],
+        items=[ChatMessage.from_object(message) for message in page_messages],
         has_more=len(messages) > limit,
         counterpart_read_sequence=get_counterpart_read_sequence(session, case_id),
     )
 
 
 def list_open_document_requests(session: Session, case_id: UUID) -> Sequence[Message]:
-    get_case(session, case_id)
-    answer = aliased(Message)
-    return session.scalars(
-        select(Message)
-        .where(
-            Message.case_id == case_id,
-            Message.kind == "document_request",
-            ~exists().where(answer.case_id == case_id, answer.answered_request_id == Message.id),
-        )
-        .order_by(Message.sequence)
-    ).all()
+    require_case(session, case_id)
+    return session.scalars(SELECT_OPEN_DOCUMENT_REQUESTS, {"case_id": case_id}).all()
 
 
 def _validate_message(session: Session, sender: Identity, message: NewMessage) -> None:

@@ -1,12 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import BindParameter, ScalarSelect, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.access import get_case, translate_lost_case_errors
 from dreiwochen.chat.models import Message, ReadMarker
 from dreiwochen.core.identity import UserRole
+
+SELECT_COUNTERPART_READ_SEQUENCE = select(func.max(ReadMarker.sequence)).where(
+    ReadMarker.case_id == bindparam("case_id"), ReadMarker.user_role != func.get_user_role()
+)
 
 
 def mark_messages_read(session: Session, case_id: UUID, sequence: int) -> None:
@@ -25,14 +29,12 @@ def mark_messages_read(session: Session, case_id: UUID, sequence: int) -> None:
 
 
 def get_counterpart_read_sequence(session: Session, case_id: UUID) -> int:
-    return session.execute(
-        select(func.coalesce(func.max(ReadMarker.sequence), 0)).where(
-            ReadMarker.case_id == case_id, ReadMarker.user_role != func.get_user_role()
-        )
-    ).scalar_one()
+    return session.scalar(SELECT_COUNTERPART_READ_SEQUENCE, {"case_id": case_id}) or 0
 
 
-def select_unread_count(reader_role: UserRole, case_id: SQLColumnExpression[UUID]) -> ScalarSelect[int]:
+def select_unread_count(
+    reader_role: UserRole | BindParameter[UserRole], case_id: SQLColumnExpression[UUID]
+) -> ScalarSelect[int]:
     """Build a subquery that counts the other party's messages after the reader's own marker."""
     read_sequence = (
         select(ReadMarker.sequence)

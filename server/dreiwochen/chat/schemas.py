@@ -9,6 +9,7 @@ from dreiwochen.core.schemas import ApiModel, MultilineText
 from dreiwochen.documents.schemas import AttachmentInfo
 
 MAX_BODY_LENGTH = 4000
+MAX_SEQUENCE = 2**31 - 1
 
 
 class NewMessage(ApiModel):

@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Engine, Row, Select, Text, create_engine, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
@@ -78,6 +79,7 @@ def _create_engine(url: str, role: str, **options: Any) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": f"-c role={role} -c jit=off -c timezone=UTC", "connect_timeout": 5},
         **options,
     )

@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, SQLColumnExpression, tuple_
+from sqlalchemy import Label, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.orm import Session
 
 from dreiwochen.core.database import AnyRow, AnySelect
@@ -21,33 +21,44 @@ class CursorPage(ApiModel, Generic[Item]):
     next_cursor: str | None
 
 
-def fetch_page(
-    session: Session,
-    query: AnySelect,
-    sort_keys: Sequence[SQLColumnExpression[Any]],
-    cursor: str | None,
-    limit: int,
-    *,
-    is_descending: bool = False,
-) -> tuple[Sequence[AnyRow], str | None]:
-    """Return up to `limit` rows after `cursor`, and the next cursor. sort_keys must identify a row."""
-    key_columns: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
-    if cursor is not None:
-        position = tuple_(*_decode_cursor(cursor, [column.type.python_type for column in key_columns]))
-        query = query.where(tuple_(*sort_keys) < position if is_descending else tuple_(*sort_keys) > position)
-    ordering = [key.desc() if is_descending else key.asc() for key in sort_keys]
-    rows = session.execute(query.add_columns(*key_columns).order_by(*ordering).limit(limit + 1)).all()
-    if len(rows) <= limit:
-        return rows, None
-    last_keys = rows[limit - 1][-len(sort_keys) :]
-    return rows[:limit], urlsafe_b64encode(to_json(last_keys)).decode()
+class PagedQuery:
+    """`query` in the order of `sort_keys`, which must identify a row."""
 
-
-def _decode_cursor(cursor: str, key_types: list[type]) -> list[Any]:
-    try:
-        values = TypeAdapter(list[str]).validate_json(urlsafe_b64decode(cursor))
-        return [
-            TypeAdapter(kind).validate_python(value) for kind, value in zip(key_types, values, strict=True)
+    def __init__(
+        self, query: AnySelect, sort_keys: Sequence[SQLColumnExpression[Any]], *, is_descending: bool = False
+    ) -> None:
+        self._key_columns: list[Label[Any]] = [
+            key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
         ]
-    except ValueError as error:
-        raise InvalidFieldError("cursor", "invalid", "cursor must come from a previous page") from error
+        ordering = [key.desc() if is_descending else key.asc() for key in sort_keys]
+        self._first_page_query = (
+            query.add_columns(*self._key_columns).order_by(*ordering).limit(bindparam("row_limit"))
+        )
+        position = tuple_(*(bindparam(column.name, type_=column.type) for column in self._key_columns))
+        self._next_page_query = self._first_page_query.where(
+            tuple_(*sort_keys) < position if is_descending else tuple_(*sort_keys) > position
+        )
+
+    def fetch_page(
+        self, session: Session, cursor: str | None, limit: int, **parameters: Any
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return up to `limit` rows after `cursor`, and the next cursor."""
+        query = self._first_page_query
+        if cursor is not None:
+            query = self._next_page_query
+            parameters |= self._decode_cursor(cursor)
+        rows = session.execute(query, {**parameters, "row_limit": limit + 1}).all()
+        if len(rows) <= limit:
+            return rows, None
+        last_keys = rows[limit - 1][-len(self._key_columns) :]
+        return rows[:limit], urlsafe_b64encode(to_json(last_keys)).decode()
+
+    def _decode_cursor(self, cursor: str) -> dict[str, Any]:
+        try:
+            values = TypeAdapter(list[str]).validate_json(urlsafe_b64decode(cursor))
+            return {
+                column.name: TypeAdapter(column.type.python_type).validate_python(value)
+                for column, value in zip(self._key_columns, values, strict=True)
+            }
+        except ValueError as error:
+            raise InvalidFieldError("cursor", "invalid", "cursor must come from a previous page") from error

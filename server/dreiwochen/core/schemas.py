@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -18,6 +18,11 @@ class ApiModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def from_object(cls, source: object) -> Self:
+        """Read a row or a model. Looking for each camelCase alias first would take most of the time."""
+        return cls.model_validate(source, by_alias=False, by_name=True)
 
 
 def clean_multiline_text(text: str) -> str:

@@ -1,15 +1,18 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, or_
-
-from dreiwochen.core.database import AnySelect
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, exists, func
+from sqlalchemy.dialects.postgresql import ARRAY
 
 MAX_WORD_COUNT = 10
 
 
-def apply_search(query: AnySelect, search: str, columns: Sequence[SQLColumnExpression[Any]]) -> AnySelect:
-    """Keep the rows in which each word of `search` occurs in one of `columns`, ignoring case."""
-    for word in search.split()[:MAX_WORD_COUNT]:
-        query = query.where(or_(*(column.icontains(word, autoescape=True) for column in columns)))
-    return query
+def build_search_condition(columns: Sequence[SQLColumnExpression[Any]]) -> ColumnElement[bool]:
+    """Match the rows in which each of the parameter `search_words` occurs in `columns`, ignoring case."""
+    word = func.unnest(bindparam("search_words", type_=ARRAY(Text))).column_valued()
+    text = func.lower(func.concat_ws(" ", *columns))
+    return ~exists().where(func.strpos(text, func.lower(word)) == 0).correlate_except(word.table)
+
+
+def split_search(search: str) -> list[str]:
+    return search.split()[:MAX_WORD_COUNT]

@@ -2,21 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from dreiwochen.cases.access import get_case, translate_lost_case_errors
+from dreiwochen.cases.access import get_case, require_case, translate_lost_case_errors
 from dreiwochen.core.context import Context
 from dreiwochen.core.errors import ConflictError, NotFoundError
 from dreiwochen.core.identity import Identity
-from dreiwochen.core.pagination import CursorPage, fetch_page
+from dreiwochen.core.pagination import CursorPage, PagedQuery
 from dreiwochen.documents.conversion import convert_attachment_file
 from dreiwochen.documents.file_names import clean_file_name
 from dreiwochen.documents.models import Attachment
 from dreiwochen.documents.quota import enforce_storage_limit
 from dreiwochen.documents.schemas import AttachmentInfo
 from dreiwochen.documents.storage_names import FileVariant, get_attachment_name, list_attachment_file_names
+
+CASE_ATTACHMENTS = PagedQuery(
+    select(Attachment).where(Attachment.case_id == bindparam("case_id")),
+    (Attachment.created_at, Attachment.id),
+    is_descending=True,
+)
 
 
 def get_attachment(session: Session, case_id: UUID, attachment_id: UUID) -> Attachment:
@@ -29,11 +35,9 @@ def get_attachment(session: Session, case_id: UUID, attachment_id: UUID) -> Atta
 def list_attachments(
     session: Session, case_id: UUID, cursor: str | None, limit: int
 ) -> CursorPage[AttachmentInfo]:
-    get_case(session, case_id)
-    query = select(Attachment).where(Attachment.case_id == case_id)
-    sort_keys = (Attachment.created_at, Attachment.id)
-    rows, next_cursor = fetch_page(session, query, sort_keys, cursor, limit, is_descending=True)
-    return CursorPage(items=[AttachmentInfo.model_validate(row[0]) for row in rows], next_cursor=next_cursor)
+    require_case(session, case_id)
+    rows, next_cursor = CASE_ATTACHMENTS.fetch_page(session, cursor, limit, case_id=case_id)
+    return CursorPage(items=[AttachmentInfo.from_object(row[0]) for row in rows], next_cursor=next_cursor)
 
 
 def add_attachment(

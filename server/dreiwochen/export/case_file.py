@@ -56,7 +56,7 @@ def load_case_file(context: Context, reader: Identity, case_id: UUID, locale: Lo
     ]
     return CaseFile(
         view=view,
-        messages=[ChatMessage.model_validate(message) for message in messages],
+        messages=[ChatMessage.from_object(message) for message in messages],
         attachments=attachments,
         storage_names_by_path=_map_page_paths(pages, reader, locale)
         | {attachment.path: get_attachment_name(attachment.id, "full") for attachment in attachments},
@@ -69,7 +69,7 @@ def _describe_attachment(attachment: Attachment, number: int, locale: Locale) ->
     name = PurePosixPath(attachment.file_name)
     stem = name.stem.encode()[:MAX_STEM_BYTES].decode(errors="ignore")
     path = f"{texts.ATTACHMENTS.render(locale)}/{number:03d} {stem}{name.suffix}"
-    return ExportedAttachment(**dict(AttachmentInfo.model_validate(attachment)), path=path)
+    return ExportedAttachment(**dict(AttachmentInfo.from_object(attachment)), path=path)
 
 
 def _map_page_paths(pages: list[Page], reader: Identity, locale: Locale) -> dict[str, str]:

@@ -3,13 +3,26 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.core.errors import ConflictError, ForbiddenError
-from dreiwochen.core.pagination import CursorPage, fetch_page
+from dreiwochen.core.pagination import CursorPage, PagedQuery
 from dreiwochen.handover.models import pool_cases
 from dreiwochen.handover.schemas import PoolCase
+
+SELECT_FIRM_ID = select(func.get_firm_id())
+SELECT_POOL = select(
+    pool_cases.c.id,
+    pool_cases.c.region,
+    pool_cases.c.deadline_date,
+    pool_cases.c.pool_summary.label("summary"),
+)
+SORT_KEYS = (pool_cases.c.deadline_date, pool_cases.c.id)
+RUNNING_CASES = PagedQuery(SELECT_POOL.where(pool_cases.c.deadline_date >= bindparam("today")), SORT_KEYS)
+EXPIRED_CASES = PagedQuery(
+    SELECT_POOL.where(pool_cases.c.deadline_date < bindparam("today")), SORT_KEYS, is_descending=True
+)
 
 
 class VerificationRequiredError(ForbiddenError):
@@ -25,11 +38,9 @@ def list_pool_cases(
 ) -> CursorPage[PoolCase]:
     """List running deadlines nearest first, or expired ones most recent first."""
     _require_verification(session)
-    deadline_date = pool_cases.c.deadline_date
-    query = select(pool_cases).where(deadline_date < today if is_expired else deadline_date >= today)
-    sort_keys = (deadline_date, pool_cases.c.id)
-    rows, next_cursor = fetch_page(session, query, sort_keys, cursor, limit, is_descending=is_expired)
-    return CursorPage(items=[PoolCase.model_validate(row) for row in rows], next_cursor=next_cursor)
+    query = EXPIRED_CASES if is_expired else RUNNING_CASES
+    rows, next_cursor = query.fetch_page(session, cursor, limit, today=today)
+    return CursorPage(items=[PoolCase.from_object(row) for row in rows], next_cursor=next_cursor)
 
 
 def accept_case(session: Session, case_id: UUID) -> None:
@@ -40,5 +51,5 @@ def accept_case(session: Session, case_id: UUID) -> None:
 
 
 def _require_verification(session: Session) -> None:
-    if session.scalar(select(func.get_firm_id())) is None:
+    if session.scalar(SELECT_FIRM_ID) is None:
         raise VerificationRequiredError("the lawyer and the firm must be verified")

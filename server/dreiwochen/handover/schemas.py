@@ -11,6 +11,7 @@ from dreiwochen.cases.models import Outcome
 from dreiwochen.core.schemas import ApiModel, MultilineText, SingleLineText
 
 PhoneNumber = Annotated[SingleLineText, Field(pattern=r"^[+(]?[0-9][0-9 ()/.\-–+]{4,29}$")]
+FirmCaseStatus = Literal["accepted", "closed"]
 HandoverNote = Annotated[MultilineText, Field(max_length=1000)]
 
 
@@ -27,14 +28,14 @@ class PoolCase(ApiModel):
     region: str
     deadline_date: date
     # None when the letter could not be read.
-    summary: PoolSummary | None = Field(validation_alias="pool_summary")
+    summary: PoolSummary | None
 
 
 class FirmCase(ApiModel):
     """A case in the firm's list. This much is visible before the conflict check."""
 
     id: UUID
-    status: Literal["accepted", "closed"]
+    status: FirmCaseStatus
     client_name: str
     employer_name: str | None
     deadline_date: date

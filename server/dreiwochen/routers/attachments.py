@@ -27,7 +27,7 @@ def list_attachments(
 def upload_attachment(
     case_id: UUID, uploader: CurrentParty, upload: UploadedFile, context: AppContext
 ) -> AttachmentInfo:
-    return AttachmentInfo.model_validate(
+    return AttachmentInfo.from_object(
         attachments.add_attachment(context, uploader, case_id, upload.id, upload.file_name, upload.content)
     )
 

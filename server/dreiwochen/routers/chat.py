@@ -5,11 +5,9 @@ from fastapi import APIRouter, Query
 from pydantic import Field
 
 from dreiwochen.chat import messages, read_markers
-from dreiwochen.chat.schemas import ChatMessage, MessagePage
+from dreiwochen.chat.schemas import MAX_SEQUENCE, ChatMessage, MessagePage
 from dreiwochen.core.schemas import ApiModel
 from dreiwochen.routers.dependencies import AppContext, CurrentParty, PageLimit
-
-MAX_SEQUENCE = 2**31 - 1
 
 router = APIRouter(prefix="/cases/{case_id}", tags=["chat"])
 
@@ -46,4 +44,4 @@ def list_open_document_requests(
 ) -> list[ChatMessage]:
     with context.database.open_session(reader) as session:
         requests = messages.list_open_document_requests(session, case_id)
-        return [ChatMessage.model_validate(request) for request in requests]
+        return [ChatMessage.from_object(request) for request in requests]

@@ -102,7 +102,7 @@ class EventConnection:
         """Read the message as the recipient, so that row-level security decides whether it is sent."""
         with self._context.database.open_session(self._user) as session:
             message = find_message(session, UUID(event["caseId"]), UUID(event["messageId"]))
-            return ChatMessage.model_validate(message) if message else None
+            return ChatMessage.from_object(message) if message else None
 
     def _store_message(self, text: str | bytes) -> MessageFrame | MessageRejectedFrame:
         try:
@@ -111,7 +111,7 @@ class EventConnection:
             )
             with self._context.database.open_session(self._user) as session:
                 message = send_message(session, self._context, self._user, new_message)
-                return MessageFrame(event="message:ack", message=ChatMessage.model_validate(message))
+                return MessageFrame(event="message:ack", message=ChatMessage.from_object(message))
         except ValidationError as error:
             description = describe_validation_errors(error.errors())
         except ApplicationError as error:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from dreiwochen.cases.access import get_case
+from dreiwochen.cases.access import require_case
 from dreiwochen.core.schemas import ApiModel
 from dreiwochen.export.filing.documents import FILE_NAMES, render_filing_document
 from dreiwochen.export.filing.forms import FilingForm
@@ -33,6 +33,6 @@ def create_filing_document(
 ) -> FilingDocument:
     """Neither the form nor the PDF is stored or logged."""
     with context.database.open_session(owner) as session:
-        get_case(session, case_id)
+        require_case(session, case_id)
     content = render_filing_document(form, context.get_today())
     return FilingDocument(file_name=FILE_NAMES[form.kind], pdf_base64=b64encode(content).decode())

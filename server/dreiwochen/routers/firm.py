@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
@@ -7,7 +7,7 @@ from dreiwochen.cases.models import Outcome
 from dreiwochen.core.pagination import CursorPage
 from dreiwochen.core.schemas import ApiModel
 from dreiwochen.handover import firm, pool
-from dreiwochen.handover.schemas import DeletedCase, FirmCase, PoolCase
+from dreiwochen.handover.schemas import DeletedCase, FirmCase, FirmCaseStatus, PoolCase
 from dreiwochen.routers.dependencies import AppContext, CurrentLawyer, Cursor, PageLimit
 
 router = APIRouter(tags=["firm"])
@@ -59,7 +59,7 @@ def close_case(case_id: UUID, body: CaseClosing, lawyer: CurrentLawyer, context:
 def list_firm_cases(
     lawyer: CurrentLawyer,
     context: AppContext,
-    status: Literal["accepted", "closed"] = "accepted",
+    status: FirmCaseStatus = "accepted",
     mine: bool = False,
     unread: bool = False,
     search: Annotated[str, Query(max_length=100)] = "",
@@ -68,7 +68,7 @@ def list_firm_cases(
 ) -> CursorPage[FirmCase]:
     case_filter = firm.FirmCaseFilter(status=status, is_mine=mine, is_unread=unread, search=search)
     with context.database.open_session(lawyer) as session:
-        return firm.list_firm_cases(session, lawyer, case_filter, cursor, limit)
+        return firm.list_firm_cases(session, case_filter, cursor, limit)
 
 
 @router.get("/firm/cases/{case_id}")

@@ -25,7 +25,7 @@ def upload_page(
 ) -> list[PageInfo]:
     """Append a photo as one page, or as many pages of a PDF as fit."""
     new_pages = pages.add_pages(context, owner, case_id, upload.id, upload.content)
-    return [PageInfo.model_validate(page) for page in new_pages]
+    return [PageInfo.from_object(page) for page in new_pages]
 
 
 @router.put("/page-order", status_code=204)

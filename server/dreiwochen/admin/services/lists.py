@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 
 from dreiwochen.core.database import AnyRow, AnySelect
 from dreiwochen.core.errors import NotFoundError
-from dreiwochen.core.pagination import fetch_page
+from dreiwochen.core.pagination import PagedQuery
 from dreiwochen.core.schemas import SingleLineText
-from dreiwochen.core.search import apply_search
+from dreiwochen.core.search import build_search_condition, split_search
 
 PAGE_SIZE = 25
 
@@ -52,10 +52,10 @@ def fetch_list_page(
     """`query` must select a `status`. Each search word must occur in one of searched_columns."""
     if list_filter.status:
         query = query.where(query.selected_columns.status == list_filter.status)
-    query = apply_search(query, list_filter.search, searched_columns)
-    rows, next_cursor = fetch_page(
-        session, query, sort_keys, list_filter.cursor, PAGE_SIZE, is_descending=is_descending
-    )
+    if search_words := split_search(list_filter.search):
+        query = query.where(build_search_condition(searched_columns)).params(search_words=search_words)
+    paged_query = PagedQuery(query, sort_keys, is_descending=is_descending)
+    rows, next_cursor = paged_query.fetch_page(session, list_filter.cursor, PAGE_SIZE)
     return ListPage(rows, count_rows(session, query), next_cursor, list_filter)
 
 
