@@ -56,7 +56,13 @@ test('chat', async ({ page, context, app, t }) => {
   await app.press(t('report.action'));
   await app.capture('report', t('report.explanation'));
   await app.press(t('common.close'));
+  const documentList = await holdRequests(page, `/cases/${caseId}/document-requests`);
   await app.selectTab(t('caseScreen.tabs.documents'));
+  await app.capture('documents-loading', t('documents.letter'));
+  await documentList.fail();
+  await app.capture('documents-error', t('common.retry'));
+  await documentList.release();
+  await app.press(t('common.retry'));
   await app.capture('documents', t('documents.request.requestedByFirm'));
 
   await app.selectTab(t('caseScreen.tabs.chat'));
@@ -75,8 +81,11 @@ test('documents before a handover', async ({ page, app, t }) => {
   await openAppAs(page, user, `/cases/${id}?tab=documents`);
   await app.capture('documents-empty', t('documents.emptyTitle'));
 
+  const upload = await holdRequests(page, `/cases/${id}/attachments`);
   await app.press(t('documents.add'));
   await pickFile(page, new RegExp(t('documents.source.files')), createPdf('Vertrag.pdf'));
+  await app.capture('documents-uploading', t('common.cancel'));
+  await upload.release();
   await app.press(t('documents.remove', { name: 'Vertrag.pdf' }));
   await app.capture('documents-remove', t('documents.removeTitle'));
   await app.press(t('common.cancel'));

@@ -1,10 +1,11 @@
-import { acceptCase, clearConflict, closeCase } from '@/api/generated';
+import { acceptCase, clearConflict, closeCase, updateCase } from '@/api/generated';
 
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
+import { handOverToPool } from '../support/handover';
 import { authenticateUser, openAppAs } from '../support/signIn';
 
-test('from the handover to a closed case', async ({ page, app, t }) => {
+test('from the handover to a closed case', async ({ page, context, app, t }) => {
   const employee = await authenticateUser();
   const lawyer = await authenticateUser('lawyer-a@example.com');
   const { id } = await createAnalysedCase(employee);
@@ -21,6 +22,10 @@ test('from the handover to a closed case', async ({ page, app, t }) => {
   await app.fill(t('handover.fields.name'), 'Jana Beispiel');
   await app.fill(t('handover.fields.postcode'), '20257');
   await page.getByRole('checkbox').click();
+  await context.setOffline(true);
+  await app.press(t('handover.submit'));
+  await app.capture('sheet-offline', t('errors.network'));
+  await context.setOffline(false);
   await app.press(t('handover.submit'));
   await app.capture('waiting', t('handover.waiting.title'));
   await app.press(t('handover.withdrawal.action'));
@@ -40,4 +45,16 @@ test('from the handover to a closed case', async ({ page, app, t }) => {
   await app.capture('result-no-mandate', t('handover.again'));
   await app.selectTab(t('caseScreen.tabs.chat'));
   await app.capture('chat-no-mandate');
+});
+
+test('waiting at the deadline', async ({ page, app, t }) => {
+  const employee = await authenticateUser();
+  const { id } = await createAnalysedCase(employee, { receivedDate: '2025-02-17' });
+  await handOverToPool(employee, id, { postcode: '99084' });
+  await openAppAs(page, employee, `/cases/${id}?tab=chat`);
+  await app.capture('waiting-last-day', t('handover.waiting.noFirm'));
+
+  const body = { receivedDate: '2025-02-10' };
+  await updateCase({ client: employee.client, path: { case_id: id }, body });
+  await app.capture('waiting-deadline-passed', t('deadline.passed'));
 });

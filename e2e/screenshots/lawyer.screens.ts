@@ -5,7 +5,7 @@ import { sendMessage } from './support/messages';
 import { holdRequests, stubResponse } from '../support/requests';
 import { test } from './support/test';
 import { createAnalysedCase } from '../support/cases';
-import { handOverToPool } from '../support/handover';
+import { createAcceptedCase, handOverToPool } from '../support/handover';
 import { authenticateUser, openAppAs } from '../support/signIn';
 
 test('pool and mandates', async ({ page, context, app, t }) => {
@@ -15,11 +15,19 @@ test('pool and mandates', async ({ page, context, app, t }) => {
   await app.capture('pool-loading', t('pool.title'));
   await pool.fail();
   await app.capture('pool-error', t('common.retry'));
+  await context.setOffline(true);
+  await app.capture('pool-offline', t('pool.offline.title'));
+  await context.setOffline(false);
   await pool.release();
-  await app.press(t('common.retry'));
+  await page.reload();
   await app.capture('pool-empty', t('pool.emptyTitles.running'));
   await app.selectTab(t('lawyer.tabs.mandates'));
   await app.capture('mandates-empty', t('mandates.empty.open.title'));
+  const mandates = await holdRequests(page, '/firm/cases');
+  await app.selectTab(t('mandates.lists.closed'));
+  await app.capture('mandates-loading');
+  await mandates.fail();
+  await app.capture('mandates-error', t('common.retry'));
 
   await stubResponse(page, '/pool', (query) => ({
     items: buildPoolCases(query.get('expired') === 'true' ? -30 : 0),
@@ -33,6 +41,12 @@ test('pool and mandates', async ({ page, context, app, t }) => {
   }));
   await page.reload();
   await app.capture('mandates-40', t('mandates.conflictPending'));
+  await context.setOffline(true);
+  await app.findControl('checkbox', t('mandates.unreadLabel')).click();
+  await page.getByRole('searchbox').fill('muster a1b2c30');
+  await app.capture('mandates-offline-filtered', t('common.offline'));
+  await context.setOffline(false);
+  await page.reload();
   await app.selectTab(t('mandates.lists.closed'));
   await app.capture('mandates-closed', t('lawyer.outcomes.settled.label'));
   await page.getByRole('searchbox').fill('xyz');
@@ -61,7 +75,14 @@ test('case', async ({ page, app, t }) => {
   const ownerRequest = { client: employee.client, path: { case_id: caseId } };
   await handOverToPool(employee, caseId);
   await acceptCase({ ...ownerRequest, client: lawyer.client });
+  const firmCase = await holdRequests(page, `/firm/cases/${caseId}`);
   await openAppAs(page, lawyer, `/cases/${caseId}`);
+  await app.findControl('button', t('common.back')).waitFor();
+  await app.capture('case-loading');
+  await firmCase.fail();
+  await app.capture('case-error', t('common.retry'));
+  await firmCase.release();
+  await app.press(t('common.retry'));
   await app.capture('conflict', t('lawyer.conflict.title'));
   await app.press(t('lawyer.conflict.report'));
   await app.capture('conflict-confirm', t('lawyer.conflict.confirmTitle'));
@@ -72,7 +93,8 @@ test('case', async ({ page, app, t }) => {
   await app.press(t('common.moreActions'));
   await app.capture('menu', t('report.action'));
   await app.press(new RegExp(`^${t('common.close')}$`));
-  await updateCase({ ...ownerRequest, body: { factCorrections: { effectiveDate: '2025-03-31' } } });
+  const factCorrections = { effectiveDate: '2025-03-31' };
+  await updateCase({ ...ownerRequest, body: { factCorrections, receivedDate: '2025-03-06' } });
   await app.capture('file-corrected', t('lawyer.file.correctedMessage'));
 
   await sendMessage(page, employee, { caseId, body: 'Welche Unterlagen brauchen Sie von mir?' });
@@ -93,8 +115,34 @@ test('case', async ({ page, app, t }) => {
   await deleteCase(ownerRequest);
   await app.capture('case-deleted', t('lawyer.deleted.title'));
   await app.press(t('lawyer.toMandates'));
+  await app.capture('mandates-deletion-notice', t('mandates.showDeletions'));
   await app.selectTab(t('mandates.lists.deleted'));
   await app.capture('mandates-deleted', t('lawyer.deleted.title'));
+});
+
+test('long texts at the deadline', async ({ page, app, t }) => {
+  const employerName = 'Gebäudereinigung Schmidt-Hohenlohe & Söhne GmbH & Co. KG';
+  const name = 'Maximiliane-Charlotte Muster-Hohenzollern';
+  const note = 'Ich bin werktags erst ab 16 Uhr erreichbar und habe zwei Abmahnungen erhalten.';
+  const { employee, lawyer, caseId } = await createAcceptedCase(
+    { employerName, receivedDate: '2025-02-17' },
+    { name, note, phone: '+49 40 123456-789' },
+  );
+  await openAppAs(page, lawyer, `/cases/${caseId}`);
+  await sendMessage(page, employee, {
+    caseId,
+    body: `${note}\nhttps://example.com/${'a'.repeat(60)}`,
+  });
+  await sendMessage(page, lawyer, { caseId, kind: 'document_request', body: 'Abmahnungen' });
+  await app.capture('file-long-last-day', t('lawyer.file.note'));
+  await app.selectTab(t('caseScreen.tabs.documents'));
+  await app.capture('documents', t('documents.request.isOpen'));
+  await app.selectTab(t('caseScreen.tabs.chat'));
+  await app.capture('chat-long-last-day', t('documents.request.requested'));
+
+  const body = { receivedDate: '2025-02-10' };
+  await updateCase({ client: employee.client, path: { case_id: caseId }, body });
+  await app.capture('chat-deadline-passed', t('deadline.passed'));
 });
 
 test('verification', async ({ page, app, t }) => {
