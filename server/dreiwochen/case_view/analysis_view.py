@@ -1,8 +1,5 @@
 from collections.abc import Sequence
 from datetime import date
-from functools import cache
-
-from pydantic.alias_generators import to_camel
 
 from dreiwochen.analysis.corrections import CorrectableFacts
 from dreiwochen.analysis.models import Analysis
@@ -10,14 +7,13 @@ from dreiwochen.case_view.schemas import CaseAnalysis, CasePage, Evidence
 from dreiwochen.cases.answers import get_rule_answers
 from dreiwochen.cases.models import Case
 from dreiwochen.core.locale import Locale
+from dreiwochen.core.schemas import get_alias
 from dreiwochen.documents.models import Page
 from dreiwochen.documents.schemas import PageInfo
 from dreiwochen.letter.reading import LetterReading, PageReading
 from dreiwochen.rules.assessment import Assessment
 from dreiwochen.rules.facts import LetterFacts
 from dreiwochen.rules.report import render_report
-
-get_fact_alias = cache(to_camel)
 
 
 def build_case_analysis(
@@ -36,10 +32,10 @@ def build_case_analysis(
         effective_date=facts.effective_date,
         facts=CorrectableFacts.from_object(facts),
         read_facts=CorrectableFacts.from_object(reading.facts),
-        corrected_fact_names=sorted(get_fact_alias(name) for name in case.fact_corrections),
+        corrected_fact_names=sorted(get_alias(name) for name in case.fact_corrections),
         evidence=[
             Evidence(
-                fact_name=get_fact_alias(name),
+                fact_name=get_alias(name),
                 page_id=analysis.page_ids[highlight.page_index],
                 corners=highlight.corners,
             )

@@ -3,7 +3,6 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import Session
 
 from dreiwochen.analysis.assessment import get_corrected_facts
@@ -18,6 +17,7 @@ from dreiwochen.core.database import AnyRow
 from dreiwochen.core.identity import Identity
 from dreiwochen.core.locale import Locale
 from dreiwochen.core.pagination import CursorPage
+from dreiwochen.core.schemas import get_alias
 from dreiwochen.documents.models import Page
 from dreiwochen.documents.pages import count_omitted_pages
 from dreiwochen.rules.filing_deadline import compute_days_left, get_deadline_status
@@ -64,7 +64,7 @@ def _build_view(reader: Identity, row: AnyRow, pages: list[Page], today: date, l
         deadline_status=get_deadline_status(days_left),
         claim_filed_date=case.claim_filed_date,
         corrected_at=case.corrected_at,
-        corrected_answer_names=[to_camel(name) for name in case.corrected_answer_names],
+        corrected_answer_names=[get_alias(name) for name in case.corrected_answer_names],
         analysis_stage=case.analysis_stage,
         analysis_requested_at=case.analysis_requested_at,
         pages=build_case_pages(pages, row.Analysis),

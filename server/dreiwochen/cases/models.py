@@ -20,7 +20,12 @@ class Case(Base):
         Index("ix_cases_owner", "owner_id", "created_at", "id"),
         Index("ix_cases_firm", "accepted_firm_id", "deadline_date", "id"),
         Index(
-            "ix_cases_pool", "region", "deadline_date", "id", postgresql_where=text("status = 'handed_over'")
+            "ix_cases_pool",
+            "region",
+            "deadline_date",
+            "id",
+            postgresql_include=["excluded_firm_ids", "pool_summary"],
+            postgresql_where=text("status = 'handed_over'"),
         ),
         Index(
             "ix_cases_unfiled",

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import cache
 from typing import Annotated, Self
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict
@@ -11,9 +12,15 @@ from pydantic.alias_generators import to_camel
 _UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 
 
+@cache
+def get_alias(field_name: str) -> str:
+    """Return the field's name in JSON."""
+    return to_camel(field_name)
+
+
 class ApiModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        alias_generator=get_alias,
         validate_by_name=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,

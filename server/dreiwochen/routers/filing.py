@@ -24,7 +24,7 @@ def get_filing_overview(
     case_id: UUID, owner: CurrentEmployee, context: AppContext, locale: RequestLocale
 ) -> FilingOverview:
     with context.database.open_session(owner) as session:
-        return build_filing_overview(session, owner, case_id, context.get_today(), locale)
+        return build_filing_overview(session, case_id, context.get_today(), locale)
 
 
 @router.post("/document")

@@ -1,5 +1,6 @@
 """Calendar arithmetic. Every date is a calendar date in Europe/Berlin."""
 
+from calendar import monthrange
 from datetime import date
 from typing import Annotated
 
@@ -17,8 +18,8 @@ def add_months(day: date, month_count: int) -> date:
 
 
 def get_month_end(day: date) -> date:
-    result: date = day + relativedelta(day=31)
-    return result
+    _, day_count = monthrange(day.year, day.month)
+    return day.replace(day=day_count)
 
 
 def is_month_end(day: date) -> bool:

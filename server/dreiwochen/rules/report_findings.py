@@ -2,9 +2,8 @@
 
 from collections.abc import Sequence
 
-from pydantic.alias_generators import to_camel
-
 from dreiwochen.core.locale import Locale
+from dreiwochen.core.schemas import get_alias
 from dreiwochen.rules.answers import Answers
 from dreiwochen.rules.assessment import Assessment
 from dreiwochen.rules.attack_points import AttackPoint
@@ -52,7 +51,7 @@ def render_check(
         summary=text.summary.render(locale, **parameters),
         explanation="\n\n".join([text.explanation.render(locale, **parameters), *caveats]),
         legal_reference=text.legal_reference,
-        fact_names=[to_camel(name) for name in text.fact_names],
+        fact_names=[get_alias(name) for name in text.fact_names],
         comparison=comparison,
     )
 
@@ -83,5 +82,5 @@ def render_attack_point(
         summary=summary,
         explanation=explanation,
         legal_reference=text.legal_reference,
-        fact_names=[to_camel(name) for name in text.fact_names],
+        fact_names=[get_alias(name) for name in text.fact_names],
     )

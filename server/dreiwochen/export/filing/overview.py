@@ -3,21 +3,28 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from dreiwochen.accounts.profile import get_account
+from dreiwochen.accounts.models import User
 from dreiwochen.analysis.assessment import get_corrected_facts
 from dreiwochen.analysis.models import Analysis
-from dreiwochen.cases.access import get_case
+from dreiwochen.cases.access import CaseNotFoundError
 from dreiwochen.cases.answers import get_rule_answers
-from dreiwochen.core.identity import Identity
+from dreiwochen.cases.models import Case
 from dreiwochen.core.locale import Locale
 from dreiwochen.core.schemas import ApiModel
 from dreiwochen.export.filing.defaults import FilingDefaults, build_form_defaults
 from dreiwochen.export.filing.documents import list_filing_kinds
 from dreiwochen.export.filing.instructions.builder import build_instructions
 from dreiwochen.export.filing.instructions.schemas import FilingInstructions
+
+SELECT_SOURCES = (
+    select(Case, Analysis, User)
+    .outerjoin(Analysis, Analysis.case_id == Case.id)
+    .join(User, User.id == Case.owner_id)
+    .where(Case.id == bindparam("case_id"))
+)
 
 
 class FilingOverview(ApiModel):
@@ -26,14 +33,13 @@ class FilingOverview(ApiModel):
     defaults: FilingDefaults
 
 
-def build_filing_overview(
-    session: Session, owner: Identity, case_id: UUID, today: date, locale: Locale
-) -> FilingOverview:
-    case = get_case(session, case_id)
-    analysis = session.scalar(select(Analysis).where(Analysis.case_id == case_id))
+def build_filing_overview(session: Session, case_id: UUID, today: date, locale: Locale) -> FilingOverview:
+    row = session.execute(SELECT_SOURCES, {"case_id": case_id}).one_or_none()
+    if row is None:
+        raise CaseNotFoundError(case_id)
+    case, analysis, account = row
     facts = get_corrected_facts(case, analysis) if analysis and analysis.assessment else None
     answers = get_rule_answers(case)
-    account = get_account(session, owner)
     defaults = build_form_defaults(
         answers,
         facts,

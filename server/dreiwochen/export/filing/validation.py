@@ -2,10 +2,9 @@
 
 from datetime import date
 
-from pydantic.alias_generators import to_camel
-
 from dreiwochen.core.error_codes import FieldErrorCode
 from dreiwochen.core.errors import InvalidFieldError
+from dreiwochen.core.schemas import get_alias
 from dreiwochen.export.filing.forms import ClaimForm, FilingForm, PregnancyNoticeForm
 from dreiwochen.export.pdf.fonts import find_unsupported_characters
 
@@ -46,4 +45,4 @@ def _validate_maternity_date(form: PregnancyNoticeForm) -> None:
 
 
 def _create_error(field_name: str, field_code: FieldErrorCode, reason: str) -> InvalidFieldError:
-    return InvalidFieldError(to_camel(field_name), field_code, f"{field_name} {reason}")
+    return InvalidFieldError(get_alias(field_name), field_code, f"{field_name} {reason}")
