@@ -20,6 +20,10 @@ LEADING_CLAUSE = compile_phrases(r"^.{20,}?(?=[,;] (?:(?:wir|ich) kündig|(?:des
 NOTICE = compile_phrases(r"\w*kündig")
 CONSEQUENCE = compile_phrases(r"(?:deshalb|daher|deswegen|darum|aus diesem grunde?|therefore)\b")
 _PARTICIPLE = r"(?<!zu\s)(?:\w*ge\w{3,}(?:t|en)|(?:be|ver|ent|zer|unter)(?!zu)\w{3,}(?:t|en)|\w+iert)"
+_SIMPLE_PAST = (
+    r"(?:(?!\w*(?:halt|arbeit|tret|start|acht)en|bitten|sollten|möchten)\w{3,}ten"
+    r"|\w*(?:ließ|fuhr|kam|ging|nahm|blieb|schlug|schien|gab|warf|trank|schlief)en)"
+)
 # After the declaration, only a stated cause, a past act or a cutback tells of a reason.
 STATED_CAUSE = compile_phrases(
     r"(?:(?<!wichtigem\s)grund|anlass|hintergrund) (?:\w+ ){0,3}(?:ist|sind|war)\b"
@@ -27,6 +31,7 @@ STATED_CAUSE = compile_phrases(
 PAST_ACT = compile_phrases(
     r"(?:sie (?:haben|sind|wurden)|(?:haben|sind|wurden) sie|du hast|hast du)\b"
     rf" … {_PARTICIPLE}(?:\W*$|,| und)",
+    rf"^(?:am|gestern|letzte|vergangene)\w* (?:\S+ ){{0,6}}{_SIMPLE_PAST} sie\b",
     rf"(?:dass|weil|da|was|nachdem) (?:sie|du)\b … {_PARTICIPLE} (?:haben|hast)\b",
 )
 # Praise and what the employee merely knows.
@@ -56,7 +61,7 @@ CHANGE = compile_phrases(
 NO_CAUSE = compile_phrases(
     FORMALITY,
     r"\w*(?:kündig|frist|verhältnis)|(?:ihre?n?|deine?n?) \w*vertrag|bgb\b",
-    r"(?:arbeits|änderungs)vertrag|einigung|\w*(?:betriebs|personal)rat|vertretung|wichtige",
+    r"(?:arbeits|änderungs)vertrag|einigung|\w*(?:betriebs|personal)rat|vertretung|wichtige|ordentliche",
     r"uns (?:\w+ ){0,3}(?:entschieden|entschlossen)|entscheidung|decided|regret|überlegt",
     r"leicht|schwer|leid\b",
     r"\w*(?:gespräch|gesprochen)|besprochen|erfahren|gebeten|schreiben|brief",

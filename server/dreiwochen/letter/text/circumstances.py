@@ -6,7 +6,7 @@ from dreiwochen.letter.text.findings import Flags
 from dreiwochen.letter.text.mentions import (
     find_affirmed_mention,
     find_mention,
-    find_mentions,
+    find_mention_outside,
     reject_sentences,
 )
 from dreiwochen.letter.text.patterns import compile_phrases
@@ -19,7 +19,9 @@ NEXT_POSSIBLE_DATE = compile_phrases(
     r"(?:next|earliest) (?:\w+ )?(?:possible|permissible|permitted)(?: date)?",
 )
 # "Bitte melden Sie sich zum frühestmöglichen Zeitpunkt arbeitsuchend"
-ERRAND = compile_phrases(r"melden|zurück|rückgabe|abzugeben|register|return")
+ERRAND = compile_phrases(
+    r"melden|zurück|rückgabe|abzugeben|^\w+ \w*(?:zeugnis|urlaub|papiere)|register|return"
+)
 _AUTHORITY = (
     r"(?:integrations|inklusions|gewerbeaufsichts|landes)amt"
     r"|aufsichtsbehörde|bezirksregierung|regierungspräsidium"
@@ -33,7 +35,8 @@ OFFICIAL_CONSENT = compile_phrases(
     rf"(?:{_PERMISSION})\w* … 103 betrvg",
 )
 CONSENT_PENDING = compile_phrases(
-    r"steht (?:\w+ )?aus|nachgereicht|werden wir|wird (?:\w+ ){0,3}eingeholt|beantragt\W*$"
+    r"steht (?:\w+ )?aus|nachgereicht|werden wir|wird (?:\w+ ){0,3}eingeholt|beantragt\W*$",
+    r"noch nicht|einholen|einzuholen|^(?:sollte|falls|wenn|sofern)",
 )
 SEVERANCE = compile_phrases(r"abfindung|severance")
 NOT_SUING = compile_phrases(
@@ -58,14 +61,7 @@ OFFER = compile_phrases(r"angebot|bieten")
 
 def find_circumstance_flags(sentences: Sequence[Sentence]) -> Flags:
     mentions = {
-        "mentions_next_possible_date": next(
-            (
-                mention
-                for mention in find_mentions(NEXT_POSSIBLE_DATE, sentences)
-                if not ERRAND.search(mention.clause)
-            ),
-            None,
-        ),
+        "mentions_next_possible_date": find_mention_outside(NEXT_POSSIBLE_DATE, sentences, ERRAND),
         "official_consent_mentioned": find_affirmed_mention(
             OFFICIAL_CONSENT, reject_sentences(CONSENT_PENDING, sentences)
         ),

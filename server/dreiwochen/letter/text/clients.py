@@ -20,7 +20,7 @@ _ROLE = (
 CLIENT_INTRODUCTION = compile_phrases(
     rf"{_ROLE} (?:(?:der|die|des|von|firma|fa|your employer) )*$",
     r"(?:wir sind|ich bin|sind wir) von (?:der )?(?:firma )?$|(?:wir|ich) für die $",
-    r"(?:vertreten?|wir|ich|uns) (?:\w+ )?die (?:firma )?$",
+    r"(?:vertreten?|dass (?:wir|ich|uns|mich)) (?:\w+ ){0,2}die (?:firma )?$",
     r"(?:ihr|das|den|ihren) (?:mit|bei|zwischen ihnen und) der (?:firma )?$",
     r"zwischen ihnen und der (?:firma )?$",
 )

@@ -1,7 +1,5 @@
 """Where the sender signs: below the greeting or, without one, above the signer's name or caption."""
 
-from collections.abc import Sequence
-
 from dreiwochen.letter.layout import Line
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Closing
@@ -14,7 +12,6 @@ from dreiwochen.letter.text.signer import (
     starts_other_section,
 )
 
-SIGNED_MARK = compile_phrases(r"gez(?:eichnet)?\b")
 GREETING_END = compile_phrases(r"grüßen?|gruß|hochachtungsvoll|regards|sincerely")
 
 
@@ -46,7 +43,6 @@ def find_closing(document: Document) -> Closing | None:
         bottom_limit=min((_get_section_top(each, anchor) for each in below), default=None),
         left_limit=max((each.box.right for each in to_the_left), default=None),
         right_limit=min((each.box.left for each in to_the_right), default=None),
-        is_marked_as_signed=_is_marked_as_signed(block),
     )
 
 
@@ -63,7 +59,3 @@ def _get_section_top(segment: Segment, last_sender_line: Segment) -> int:
     if not EMPLOYEE_CAPTION.search(segment.text):
         return segment.box.top
     return max(last_sender_line.box.bottom, round(segment.box.top - SIGNATURE_HEIGHT * segment.word_height))
-
-
-def _is_marked_as_signed(block: Sequence[Segment]) -> bool:
-    return any(SIGNED_MARK.match(segment.text) for segment in block)

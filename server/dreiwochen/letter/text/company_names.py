@@ -12,7 +12,7 @@ MAX_WORDS_IN_BRAND = 3
 
 _LIMITED = (
     r"g?G(?:m|rn)b[HhN]|GMBH|mbH|Ges\.? ?m\.b\.H\."
-    r"|UG(?: \(haftungsbeschr\w+\))?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &)"
+    r"|UG(?: \(?haftungsbeschr\w+\)?)?|AG|SE|Ltd\.?|B\.V\.|Stiftung(?= &)"
 )
 _AND_COMPANY = r" ?(?:[&+8]|und|u\.) ?C[oO0][.,]? ?(?:[A-Z]\w+[ -])?(?:KGaA|KG|[oO]HG)"
 _OTHER_FORM = (
@@ -36,7 +36,7 @@ PARTICLE = re.compile(
 )
 # Words that stand before a name and are no part of it.
 INTRODUCTION = re.compile(
-    r"Firma|Fa\.|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin"
+    r"Firma|Fa\.|Abs(?:ender|\.)|Die|Der|Ihre?|Für|[Zz]wischen|Mandantin"
     r"|Arbeitgeber(?:in)?|Geschäfts(?:führ|leit)\w+|Vorstand"
     r"|Personalabteilung|[Nn]amens?|Vermögen|Interessen|Vollmacht"
     r"|Auftrag|Insolvenzverwalter(?:in)?|\w+verhältnis\w*"
@@ -47,12 +47,12 @@ SEPARATOR = re.compile(r"[^\w&+(]{1,2}")
 # The owner's name follows the name of the business.
 OWNER = re.compile(r"Inh\.:?|Inhaber(?:in)?:?|Fam\.")
 TRADE = re.compile(
-    r"praxis|kanzlei|apotheke|[^\W\d]{4}erei\b|konditorei|betrieb"
+    r"praxis|kanzlei|apotheke|[^\W\d]{4}[eo]rei\b|betrieb"
     r"|meister|salon|studio|hotel|restaurant|pension"
     r"|gast(?:haus|hof|stätte)|caf[eé]|pizzeria|bistro|imbiss|werkstatt|autohaus|büro|dienst|friseur|taxi"
     r"|stadt|gemeinde|kreis\b|universität|hochschule|klinik|krankenhaus|stiftung|verband|verein|bistum"
     r"|sparkasse|service|technik|bau\b|handel|transport|spedition|therapie|reinigung|partner"
-    r"|kirche|pfarr|kammer|schule|kita|kindergarten|pflege|laden|markt|kiosk|gärtnerei|weingut|\bhof\b",
+    r"|kirche|pfarr|kammer|schule|kita|kindergarten|pflege|laden|markt|kiosk|elektro|weingut|\bhof\b",
     re.IGNORECASE,
 )
 

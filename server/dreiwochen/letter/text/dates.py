@@ -35,7 +35,7 @@ _SEPARATOR = r" ?[.,:]{1,2} ?"
 # A date that is attached to other digits or to a slash is part of a file number. After a lone
 # "l" or "O", its first digit was misread.
 _START = r"(?<!\b[ilo])(?<![\d/])(?<!\d[.,-])"
-_END = r"(?![\d/]|[.,-]\d)"
+_END = r"(?![/.,-]?\d)"
 
 DATE_FORMATS = tuple(
     re.compile(_START + source + _END)
@@ -44,6 +44,7 @@ DATE_FORMATS = tuple(
         rf"{_DAY}{_SEPARATOR}{_MONTH}(?:{_SEPARATOR}| |(?<=\d\d))(?P<year>(?:19|20)\d\d)",  # 31.03.2027
         r"(?<!\d )(?P<day>\d\d) (?P<month>\d\d) (?P<year>20\d\d)(?! \d)",  # 31 | 03 | 2027
         rf"{_DAY}[.,]{_MONTH}[.,](?P<year>\d\d)",  # 28.2.27
+        rf"{_DAY}\. {_MONTH}\. (?P<year>[2-5]\d)(?!:)",  # 28. 2. 27
         rf"(?P<year>20\d\d)-{_MONTH}-{_DAY}",  # 2027-03-31
         rf"{_DAY}(?P<slash>[/-]){_MONTH}[/-](?P<year>20\d\d)",  # 31/03/2027
         rf"{_DAY}{_ORDINAL}[.,]? ?(?:of )?{_MONTH_NAME}{_OPTIONAL_YEAR}",  # 31. März 2027
@@ -51,14 +52,17 @@ DATE_FORMATS = tuple(
         rf"{_DAY}\. ?{_MONTH}\.(?! ?\d(?!\d?:))(?![a-z])",  # 31.3.
         # Ende März, mit Ablauf des Monats März 2027
         rf"\b(?:(?:monats)?ende|ablauf|end of)(?: des)?(?: monats?)? {_MONTH_NAME}{_OPTIONAL_YEAR}",
-        r"\b(?:jahresende|ende (?:des|dieses) jahres|end of (?:the|this) year)(?: (?P<year>20\d\d))?",
+        r"\b(?P<year_end>jahresende|ende (?:des|dieses) jahres|end of (?:the|this) year)"
+        r"(?: (?P<year>20\d\d))?",
         rf"\b(?:ende|ablauf|schluss) des (?P<quarter>{'|'.join(QUARTER_BY_NAME)})\.? "
         rf"(?:quartals?|kalendervierteljahres){_OPTIONAL_YEAR}",
         rf"(?:{_DAY}\.|\bende) (?:des )?(?P<next_month>folgemonats|(?:nachsten|kommenden) monats)",
-        r"(?P<this_month>\bende (?:(?:dieses|des laufenden) monats|des monats(?! \w)))",
+        rf"(?:{_DAY}\.|\bende) (?P<this_month>(?:dieses|des laufenden) monats)",
+        r"(?P<this_month>\bende des monats(?! \w))",
     )
 )
 NOTICE_PERIOD = re.compile(r"frist\b")
+PERIOD_BEFORE_DATE = re.compile(r"(?:woche|monat|jahr)\w{0,2} zum $")
 
 
 @dataclass(frozen=True)
@@ -114,6 +118,9 @@ def _parse_match(sentence: Sentence, match: re.Match[str]) -> DateMention | None
         if NOTICE_PERIOD.search(sentence.text):
             return None
         return DateMention(mention, day, month=None, year=None, month_offset=int("next_month" in parts))
+    # "Sechs Monate zum Jahresende" may reach into the next year.
+    if "year_end" in parts and not parts["year"] and PERIOD_BEFORE_DATE.search(mention.text_before):
+        return None
     if "quarter" in parts:
         month = 3 * QUARTER_BY_NAME[parts["quarter"]]
     else:

@@ -9,7 +9,10 @@ from dreiwochen.letter.text.sentences import Sentence
 # "Wir kündigen an" announces something.
 _NO_ANNOUNCEMENT = r"\b(?! (?:\w+ ){0,8}an[.,:])"
 _COMPELLED = r"(?:müssen|muss|gezwungen|veranlasst|entschieden|entschlossen|beschlossen|bleibt|bedauern)\b"
+# "Gilt dieses Schreiben als Kündigung zum ...", "Die Folge: Kündigung zum ..."
+_NOMINAL_NOTICE = r"(?:als |(?<=:\s))(?:\w+ )?kündigung zum \d"
 DECLARATION = compile_phrases(
+    _NOMINAL_NOTICE,
     rf"(?:(?:wir|ich) )?(?:(?:auf(?:zu)?)?kündig(?:en|e|t)|entlassen?)(?: (?:wir|ich))?{_NO_ANNOUNCEMENT}",
     r"(?:dass|weshalb) (?:wir|ich)\b … beenden?\b",
     r"(?:die|unsere) (?:\w+ ){0,2}kündigung (?:\w+ ){0,3}(?:erfolgt|wird zum \d)",
@@ -33,7 +36,7 @@ DECLARATION = compile_phrases(
 PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich|unwirksam|nicht bereits|precaution")
 IMMEDIACY = compile_phrases(r"hiermit|hereby")
 DATED_NOTICE = compile_phrases(
-    r"(?:ge)?kündig(?:en|e|t)\b … zum (?:\d|ende|nächst)|zum \d … (?:ge)?kündig(?:en|e|t)\b"
+    r"(?:ge)?kündig(?:en|e|t)\b … zum (?:\d|ende|nächst)|zum \d … (?:ge)?kündig(?:en|e|t)\b", _NOMINAL_NOTICE
 )
 PRESENT_NOTICE = compile_phrases(
     r"^(?:wir|ich) kündigen?\b|(?:daher|deshalb|nun|nunmehr|zugleich|außerdem) kündigen?\b"
@@ -44,6 +47,7 @@ NO_DECLARATION = compile_phrases(
     r"einvernehm(?!en mit de)|mutual|beabsichtig|erwägen|um\b … zu vermeiden|ob (?:wir|ich)\b",
     r"kündigen sie\b|hiermit (?:\w+ ){0,3}(?:ihre|deine)r? kündigung|bestätige\w* … kündigung",
     r"(?:kann|können|könnten?|berechtigt) … (?:gekündigt|kündigen|beenden)",
+    r"mit de[mr] (?:sie|du)\b … kündigen\W*$",
     r"gekündigt (?:haben|hast|hat|worden)|(?:haben sie|sie haben|hast|hat|hatten?)\b … gekündigt",
     r"(?:nicht|keine|not) (?:\w+ ){0,2}(?:\w*kündig|terminat)|kündigen? (?:\w+ ){0,4}nicht\W*$",
 )

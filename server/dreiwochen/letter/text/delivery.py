@@ -4,7 +4,7 @@ import re
 
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Flags, Passage
-from dreiwochen.letter.text.mentions import Mention, find_mention, find_mentions
+from dreiwochen.letter.text.mentions import Mention, find_mention_outside, find_mentions
 from dreiwochen.letter.text.patterns import Pattern, compile_phrases
 from dreiwochen.letter.text.sentences import join_segments
 
@@ -35,7 +35,10 @@ DELIVERY_STATEMENT = compile_phrases(
     r"von meinem \w+ (?:\w+ )?gesendet|gesendet (?:von|mit) |sent from my",
     r"kein\w? (?:\w+ )?(?:postversand|papierform|original per post)|no (?:hard|paper) copy",
 )
-OTHER_DOCUMENT = compile_phrases(r"abrechnung|bescheinigung|zeugnis|agentur")
+# The clause is about a payslip, a reference or the employee's reply.
+OTHER_DOCUMENT = compile_phrases(
+    r"\w*(?:abrechnung|bescheinigung|zeugnis|daten\b)|agentur|(?:senden|schicken|bestätigen) sie\b"
+)
 MAIL_HEADER = re.compile(
     r"(?:von|an|cc|from|to)(?::| (?:mich|me)\b| .*@)|(?:gesendet|sent)\b.*\d:\d\d"
     r"|.*\b20\d\d,? (?:um |at )?\d?\d:\d\d"
@@ -69,7 +72,7 @@ def find_delivery_flags(document: Document) -> Flags:
     electronic = _find_interface(document) or ([] if advance_copy else _find_delivery_wording(document))
     if electronic:
         flags["is_electronic_delivery"] = electronic
-    substitute = find_mention(SIGNATURE_SUBSTITUTE, document.sentences)
+    substitute = _find_statement(SIGNATURE_SUBSTITUTE, document)
     if substitute:
         flags["has_signature_substitute"] = substitute.passages
     return flags
@@ -98,6 +101,4 @@ def _find_delivery_wording(document: Document) -> list[Passage]:
 
 
 def _find_statement(pattern: Pattern, document: Document) -> Mention | None:
-    """Return the first match that is about this letter, not about a payslip or reference."""
-    mentions = find_mentions(pattern, document.sentences)
-    return next((mention for mention in mentions if not OTHER_DOCUMENT.search(mention.clause)), None)
+    return find_mention_outside(pattern, document.sentences, OTHER_DOCUMENT)

@@ -100,6 +100,7 @@ RESIGNATION = compile_phrases(
     rf"(?:wir haben|haben wir|ich habe|habe ich) {_OWN_NOTICE} … (?:erhalten|kenntnis)",
     rf"{_OWN_NOTICE} … (?:eingegangen|angekommen)",
     r"(?:haben sie|sie haben|du hast|hast du) … gekündigt|(?:dem|der) (?:sie|du)\b … gekündigt ha",
+    r"mit de[mr] sie\b … kündigen\W*$",
 )
 
 FIXED_TERM_END = compile_phrases(
@@ -154,6 +155,7 @@ DECLINED_AGREEMENT = compile_phrases(
 )
 EMPLOYERS_NOTICE = compile_phrases(
     r"unsererseits|meinerseits|arbeitgeberseitig|(?:unsere|meine)r? (?:\w+ )?kündigung",
+    r"kündigung durch (?!sie\b|dich\b)",
     r"von (?:uns|mir|unser\w+) … ausgesprochen|(?:betriebs|verhaltens|personen|krankheits)bedingt",
 )
 EARLY_END = compile_phrases(

@@ -28,9 +28,12 @@ MIN_CONFIDENCE_FOR_PREFIX = 85
 OTHER_COMPANY = compile_phrases(
     r"\w*bank\b|bankverbindung|sparkasse|iban|komplementär|haftende|phg\b|unternehmen der|mitglied der"
 )
-# "Die Backstube GmbH", "Wohnen mit Herz gGmbH", "Müller, Schmidt & Partner GmbH"
+_NOUN = r"[A-ZÄÖÜ][\w.-]+"
 NAME_PREFIX = re.compile(
-    r"D(?:er|ie|as)|(?:[A-ZÄÖÜ][a-zäöüß]+ ){1,2}(?:mit|bei|of|for|the)|[A-ZÄÖÜ][a-zäöüß]+,"
+    r"D(?:er|ie|as)"  # "Die Backstube GmbH"
+    rf"|(?:{_NOUN} ){{1,2}}(?:mit|bei|of|for|the)"  # "Wohnen mit Herz gGmbH"
+    rf"|(?:{_NOUN} ){{1,2}}(?:für|zu[mr]) (?:\S+ ){{0,2}}[a-zäöüß]+e[nr]?"  # "Verein für neue Medien e.V."
+    rf"|(?:Dr\. )?{_NOUN},|(?:{_NOUN} )?(?:{_NOUN}, ){{1,2}}{_NOUN},"  # "Meyer Heizung, Sanitär, Klima GmbH"
 )
 # "Hotel Seeblick ist ein Betrieb der …"
 OPERATOR = compile_phrases(
@@ -70,14 +73,9 @@ def _find_companies(document: Document) -> Iterator[NameMention]:
             weight = OPERATOR_WEIGHT if is_operator else _weigh_position(segment, document)
             is_other_company = OTHER_COMPANY.search(normalize_words(name.words_before + name.words))
             if weight > LOW_WEIGHT or not is_other_company:
-                is_sender_line = _is_sender_line(segment, document)
+                # A contract has no greeting, and names its parties in a sentence at the top.
+                is_sender_line = weight > LOW_WEIGHT and document.greeting is not None
                 yield NameMention(_extend_to_line_start(name) if is_sender_line else name, segment, weight)
-
-
-def _is_sender_line(segment: Segment, document: Document) -> bool:
-    """A contract has no greeting, and names its parties in a sentence at the top."""
-    has_address = segment in document.head and find_address_in_text(segment.line.text) is not None
-    return document.greeting is not None and (has_address or segment in document.head[:1])
 
 
 def _weigh_position(segment: Segment, document: Document) -> int:

@@ -10,7 +10,7 @@ from dreiwochen.letter.text.sentences import Sentence
 _EMPLOYEE = r"(?:sie|dich|ihnen|dir)\b"
 ENDING = compile_phrases(
     rf"{CONTRACT} … (?:ende[tn]\b|beendet|beenden|(?:auf)?gelöst|vorbei|zu ende|auslaufen|ends?\b|cease)",
-    r"^(?:er|es) endet\b",
+    r"^(?:er|es) endet\b|(?:beenden?|lösen?) (?:wir |ich )?(?:ihn|es)\b … (?:zum|am) \d",
     rf"(?:endet|beenden?|heben?|lösen?)\b … {CONTRACT}",
     rf"(?:uns|mich)\b … von {_EMPLOYEE} (?:\w+ )?trennen|trennen? (?:wir uns|ich mich|sich unsere)",
     r"(?:wir|ich) trennen? (?:uns|mich)|scheide(?:n sie|st du)\b … aus\b",

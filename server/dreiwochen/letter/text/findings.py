@@ -45,8 +45,6 @@ class Closing:
     # Signatures outside these x values belong to the employee, who signs beside the sender.
     left_limit: int | None = None
     right_limit: int | None = None
-    # The name is marked "gez.", which stands in for a signature.
-    is_marked_as_signed: bool = False
 
 
 @dataclass(frozen=True)

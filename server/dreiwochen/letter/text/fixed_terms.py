@@ -11,12 +11,13 @@ from dreiwochen.letter.text.sentences import Sentence
 AGREED_TERM = compile_phrases(
     rf"(?:{CONTRACT}|sie (?:sind|wurden))\b … (?:befristet bis|bis\b … befristet)\b",
     r"sie (?:sind|wurden)\b … bis\b … (?:ein|an)gestellt|vereinbarten? vertragsende",
-    r"(?:ihr|dein) \w*vertrag (?:geht|gilt|läuft) (?:\w+ ){0,2}bis\b",
+    r"(?:ihr|dein) (?:\w+ )?\w*vertrag (?:geht|gilt|läuft) (?:\w+ ){0,2}bis\b",
 )
 BACK_REFERENCE = compile_phrases(
-    r"diese[mn] (?:tag|zeitpunkt|termin|datum)|dann\b|damit|somit|automatisch|vereinbar|befrist|ablauf"
+    r"diese[mn] (?:tag|zeitpunkt|termin|datum)|dann\b|damit|somit|automatisch|vereinbar|befrist|ablauf",
+    r"kündigung bedarf",
 )
-EXPIRY = compile_phrases(r"endet|vertragsende|letzter (?:arbeits)?tag|verlänger")
+EXPIRY = compile_phrases(r"endet|vertragsende|letzter (?:arbeits)?tag|verlänger|über (?:\w+ ){1,3}hinaus")
 
 
 def find_expiry(sentences: Sequence[Sentence]) -> Mention | None:

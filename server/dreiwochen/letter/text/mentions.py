@@ -10,7 +10,7 @@ from dreiwochen.letter.text.findings import Passage
 from dreiwochen.letter.text.patterns import NEGATION, Pattern
 from dreiwochen.letter.text.sentences import Sentence, Token
 
-CLAUSE_BOUNDARY = re.compile(r"[,;] | (?:und|aber|sondern|and|but) ")
+CLAUSE_BOUNDARY = re.compile(r"[,;] |(?<!zwischen ihnen) (?:und|aber|sondern|and|but) ")
 
 
 @dataclass(frozen=True)
@@ -72,8 +72,13 @@ def find_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | N
     return next(find_mentions(pattern, sentences), None)
 
 
+def find_mention_outside(pattern: Pattern, sentences: Iterable[Sentence], topic: Pattern) -> Mention | None:
+    """Return the first mention whose clause does not contain `topic`."""
+    return next((each for each in find_mentions(pattern, sentences) if not topic.search(each.clause)), None)
+
+
 def find_affirmed_mention(pattern: Pattern, sentences: Iterable[Sentence]) -> Mention | None:
-    return next((mention for mention in find_mentions(pattern, sentences) if not mention.is_negated), None)
+    return find_mention_outside(pattern, sentences, NEGATION)
 
 
 def reject_sentences(pattern: Pattern, sentences: Iterable[Sentence]) -> list[Sentence]:

@@ -7,7 +7,7 @@ from datetime import date
 from dreiwochen.letter.text.dates import DateMention, find_dates
 from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.findings import Finding
-from dreiwochen.letter.text.patterns import compile_phrases
+from dreiwochen.letter.text.patterns import CONTRACT, compile_phrases
 from dreiwochen.letter.text.segments import Segment, find_segment_above, find_segment_left
 from dreiwochen.letter.text.sentences import join_segments
 from dreiwochen.letter.text.signer import RECEIPT
@@ -26,10 +26,14 @@ OTHER_DATE_LABEL = compile_phrases(
     r"(?:vom|zum|seit|bis|ab|(?<!,\s)am|per|des|dated|since|on|of|from|effective|az|nr|stand)\W*$",
     r"geb\b|geboren|geburts|eintritt|austritt|beginn|beendigung|eingang|eingegangen|erhalten|fällig|zeitraum",
     r"aktenzeichen\W*$|zeichen\W*$|ihre? (?:nachricht|schreiben)",
+    r"(?:end|kündigungs)(?:datum|termin)|vertragsende|arbeitstag",
 )
+# On the date's own line, these words make it a part of the subject.
+SUBJECT = compile_phrases(r"kündigung\b", CONTRACT)
+OPEN_SUBJECT = compile_phrases(r"(?:vom|zum|per)$")
 
 # A lower rank wins.
-LABELLED, AFTER_PLACE, UNLABELLED, OUTSIDE_HEAD = range(4)
+LABELLED, AFTER_PLACE, ALONE, AFTER_OTHER_WORDS, OUTSIDE_HEAD = range(5)
 
 
 def find_notice_date(document: Document) -> Finding[date] | None:
@@ -70,16 +74,23 @@ def _rank_date(date_mention: DateMention, segment: Segment, head: Sequence[Segme
     text_before = _get_text_before(date_mention)
     if date_mention.day is None:
         return None
-    if text_before:
-        labels = [text_before]
-    else:
-        neighbours = (find_segment_left(segment, head), find_segment_above(segment, head, max_lines=1.5))
-        labels = [neighbour.text for neighbour in neighbours if neighbour and not _has_digit(neighbour.text)]
+    labels = [text_before] if text_before else _list_neighbouring_labels(segment, head)
     if any(DATE_LABEL.search(label) for label in labels):
         return LABELLED
     if any(OTHER_DATE_LABEL.search(label) for label in labels):
         return None
-    return AFTER_PLACE if PLACE.search(text_before) else UNLABELLED
+    if PLACE.search(text_before):
+        return AFTER_PLACE
+    if SUBJECT.search(text_before):
+        return None
+    return AFTER_OTHER_WORDS if text_before else ALONE
+
+
+def _list_neighbouring_labels(segment: Segment, head: Sequence[Segment]) -> list[str]:
+    """A neighbour with digits is a value of its own, unless it is a subject that wraps before its date."""
+    neighbours = (find_segment_left(segment, head), find_segment_above(segment, head, max_lines=1.5))
+    texts = [neighbour.text for neighbour in neighbours if neighbour]
+    return [text for text in texts if not re.search(r"\d", text) or OPEN_SUBJECT.search(text)]
 
 
 def _is_dateline(date_mention: DateMention, segment: Segment, has_head: bool) -> bool:
@@ -93,7 +104,3 @@ def _is_dateline(date_mention: DateMention, segment: Segment, has_head: bool) ->
     starts_with_capital = segment.line.text[0].isupper()
     is_place = starts_with_capital and len(text_before.split()) <= 4 and PLACE.search(text_before) is not None
     return DATE_LABEL.search(text_before) is not None or (is_place and not words_after)
-
-
-def _has_digit(text: str) -> bool:
-    return any(character.isdigit() for character in text)

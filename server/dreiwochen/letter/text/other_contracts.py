@@ -21,7 +21,7 @@ _OTHER_CONTRACTS = (
     r"|abo(?:nnements?)?\b|mitgliedschaft|betreuungs(?:vertrag|platz)|tenancy|lease\b|membership|subscription"
     r"|(?:mobilfunk|handy|internet|strom|gas|\w*liefer|leasing|kredit|wartungs|fitness|bauspar)vertrag"
     r"|versicherungs(?:vertrag|schein)|ihrer? \w*versicherung\b|(?:giro)?konto\b|darlehen"
-    r"|betriebsvereinbarung|dienstwagenüberlassung|überlassung des dienstwagens"
+    r"|betriebsvereinbarung|\w+wagenüberlassung|überlassung des"
 )
 OTHER_CONTRACT = compile_phrases(_OTHER_CONTRACTS)
 # "Der Vertrag mit der Stadt endet am ..."

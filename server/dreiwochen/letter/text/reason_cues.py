@@ -46,13 +46,15 @@ OPERATIONAL = ReasonCues(
         r"(?:personal|stellen|arbeitsplatz)(?:abbau|reduz|streich|überhang|anpass)|fremdverg|überkapazität",
         r"ein(?:ge|zu)?spar|sparmaßnahm|kosten(?:gründ|druck|senk)|unrentab|defizitär|rote zahlen",
         r"sozialauswahl|sozialplan|interessenausgleich|unternehmerische\w? entscheidung",
-        r"(?:auftrags|umsatz|absatz|markt|ertrags|arbeits)(?:lage|mangel|rückg|einbr|einbuß|verlust|situat)",
+        r"(?:auftrags|umsatz|absatz|markt|ertrags|geschäfts|arbeits)"
+        r"(?:lage|mangel|rückg|einbr|einbuß|verlust|situat)",
         r"(?:wirtschaftlich|finanziell)e\w? (?:lage|situation|schwierigkeit|entwicklung)",
         r"\w*krise|\w*flaute|konjunktur|(?:folge|anschluss)(?:einsatz|auftrag|projekt)|einsatzende",
         r"(?:keine?|mangels|nicht genug|wenig) (?:\w+ )?(?:arbeit|\w*bedarf|verwendung|freie stelle)\b",
         r"(?:keine?|mangels) (?:\w+ ){0,2}(?:\w*beschäftigungs|einsatz)möglichkeit",
         r"(?:keine?|weniger|nicht mehr)\b (?:\w+ ){0,2}(?:benötig|gebraucht)|uns\b … nicht mehr leisten",
         r"(?:brauche|benötige)n? (?:wir|ich) (?:\w+ )?(?:kein|weniger|nicht)",
+        r"hat (?:uns|mir|den \w*(?:vertrag|auftrag))\b … gekündigt|(?:uns|mir)\b … gekündigt hat\b",
         r"restructuring|reorgani[sz]ation|downsiz|closure|headcount|winding down",
     ),
     topic=compile_phrases(
@@ -98,11 +100,13 @@ CONDUCT = ReasonCues(
     ),
     term=compile_phrases(
         r"(?:krank|arbeitsunfähig|attest)\w* … nicht (?:\w+ )?(?:angezeigt|gemeldet|vorgelegt)",
+        r"keine? (?:ärztliche\w? )?(?:\w*bescheinigung|attest|krankmeldung) … (?:vorgelegt|eingereicht)",
         r"krank zu werden|krankfeier",
         r"abmahnung|abgemahnt|ermahn|verwarn|gewarnt|fehlverhalten|(?:ihres|deines) verhaltens",
         r"\w*(?:pflicht|vertrags)(?:verletz|verst|widrig)|\w*pflicht\w* … verletzt|verstoß|vorf[aä]ll",
         r"unentschuldigt|ohne entschuldigung|fern(?:ge)?bl[ei]{2}b|verschlafen|schwänz|geschwänzt",
-        r"nicht (?:\w+ ){0,3}(?:erschienen|angetreten)|verspät|zu spät|unpünktlich|unzuverlässig|nachlässig",
+        r"nicht (?:\w+ ){0,3}(?:erschienen|angetreten)|nicht zur arbeit",
+        r"verspät|zu spät|unpünktlich|unzuverlässig|nachlässig",
         r"\w*weiger|eigenmächtig|selbstbeurlaub|missachte|ignorier|unerlaubt|unbefugt|heimlich|vorsätzlich",
         r"\w*(?:diebstahl|betrug|verrat|fälsch|täusch(?<!enttäusch))",
         r"gestohlen|geklaut|entwend|unterschl[au]g",
@@ -115,7 +119,7 @@ CONDUCT = ReasonCues(
     ),
     topic=compile_phrases(
         r"sie (?:haben|hatten|sind|wurden|waren|\w+ sich|\w+ten)\b",
-        r"(?:haben|hatten|sind|wurden|waren|fehlen) sie\b",
+        r"(?:haben|hatten|sind|wurden|waren|fehlen|halten) sie\b",
         r"(?:weil|da|dass|wie|nachdem) (?:sie|du)\b|^(?:sie|du|you)\b|(?:hast|bist|warst) du\b|that you\b",
         r"(?:in|bei|über|durch|wegen|gegen|von) (?:ihr|dein|ihnen|dir\b|sie\b)|^(?:ihr|dein)e?\b",
     ),
@@ -140,7 +144,7 @@ _HEALTH = (
 )
 _QUALIFICATION = (
     r"führerschein|fahrerlaubnis|(?:arbeits|aufenthalts|beschäftigungs|lehr)(?:erlaubnis|titel|genehmigung)",
-    r"visum|blaue karte|mpu\b|hochschule|duldung|approbation",
+    r"visum|blaue karte|ausländerbehörde|mpu\b|hochschule|duldung|approbation",
     r"\w*lizenz|(?:waffen|\w*beförderungs|stapler)schein",
     r"sicherheitsüberprüf|zuverlässigkeit",
     r"\w*(?:eignung|kenntnisse|qualifikation|befähigung)|licen[cs]e|visa\b",
@@ -164,7 +168,7 @@ PERSONAL = ReasonCues(
     topic=compile_phrases(
         *_HEALTH,
         *_QUALIFICATION,
-        r"\w*prüfung|examen|untersuchung|abschluss\b|anerkennung|zulassung",
+        r"\w*prüfung|examen|untersuchung|abschluss\b|(?<!ohne\s)anerkennung|zulassung",
         r"studium|führungszeugnis|erwerbstätigkeit|anforderungen",
         r"rückkehr|besserung|entgeltfortzahlung|ausfälle",
     ),

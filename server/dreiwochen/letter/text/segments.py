@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import groupby, pairwise
 from statistics import median
 
@@ -29,8 +30,13 @@ class Segment:
     line: Line
     box: Box
     word_height: float
-    # Normalised; `line.text` is the printed spelling.
-    text: str
+    # One entry for each word of `line`; "" for punctuation.
+    normalized_words: tuple[str, ...]
+
+    @cached_property
+    def text(self) -> str:
+        """Normalised; `line.text` is the printed spelling."""
+        return " ".join(filter(None, self.normalized_words))
 
     @property
     def word_count(self) -> int:
@@ -52,10 +58,10 @@ def split_segments(page: TextPage, page_index: int) -> list[Segment]:
     segments = []
     for line in _join_fragments(lines):
         for words in map(_join_spaced_letters, _split_columns(line)):
-            text = " ".join(filter(None, (normalize_word(word.text) for word in words)))
-            if text:
+            texts = tuple(normalize_word(word.text) for word in words)
+            if any(texts):
                 column = Line(tuple(words))
-                segments.append(Segment(page_index, column, column.box, _get_word_height(column), text))
+                segments.append(Segment(page_index, column, column.box, _get_word_height(column), texts))
     return segments[:MAX_SEGMENTS_PER_PAGE]
 
 

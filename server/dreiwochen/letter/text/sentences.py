@@ -90,7 +90,7 @@ def _create_tokens(segments: Sequence[Segment]) -> list[Token]:
     tokens: list[Token] = []
     for segment in segments:
         for index, word in enumerate(segment.line.words):
-            token = Token(normalize_word(word.text), ((segment, word),))
+            token = Token(segment.normalized_words[index], ((segment, word),))
             if index == 0 and tokens and _is_hyphenated(tokens[-1], word):
                 sources = tokens.pop().sources + token.sources
                 token = Token(normalize_word(Token("", sources).printed_text), sources)

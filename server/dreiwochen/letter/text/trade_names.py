@@ -7,6 +7,7 @@ from dreiwochen.letter.text.addresses import RECIPIENT, find_address_in_text
 from dreiwochen.letter.text.company_names import (
     LEGAL_FORM,
     OWNER,
+    PARTICLE,
     TRADE,
     PrintedName,
     normalize_words,
@@ -51,5 +52,5 @@ def _is_proper_name(name: PrintedName) -> bool:
         return False
     if RECIPIENT.match(name.text) or OWNER.match(name.text):
         return False
-    capitalised_count = sum(word.text[0].isupper() for word in name.words)
-    return name.text[0].isupper() and capitalised_count > len(name.words) / 2
+    initials = [word.text[0] for word in name.words if not PARTICLE.fullmatch(word.text)]
+    return name.text[0].isupper() and sum(map(str.isupper, initials)) > len(initials) / 2

@@ -3,7 +3,13 @@
 from collections.abc import Sequence
 
 from dreiwochen.letter.text.findings import Flags
-from dreiwochen.letter.text.mentions import Mention, find_mentions, mention_sentence
+from dreiwochen.letter.text.mentions import (
+    Mention,
+    find_affirmed_mention,
+    find_mention,
+    find_mentions,
+    mention_sentence,
+)
 from dreiwochen.letter.text.patterns import NEGATION, compile_phrases
 from dreiwochen.letter.text.sentences import Sentence
 
@@ -36,19 +42,25 @@ RESPONSE = compile_phrases(
     r"geäußert|äußerung|äußern|verstreichen|verstrichen|abgelaufen",
     r"einverstanden|gebilligt|kenntnis genommen|consent|agreed|approved|object",
 )
-OBJECTION = compile_phrases(r"widersproch|widerspr[ua]ch|object(?:ed|ion)")
+OBJECTION = compile_phrases(r"widersproch|widerspr[ua]ch(?!slos|sfrist|srecht)|object(?:ed|ion)")
+SILENCE = compile_phrases(r"verstr[ei]{1,2}chen|abgelaufen|verzichtet")
 STILL_TO_COME = compile_phrases(
-    r"nach(?:geholt|holen|träglich|zuholen)|holen wir|steht (?:\w+ )?aus",
-    r"unterblieb|verzichtet|entbehrlich|entfällt|abgesehen|versäumt",
+    r"nach(?:geholt|holen|träglich|zuholen)|holen wir",
     r"(?:wird|werden|soll) (?:\w+ ){0,10}(?:angehört|anhören|beteilig\w+"
     r"|informier\w+|unterricht\w+|erfolgen|eingeholt|setzen)"
     r"\b(?! worden)",
     r"erfolgt (?:noch|in kürze|zeitnah|umgehend|anschließend|parallel|im anschluss)|läuft noch",
     r"will be (?:\w+ )?(?:heard|consulted|informed)",
 )
+# Also said of the council's answer ("auf eine Stellungnahme verzichtet") and of the job.
+OMISSION = compile_phrases(
+    r"unterblieb|verzichtet|entbehrlich|entfällt|abgesehen|versäumt|steht (?:\w+ )?aus"
+)
+HELD = compile_phrases(r"angehört|gehört\b|beteiligt|unterrichtet|informiert|erfolgt\b")
 # The employee was heard, or may turn to the council, or the council only gets a copy.
 OTHER_ROLE = compile_phrases(
-    r"wurden sie|sie wurden|haben wir sie|wir haben sie|ihrer? anhörung",
+    r"(?:wurden sie|sie wurden|haben wir sie|wir haben sie)\b … (?:\w*gehört|informiert|unterrichtet)",
+    r"ihrer? anhörung",
     r"wenden|einspruch|im beisein|in anwesenheit|erhält (?:\w+ )?(?:kopie|abschrift|durchschrift)",
 )
 CONTINUATION = compile_phrases(r"(?:er|sie hat|diese[r]?|das gremium|seine|ihre stellungnahme|it)\b")
@@ -58,7 +70,7 @@ def find_works_council_flags(sentences: Sequence[Sentence]) -> Flags:
     flags: Flags = {}
     follows_council = False
     for sentence in sentences:
-        council = next(find_mentions(COUNCIL, [sentence]), None)
+        council = find_mention(COUNCIL, [sentence])
         is_about_council = council is not None or (follows_council and CONTINUATION.match(sentence.text))
         follows_council = council is not None
         if not is_about_council or sentence.contains(NO_COUNCIL):
@@ -77,9 +89,11 @@ def _classify_statement(sentence: Sentence) -> list[str]:
         return []
     hearings = list(find_mentions(HEARING, [sentence]))
     is_denied = bool(hearings) and all(_is_hearing_denied(hearing) for hearing in hearings)
-    if is_denied or sentence.contains(STILL_TO_COME):
+    is_omitted = sentence.contains(OMISSION) and not find_affirmed_mention(HELD, [sentence])
+    if is_denied or is_omitted or sentence.contains(STILL_TO_COME):
         return ["works_council_hearing_not_held"]
-    if any(not objection.is_negated for objection in find_mentions(OBJECTION, [sentence])):
+    objection = find_affirmed_mention(OBJECTION, [sentence])
+    if objection and not SILENCE.search(objection.clause):
         return ["mentions_works_council_hearing", "mentions_works_council_objection"]
     return ["mentions_works_council_hearing"] if hearings or sentence.contains(RESPONSE) else []
 

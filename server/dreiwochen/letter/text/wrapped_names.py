@@ -10,7 +10,8 @@ from dreiwochen.letter.text.segments import Segment, find_segment_above
 
 # A first line that needs a second one: "Rheinische Papier- und", "Raiffeisenbank"
 NAME_START = re.compile(
-    r"(?:-|&|\b(?:und|für)|gesellschaft|genossenschaft)$|^\w*(?:bank|klinikum|werke|haus)$", re.IGNORECASE
+    r"(?:-|&|\b(?:und|für)|gesellschaft|genossenschaft)$|^\w*(?:bank|klinikum|werke|haus|fabrik|zentrum)$",
+    re.IGNORECASE,
 )
 # A second line that is too general to be a whole name: "Kreisverband Eder e. V.", "Tiefbau GmbH"
 NAME_END = re.compile(

@@ -33,6 +33,15 @@ def test_subject_and_body_give_their_labelled_document_kind(subject, body, expec
     assert read_facts(body, subject=subject).document_kind == expected
 
 
+@pytest.mark.parametrize("statement", read_fixture("statements")["statement"])
+def test_statement_gives_its_labelled_facts(statement):
+    expected = statement["facts"] | dict.fromkeys(statement.get("absent", []))
+
+    facts = read_facts(statement["body"], subject=statement.get("subject", ""))
+
+    assert facts.model_dump(include=set(expected)) == expected
+
+
 @pytest.mark.parametrize("letterhead", read_fixture("letterheads")["letterhead"])
 def test_letterhead_gives_its_labelled_employer(letterhead):
     trailer = letterhead["signer"] + FOOTER_GAP + letterhead.get("footer", "")
