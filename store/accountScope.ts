@@ -18,8 +18,9 @@ type Cleanup = () => void;
  * reach the next account on the phone.
  */
 export interface AccountScope extends Environment {
-  /** Null in the inactive scope that exists while nobody is signed in. */
+  /** Like `token`, null in the inactive scope that exists while nobody is signed in. */
   role: Account['role'] | null;
+  token: string | null;
   api: Api;
   socket: EventSocket;
   /** Prefix of the account's storage keys and persisted file paths. Sign-out deletes both. */
@@ -83,6 +84,7 @@ export function createAccountScope(
   return {
     ...environment,
     role: credentials?.account.role ?? null,
+    token: sessionOptions.token,
     api,
     socket,
     directory: getAccountDirectory(credentials?.account.id ?? 'none'),

@@ -33,13 +33,13 @@ export function subscribeToCaseEvents(scope: AccountScope, store: StoreApi<CaseS
     removeCase(caseId);
   }
 
-  function clearDownloadsAfterRemoval({ casesById }: CaseState, previous: CaseState): void {
+  function clearCachesAfterRemoval({ casesById }: CaseState, previous: CaseState): void {
     const isCaseRemoved = Object.keys(previous.casesById).some((caseId) => !(caseId in casesById));
-    if (isCaseRemoved) void adapters.files.clearDownloads();
+    if (isCaseRemoved) void adapters.files.clearCaches();
   }
 
   return [
-    store.subscribe(clearDownloadsAfterRemoval),
+    store.subscribe(clearCachesAfterRemoval),
     socket.subscribeToResync(reloadAllCases),
     socket.subscribe('case:updated', reloadCase),
     socket.subscribe('case:accepted', reloadCase),

@@ -10,7 +10,7 @@ function dropClientData({ accountStores }: SessionState): void {
   Object.keys(casesById).forEach((caseId) => removeCase(caseId));
   pool.getState().reset();
   firmCases.getState().reset();
-  void scope.adapters.files.clearDownloads();
+  void scope.adapters.files.clearCaches();
 }
 
 /** Deletes all client data from the phone of a lawyer who is not, or no longer, verified. */

@@ -90,6 +90,15 @@ test('sign-out succeeds while the server is unreachable', async () => {
   expect(app.device.token).toBeNull();
 });
 
+test('sign-out succeeds while the keychain is unreadable', async () => {
+  await app.signIn();
+  jest.mocked(app.adapters.tokenStore.readToken).mockRejectedValue(new Error('Keychain locked'));
+
+  await getSession().signOut();
+
+  expect(getSession().status).toBe('signedOut');
+});
+
 test("the account's locale follows the app's language", async () => {
   app.server.on('PATCH /account', ({ body }) => buildAccount(body));
   await app.signIn();

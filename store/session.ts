@@ -96,7 +96,7 @@ export function createSessionStore(environment: Environment) {
     });
     await Promise.all([
       tokenStore.clearToken(),
-      files.clearDownloads(),
+      files.clearCaches(),
       retentionMs === 0 && notifications.clearReminders(),
       scheduling?.then(() => runDataDeletions(files)),
     ]);
@@ -199,7 +199,7 @@ export function createSessionStore(environment: Environment) {
           possiblyDeletedScope = getScope();
           try {
             // The server closes the socket, which ends the session, possibly before it responds.
-            await sdk.deleteAccount({ client: createDetachedClient(await tokenStore.readToken()) });
+            await sdk.deleteAccount({ client: createDetachedClient(getScope().token) });
           } catch (error) {
             const { code, isTransient } = toApiError(error);
             if (code === 'unauthorized') await expireSession();
@@ -210,7 +210,7 @@ export function createSessionStore(environment: Environment) {
         },
 
         async signOut() {
-          const token = await tokenStore.readToken();
+          const { token } = getScope();
           const ending = endSession();
           void revokeToken(token).catch(ignoreApiError);
           await ending;

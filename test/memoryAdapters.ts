@@ -37,7 +37,7 @@ export function createMemoryAdapters() {
       saveDownload: jest.fn(async (fileName) => `file:///cache/${fileName}`),
       deleteDownload: jest.fn(async () => {}),
       deleteAllDownloads: jest.fn(async () => {}),
-      clearDownloads: jest.fn(async () => {}),
+      clearCaches: jest.fn(async () => {}),
     },
     sharing: { shareFile: jest.fn(async () => {}), viewFile: jest.fn(async () => {}) },
     notifications: {

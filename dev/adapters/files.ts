@@ -61,5 +61,5 @@ export const files: FileStore = {
 
   deleteDownload: async (uri) => URL.revokeObjectURL(uri),
   deleteAllDownloads,
-  clearDownloads: deleteAllDownloads,
+  clearCaches: deleteAllDownloads,
 };

@@ -47,7 +47,7 @@ export interface FileStore {
   /** Deletes all downloads, such as those that a killed app left behind. */
   deleteAllDownloads(): Promise<void>;
   /** Deletes downloads, cached images and the copies left by the camera and the pickers. */
-  clearDownloads(): Promise<void>;
+  clearCaches(): Promise<void>;
 }
 
 export interface Sharing {

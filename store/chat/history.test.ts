@@ -104,7 +104,7 @@ test('deleting the case removes its messages, typed text, documents and download
 
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedEntries)).not.toContain('case-1');
-  expect(app.adapters.files.clearDownloads).toHaveBeenCalled();
+  expect(app.adapters.files.clearCaches).toHaveBeenCalled();
 });
 
 test('a response that arrives after the deletion is dropped', async () => {

@@ -144,7 +144,7 @@ export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>
         const { values, mayExistOnServer } = getDraft(draftId);
         if (values && mayExistOnServer) await deleteUnanalysedCase(draftId);
         await get().removeDraft(draftId);
-        await files.clearDownloads();
+        await files.clearCaches();
       },
 
       async updateDraft(draftId, changes) {

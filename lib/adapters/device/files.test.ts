@@ -99,7 +99,7 @@ test('clearing downloads also removes picker copies and cached images', async ()
   createCacheFile('downloads/1/export.zip');
   const pickedFile = createCacheFile('ImagePicker/letter.jpg');
 
-  await files.clearDownloads();
+  await files.clearCaches();
 
   expect(new Directory(Paths.cache, 'downloads').exists).toBe(false);
   expect(pickedFile.exists).toBe(false);

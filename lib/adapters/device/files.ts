@@ -87,7 +87,7 @@ export const files: FileStore = {
     deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY));
   },
 
-  async clearDownloads() {
+  async clearCaches() {
     for (const name of TEMPORARY_DIRECTORIES) deleteIfPresent(new Directory(Paths.cache, name));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
