@@ -1,14 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import type { CaseView } from '@/api/generated';
-
-import { holdRequests, stubResponse } from '../support/requests';
 import { test } from './support/test';
-import { createAnalysedCase } from '../support/cases';
+import { DISMISSAL_PATH } from '../support/cases';
 import { createPdf, pickFile } from '../support/files';
 import { openPath } from '../support/navigation';
+import { holdRequests } from '../support/requests';
 import { chooseAnswer } from '../support/scan';
-import { startInstant } from '../support/settings';
 import { authenticateUser, openAppAs, signIn } from '../support/signIn';
 
 test('camera, pages and details', async ({ page, context, app, t }) => {
@@ -68,46 +63,33 @@ test('camera, pages and details', async ({ page, context, app, t }) => {
   await app.press(t('common.cancel'));
   await openPath(page, '/home');
   await app.capture('draft-on-home', t('drafts.refused.action'));
+  await app.press(new RegExp(t('drafts.refused.status')));
+  await app.capture('pages-refused', t('scan.pages.refused'));
+  await app.press(t('common.back'));
   await app.press(t('settings.title'));
   await app.press(t('settings.signOut.action'));
   await app.capture('draft-sign-out', t('settings.signOut.title'));
 });
 
-test('unfinished analyses', async ({ page, app, t }) => {
-  const user = await authenticateUser();
-  const analysedCase = await createAnalysedCase(user);
-  await openAppAs(page, user);
-  await app.waitForText(t('home.action.analysed'));
+test('a full letter and late dates', async ({ page, app, t }) => {
+  await signIn(page);
+  await app.press(t('home.pickFile'));
+  await pickFile(page, new RegExp(t('scan.chooseFromGallery')), DISMISSAL_PATH);
+  await app.capture('pages-single', t('scan.page', { pageNumber: 1 }));
+  const longPdf = createPdf(
+    'Kündigungsschreiben_Nordlicht_Logistik_GmbH_Personalabteilung_2025.pdf',
+  );
+  for (let pageNumber = 2; pageNumber <= 6; pageNumber++) await pickFile(page, /PDF$/, longPdf);
+  await app.capture('pages-full', t('scan.pages.limitReached'));
 
-  async function openChangedCase(changes: Partial<CaseView>): Promise<void> {
-    const caseView = { ...analysedCase, id: randomUUID(), analysis: null, ...changes };
-    const fileUrl = `**/cases/${caseView.id}/pages/**`;
-    await page.route(fileUrl, (route) =>
-      route.continue({ url: route.request().url().replace(caseView.id, analysedCase.id) }),
-    );
-    await stubResponse(page, `/cases/${caseView.id}`, () => caseView);
-    await openPath(page, `/cases/${caseView.id}`);
-  }
-
-  await openChangedCase({
-    status: 'analysing',
-    analysisStage: 'reading',
-    analysisRequestedAt: startInstant,
-  });
-  await app.capture('analysing', t('analysing.reading'));
-  await page.clock.fastForward('02:00');
-  await app.capture('analysis-delayed', t('analysing.delayed.title'));
-
-  const pages = analysedCase.pages.map((casePage) => ({
-    ...casePage,
-    problem: 'blurred' as const,
-  }));
-  await openChangedCase({ status: 'analysis_failed', pages });
-  await app.capture('analysis-unreadable', t('analysing.unreadable.title'));
-  await openChangedCase({ status: 'analysis_failed' });
-  await app.capture('analysis-failed', t('analysing.failed.title'));
-  await openChangedCase({ status: 'draft' });
-  await app.capture('upload-unfinished', t('analysing.unfinished.message'));
+  await app.press(t('common.continue'));
+  await app.fill(t('details.labels.receivedDate'), '17.02.2025');
+  await app.capture('received-date-last-day', t('deadline.lastDay'));
+  await app.fill(t('details.labels.receivedDate'), '03.02.2025');
+  await app.capture('received-date-passed', t('deadline.lateAdmission'));
+  await app.fill(t('details.labels.receivedDate'), '11.03.2025');
+  await app.press(t('common.continue'));
+  await app.capture('received-date-future', t('errors.date_in_future'));
 });
 
 test.describe('without the camera permission', () => {

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 
 import { dataDirectory } from './settings';
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   body: string;
