@@ -1,17 +1,17 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ConsentFields } from '@/components/onboarding/ConsentFields';
 import { OnboardingPicture } from '@/components/onboarding/OnboardingPicture';
+import { SettingsButton } from '@/components/shell/SettingsButton';
 import {
   Button,
   ErrorNotice,
+  Header,
   Heading,
   ScreenBody,
   ScreenFrame,
-  spacing,
   StepProgress,
   Text,
   useAndroidBack,
@@ -40,6 +40,16 @@ export default function OnboardingScreen() {
     if (consents.terms && consents.disclaimer) void acceptance.run();
   }
 
+  const header = (
+    <Header
+      title={t('onboarding.title')}
+      leading={index > 0 ? 'back' : 'none'}
+      onLeadingPress={showPreviousCard}
+      action={<SettingsButton />}
+    >
+      <StepProgress step={index + 1} stepCount={TOPICS.length} />
+    </Header>
+  );
   const footer = (
     <>
       {isLastCard && <ErrorNotice error={acceptance.error} />}
@@ -48,19 +58,11 @@ export default function OnboardingScreen() {
         isLoading={acceptance.isPending}
         onPress={isLastCard ? submitConsents : () => setIndex(index + 1)}
       />
-      <Button
-        label={t(index > 0 ? 'common.back' : 'settings.title')}
-        variant="text"
-        onPress={index > 0 ? showPreviousCard : () => router.push('/settings')}
-      />
     </>
   );
 
   return (
-    <ScreenFrame>
-      <View style={styles.progress}>
-        <StepProgress step={index + 1} stepCount={TOPICS.length} />
-      </View>
+    <ScreenFrame header={header}>
       {/* The key starts each card at the top of its scroll view. */}
       <ScreenBody key={topic} footer={footer}>
         {!(isLastCard && isShortScreen) && <OnboardingPicture topic={topic} />}
@@ -75,11 +77,3 @@ export default function OnboardingScreen() {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: {
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.md,
-  },
-});

@@ -12,6 +12,7 @@ import {
   Screen,
   spacing,
   Text,
+  useIsLargeText,
   useIsShortScreen,
 } from '@/components/ui';
 import { countDaysLeft } from '@/lib/deadline';
@@ -40,9 +41,16 @@ export function AnalysisProgress(props: AnalysisProgressProps) {
   return (
     <Screen header={<Header leading="close" />}>
       {!isShortScreen && <AnalysisIllustration />}
-      <Heading variant="title" align="center">
-        {t('analysing.title')}
-      </Heading>
+      <View style={styles.titles}>
+        <Heading variant="title" align="center">
+          {t('analysing.title')}
+        </Heading>
+        {!isUploading && isOnline && (
+          <Text color="textMuted" align="center">
+            {t('analysing.duration')}
+          </Text>
+        )}
+      </View>
       <View aria-live="polite">
         <ListGroup>
           {isUploading ? (
@@ -75,6 +83,7 @@ function DeadlineLine({ deadlineDate }: { deadlineDate: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useTodayStore((state) => state.today);
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const date = formatDate(deadlineDate, language, 'longWithWeekday');
   return (
     <View>
@@ -82,10 +91,13 @@ function DeadlineLine({ deadlineDate }: { deadlineDate: string }) {
         {t('analysing.deadlineKnown')}
       </Text>
       <Text variant="label" align="center">
-        {`${date} · ${formatDaysLeft(t, countDaysLeft(deadlineDate, today))}`}
+        {date + separator + formatDaysLeft(t, countDaysLeft(deadlineDate, today))}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ uploadRow: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xs },
+  uploadRow: { paddingBottom: spacing.md },
+});

@@ -1,16 +1,13 @@
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import CodeScreen from '@/app/(auth)/code';
 import WelcomeScreen from '@/app/(auth)/welcome';
 import { FakeFailure } from '@/test/fakeServer';
 import { buildAccount } from '@/test/fixtures';
 import { startTestApp } from '@/test/testApp';
+import { pressButton, typeText } from '@/test/userActions';
 
 const EMAIL = 'anna@example.com';
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function openWelcome() {
   const app = await startTestApp();
@@ -22,8 +19,8 @@ async function openWelcome() {
 async function openCodeEntry() {
   const app = await openWelcome();
   app.server.on('POST /auth/code', () => '');
-  typeText('E-mail address', EMAIL);
-  pressButton('Send code');
+  await typeText('E-mail address', EMAIL);
+  await pressButton('Send code');
   await screen.findByLabelText('Six-digit code');
   return app;
 }
@@ -37,7 +34,7 @@ describe('Welcome', () => {
   test('switches to the other language', async () => {
     await openWelcome();
 
-    pressButton('Deutsch');
+    await pressButton('Deutsch');
 
     expect(await screen.findByText('Gekündigt? Sie haben drei Wochen.')).toBeVisible();
   });
@@ -45,8 +42,8 @@ describe('Welcome', () => {
   test('requests no code for an incomplete address', async () => {
     const { server } = await openWelcome();
 
-    typeText('E-mail address', 'anna@example');
-    pressButton('Send code');
+    await typeText('E-mail address', 'anna@example');
+    await pressButton('Send code');
 
     expect(await screen.findByText('Please enter a complete e-mail address.')).toBeVisible();
     expect(server.requests).toEqual([]);
@@ -56,10 +53,10 @@ describe('Welcome', () => {
     const { server } = await openWelcome();
     server.on('POST /auth/code', () => '');
 
-    typeText('E-mail address', ` ${EMAIL} `);
-    pressButton('I have a law firm code');
-    typeText('Law firm code', 'ABCD-2345');
-    pressButton('Send code');
+    await typeText('E-mail address', ` ${EMAIL} `);
+    await pressButton('I have a law firm code');
+    await typeText('Law firm code', 'ABCD-2345');
+    await pressButton('Send code');
 
     await screen.findByLabelText('Six-digit code');
     expect(server.requests[0]?.body).toMatchObject({ email: EMAIL, inviteCode: 'ABCD-2345' });
@@ -69,11 +66,11 @@ describe('Welcome', () => {
     const { server } = await openWelcome();
     server.on('POST /auth/code', () => '');
 
-    typeText('E-mail address', EMAIL);
-    pressButton('I have a law firm code');
-    typeText('Law firm code', 'ABCD-2345');
-    pressButton('Sign in without a law firm code');
-    pressButton('Send code');
+    await typeText('E-mail address', EMAIL);
+    await pressButton('I have a law firm code');
+    await typeText('Law firm code', 'ABCD-2345');
+    await pressButton('Sign in without a law firm code');
+    await pressButton('Send code');
 
     await screen.findByLabelText('Six-digit code');
     expect(server.requests[0]?.body).not.toHaveProperty('inviteCode');
@@ -85,22 +82,22 @@ describe('Welcome', () => {
     const body = { code: 'invalid_input', fieldErrors };
     server.on('POST /auth/code', () => new FakeFailure(422, body));
 
-    typeText('E-mail address', EMAIL);
-    pressButton('I have a law firm code');
-    typeText('Law firm code', 'ABCD-2345');
-    pressButton('Send code');
+    await typeText('E-mail address', EMAIL);
+    await pressButton('I have a law firm code');
+    await typeText('Law firm code', 'ABCD-2345');
+    await pressButton('Send code');
 
     expect(await screen.findByText(/law firm code is invalid/)).toBeVisible();
   });
 
   test('offers a retry when the server is unreachable', async () => {
     const { server } = await openWelcome();
-    typeText('E-mail address', EMAIL);
-    pressButton('Send code');
+    await typeText('E-mail address', EMAIL);
+    await pressButton('Send code');
     await screen.findByText(/Can’t reach the server/);
 
     server.on('POST /auth/code', () => '');
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
   });
@@ -111,7 +108,7 @@ describe('code entry', () => {
     const { server, stores } = await openCodeEntry();
     server.on('POST /auth/verify', createSession);
 
-    typeText('Six-digit code', 'Code: 123 456');
+    await typeText('Six-digit code', 'Code: 123 456');
 
     await waitFor(() => expect(stores.session.getState().status).toBe('signedIn'));
     expect(server.getRequests('POST /auth/verify')[0]?.body).toMatchObject({ code: '123456' });
@@ -120,8 +117,8 @@ describe('code entry', () => {
   test('spends no attempt on an incomplete code', async () => {
     const { server } = await openCodeEntry();
 
-    typeText('Six-digit code', '123');
-    pressButton('Sign in');
+    await typeText('Six-digit code', '123');
+    await pressButton('Sign in');
 
     expect(await screen.findByText('Please enter all six digits.')).toBeVisible();
     expect(server.getRequests('POST /auth/verify')).toEqual([]);
@@ -131,7 +128,7 @@ describe('code entry', () => {
     const { server } = await openCodeEntry();
     server.on('POST /auth/verify', () => new FakeFailure(401, { code: 'invalid_code' }));
 
-    typeText('Six-digit code', '123456');
+    await typeText('Six-digit code', '123456');
 
     expect(await screen.findByText(/The code is wrong or has expired/)).toBeVisible();
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
@@ -139,11 +136,11 @@ describe('code entry', () => {
 
   test('keeps the code for a retry when the server is unreachable', async () => {
     const { server, stores } = await openCodeEntry();
-    typeText('Six-digit code', '123456');
+    await typeText('Six-digit code', '123456');
     await screen.findByText(/Can’t reach the server/);
 
     server.on('POST /auth/verify', createSession);
-    pressButton('Try again');
+    await pressButton('Try again');
 
     await waitFor(() => expect(stores.session.getState().status).toBe('signedIn'));
   });
@@ -151,7 +148,7 @@ describe('code entry', () => {
   test('sends a new code to the same address', async () => {
     const { server } = await openCodeEntry();
 
-    pressButton('Send a new code');
+    await pressButton('Send a new code');
 
     await screen.findByText(/A new code is on its way/);
     expect(server.getRequests('POST /auth/code')[1]?.body).toMatchObject({ email: EMAIL });

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
-import { fonts, sizes, spacing, useTheme } from '@/components/ui';
+import { fonts, MAX_FONT_SCALE, sizes, spacing, useFontScale, useTheme } from '@/components/ui';
 
 const LINE_HEIGHT = 20;
-const MAX_FONT_SCALE = 2;
 
 interface MessageInputProps {
   value: string;
@@ -16,7 +15,7 @@ interface MessageInputProps {
 export function MessageInput(props: MessageInputProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
@@ -34,7 +33,7 @@ export function MessageInput(props: MessageInputProps) {
         styles.input,
         // A multiline input can keep its height when its text is cleared from code.
         !props.value && {
-          height: sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1),
+          height: sizes.touchTarget + LINE_HEIGHT * (fontScale - 1),
         },
         { color: colors.text, borderColor: isFocused ? colors.primary : colors.inputBorder },
       ]}

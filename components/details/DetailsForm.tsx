@@ -12,6 +12,7 @@ import {
   ScreenFrame,
   StepProgress,
   useAndroidBack,
+  useIsShortScreen,
 } from '@/components/ui';
 import type { AnswerValues } from '@/lib/answers';
 import type { Draft } from '@/store/drafts/draft';
@@ -35,6 +36,7 @@ interface DetailsFormProps {
 
 export function DetailsForm({ draft, initialValues, onSubmitted }: DetailsFormProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const form = useDraftForm(draft, initialValues, onSubmitted);
   const { stepIndex, firstInvalidName, showPreviousStep } = form;
   const { topic, Fields } = STEPS[stepIndex] ?? STEPS[0];
@@ -67,7 +69,9 @@ export function DetailsForm({ draft, initialValues, onSubmitted }: DetailsFormPr
   return (
     <ScreenFrame header={header}>
       <ScreenBody key={topic} footer={footer} isFooterRaised={stepIndex > 0}>
-        <Heading variant="headline">{t(`details.${topic}.title`)}</Heading>
+        <Heading variant={isShortScreen ? 'title' : 'headline'}>
+          {t(`details.${topic}.title`)}
+        </Heading>
         <Fields control={form.control} />
       </ScreenBody>
     </ScreenFrame>

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Checkbox, ListGroup, spacing, Text } from '@/components/ui';
+import { Card, Checkbox, ListGroup, spacing, Text, useFormField } from '@/components/ui';
 import { SPECIAL_PROTECTIONS } from '@/lib/answers';
 
-import { useAnswerField } from './useAnswerField';
 import type { AnswersControl } from './useAnswersForm';
 import { YesNoField } from './YesNoField';
 
 /** Special protection with its explicit consent (Art. 9 GDPR), and legal expense insurance. */
 export function ProtectionFields({ control }: { control: AnswersControl }) {
   const { t } = useTranslation();
-  const { value: selectedItems, onChange } = useAnswerField(control, 'specialProtections');
-  const consent = useAnswerField(control, 'hasSpecialProtectionConsent');
+  const { value: selectedItems, onChange } = useFormField(control, 'specialProtections');
+  const consent = useFormField(control, 'hasSpecialProtectionConsent');
 
   function setSelected(changedItem: string, isSelected: boolean) {
     const items = SPECIAL_PROTECTIONS.filter((item) =>

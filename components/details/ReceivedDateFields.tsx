@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { DeadlineBanner } from '@/components/case/DeadlineBanner';
-import { DateField, SegmentedControl, Text } from '@/components/ui';
+import { DateField, SegmentedControl, Text, useFormField } from '@/components/ui';
 import { getReceivedDateOptions } from '@/lib/answers';
 import { addCalendarDays } from '@/lib/calendarDate';
 import { formatDateInput, parseDateInput } from '@/lib/dateInput';
 import { computeFilingDeadline } from '@/lib/deadline';
 import { useTodayStore } from '@/store';
 
-import { useAnswerField } from './useAnswerField';
 import type { AnswersControl } from './useAnswersForm';
 
 type DayChoice = 'today' | 'yesterday' | 'other';
@@ -25,7 +24,7 @@ interface ReceivedDateFieldsProps {
 export function ReceivedDateFields({ control, savedReceivedDate }: ReceivedDateFieldsProps) {
   const { t } = useTranslation();
   const today = useTodayStore((state) => state.today);
-  const { value, onChange, onBlur, error } = useAnswerField(control, 'receivedDate');
+  const { value, onChange, onBlur, error } = useFormField(control, 'receivedDate');
   const inputRef = useRef<TextInput>(null);
   const [isOtherDayChosen, setIsOtherDayChosen] = useState(false);
 

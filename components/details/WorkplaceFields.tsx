@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateField, FormTextField, SegmentedControl } from '@/components/ui';
+import { FormDateField, FormTextField, SegmentedControl, useFormField } from '@/components/ui';
 import { EMPLOYER_SIZES } from '@/lib/answers';
 
-import { useAnswerField } from './useAnswerField';
 import type { AnswersControl } from './useAnswersForm';
 import { YesNoField } from './YesNoField';
 
 export function WorkplaceFields({ control }: { control: AnswersControl }) {
   const { t } = useTranslation();
-  const { ref: startRef, ...start } = useAnswerField(control, 'employmentStart');
-  const size = useAnswerField(control, 'employerSize');
+  const size = useFormField(control, 'employerSize');
 
   return (
     <>
@@ -18,19 +16,16 @@ export function WorkplaceFields({ control }: { control: AnswersControl }) {
         control={control}
         name="employerName"
         label={t('details.labels.employerName')}
-        placeholder={t('details.workplace.employerNamePlaceholder')}
+        hint={t('details.workplace.employerNameHint')}
         isOptional
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <DateField
-        ref={startRef}
+      <FormDateField
+        control={control}
+        name="employmentStart"
         label={t('details.labels.employmentStart')}
-        value={start.value}
-        onChangeText={start.onChange}
-        onBlur={start.onBlur}
         hint={t('details.workplace.startHint')}
-        error={start.error}
       />
       <SegmentedControl
         label={t('details.labels.employerSize')}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui';
+import { SegmentedControl, useFormField } from '@/components/ui';
 import { YES_NO_UNKNOWN } from '@/lib/answers';
 
-import { useAnswerField } from './useAnswerField';
 import type { AnswersControl } from './useAnswersForm';
 
 interface YesNoFieldProps {
@@ -15,7 +14,7 @@ interface YesNoFieldProps {
 
 export function YesNoField({ control, name, hint, isOptional }: YesNoFieldProps) {
   const { t } = useTranslation();
-  const { value, onChange, error } = useAnswerField(control, name);
+  const { value, onChange, error } = useFormField(control, name);
   return (
     <SegmentedControl
       label={t(`details.labels.${name}`)}

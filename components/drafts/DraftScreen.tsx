@@ -50,7 +50,7 @@ export function DraftScreen({ draft, phase }: DraftScreenProps) {
   );
 
   return (
-    <Screen header={<Header leading="close" />} footer={footer}>
+    <Screen header={<Header leading="close" />} footer={footer} isFooterRaised>
       <StatusSummary
         {...SUMMARY_ICONS[phase]}
         title={t(`drafts.${phase}.title`)}

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { type FieldPathByValue, useController } from 'react-hook-form';
+import type { FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,10 +17,10 @@ import {
   SegmentedControl,
   type SegmentOption,
   spacing,
+  useFormField,
 } from '@/components/ui';
 import type { FilingValues } from '@/lib/filingForm';
 import { formatDate } from '@/lib/format';
-import { translateError } from '@/locales/translateError';
 import { useLanguage } from '@/locales/useLanguage';
 
 import type { FilingScreenProps } from './FilingLoader';
@@ -40,13 +40,6 @@ type ChoiceProps = FieldProps<string | null> & { options: SegmentOption<string>[
 type FilingTextFieldProps = FieldProps<string> &
   Omit<ComponentProps<typeof FormTextField>, 'control' | 'name' | 'label'>;
 
-function useField<Name extends keyof FilingValues>(control: FilingControl, name: Name) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const error = fieldState.error && translateError(t, fieldState.error.message);
-  return { value: field.value, onChange: field.onChange, error };
-}
-
 function useLabel(name: keyof FilingValues): string {
   return useTranslation().t(`filing.labels.${name}`);
 }
@@ -63,12 +56,16 @@ export function OptionalDateField(
 }
 
 export function ShortChoice({ control, name, ...props }: ChoiceProps) {
-  return <SegmentedControl {...props} {...useField(control, name)} label={useLabel(name)} />;
+  const { value, onChange, error } = useFormField(control, name);
+  const label = useLabel(name);
+  return (
+    <SegmentedControl {...props} label={label} value={value} onChange={onChange} error={error} />
+  );
 }
 
 export function LongChoice({ control, name, options, hint }: ChoiceProps) {
   const label = useLabel(name);
-  const { value, onChange, error } = useField(control, name);
+  const { value, onChange, error } = useFormField(control, name);
   return (
     <View role="radiogroup" aria-label={label} style={styles.choice}>
       <FieldLabel label={label} />
@@ -89,10 +86,16 @@ export function LongChoice({ control, name, options, hint }: ChoiceProps) {
 }
 
 export function Confirmation({ control, name, hint }: FieldProps<boolean>) {
-  const { value, ...field } = useField(control, name);
+  const { value, onChange, error } = useFormField(control, name);
   return (
     <Card style={styles.confirmation}>
-      <Checkbox {...field} label={useLabel(name)} description={hint} isChecked={value} />
+      <Checkbox
+        label={useLabel(name)}
+        description={hint}
+        isChecked={value}
+        onChange={onChange}
+        error={error}
+      />
     </Card>
   );
 }

@@ -1,9 +1,8 @@
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox, FormTextField, Notice, Text } from '@/components/ui';
+import { Checkbox, FormTextField, Notice, Text, useFormField } from '@/components/ui';
 import { type HandoverValues, MAX_NOTE_LENGTH } from '@/lib/handover';
-import { translateError } from '@/locales/translateError';
 
 import { useFirmCount } from './useFirmCount';
 
@@ -67,13 +66,8 @@ export function HandoverFields({ caseId, control }: FieldProps & { caseId: strin
 
 export function ConsentField({ control }: FieldProps) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'hasConsent' });
+  const { value, onChange, error } = useFormField(control, 'hasConsent');
   return (
-    <Checkbox
-      label={t('handover.consent')}
-      isChecked={field.value}
-      onChange={field.onChange}
-      error={fieldState.error && translateError(t, fieldState.error.message)}
-    />
+    <Checkbox label={t('handover.consent')} isChecked={value} onChange={onChange} error={error} />
   );
 }

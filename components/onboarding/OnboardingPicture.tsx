@@ -9,6 +9,7 @@ import {
   radius,
   spacing,
   Text,
+  useIsLargeText,
   useIsShortScreen,
   useTheme,
 } from '@/components/ui';
@@ -21,6 +22,7 @@ export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
   const backgroundColors = {
     deadline: colors.banner,
     privacy: colors.unclearMuted,
@@ -31,22 +33,22 @@ export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
       aria-hidden
       style={[
         styles.picture,
-        { minHeight: isShortScreen ? 110 : 200, backgroundColor: backgroundColors[topic] },
+        { minHeight: isCompact ? 110 : 200, backgroundColor: backgroundColors[topic] },
       ]}
     >
       {topic === 'deadline' ? (
         <View style={styles.grid}>
-          <DayGrid daysLeft={18} size={isShortScreen ? 'banner' : 'hero'} tone="banner" />
+          <DayGrid daysLeft={18} size={isCompact ? 'banner' : 'hero'} tone="banner" />
         </View>
       ) : (
         <View style={topic === 'privacy' ? styles.rightLetter : styles.leftLetter}>
           <LetterIllustration
-            width={isShortScreen ? 130 : 190}
+            width={isCompact ? 130 : 190}
             isHighlighted={topic === 'disclaimer'}
           />
         </View>
       )}
-      {!isShortScreen && (
+      {!isCompact && (
         <Card style={[styles.caption, topic === 'privacy' && styles.leftCaption]}>
           <IconTile icon={CAPTION_ICONS[topic]} tone={topic === 'privacy' ? 'primary' : 'issue'} />
           <Text variant="label" maxFontSizeMultiplier={1.2}>

@@ -1,18 +1,16 @@
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import OnboardingScreen from '@/app/onboarding';
 import { buildAccount } from '@/test/fixtures';
 import { startTestApp } from '@/test/testApp';
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-const toggleCheckbox = (name: RegExp) => fireEvent.press(screen.getByRole('checkbox', { name }));
+import { pressButton, pressControl } from '@/test/userActions';
 
 async function openLastCard() {
   const app = await startTestApp();
   await app.signIn({ hasRequiredConsents: false });
   renderRouter({ index: OnboardingScreen }, { wrapper: app.Providers });
-  pressButton('Continue');
-  pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
   return app;
 }
 
@@ -22,7 +20,7 @@ test('the settings, with sign-out and deletion, open without any consent', async
   const routes = { index: OnboardingScreen, settings: () => null };
   const view = renderRouter(routes, { wrapper: app.Providers });
 
-  pressButton('Settings');
+  await pressButton('Settings');
 
   expect(view.getPathname()).toBe('/settings');
 });
@@ -36,7 +34,7 @@ test('both consents start unticked', async () => {
 test('goes back to the previous card', async () => {
   await openLastCard();
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Your case stays your business' })).toBeVisible();
 });
@@ -44,8 +42,8 @@ test('goes back to the previous card', async () => {
 test('one consent alone is not recorded', async () => {
   const { server } = await openLastCard();
 
-  toggleCheckbox(/terms of use/);
-  pressButton('Get started');
+  await pressControl('checkbox', /terms of use/);
+  await pressButton('Get started');
 
   expect(screen.getByText('Please confirm this to get started.')).toBeVisible();
   expect(server.getRequests('POST /account/consents')).toEqual([]);
@@ -55,9 +53,9 @@ test('both consents are recorded', async () => {
   const { server, stores } = await openLastCard();
   server.on('POST /account/consents', () => buildAccount({ hasRequiredConsents: true }));
 
-  toggleCheckbox(/terms of use/);
-  toggleCheckbox(/not legal advice/);
-  pressButton('Get started');
+  await pressControl('checkbox', /terms of use/);
+  await pressControl('checkbox', /not legal advice/);
+  await pressButton('Get started');
 
   await waitFor(() => expect(stores.session.getState().account?.hasRequiredConsents).toBe(true));
 });
@@ -65,9 +63,9 @@ test('both consents are recorded', async () => {
 test('a failed request is shown and keeps the ticks', async () => {
   await openLastCard();
 
-  toggleCheckbox(/terms of use/);
-  toggleCheckbox(/not legal advice/);
-  pressButton('Get started');
+  await pressControl('checkbox', /terms of use/);
+  await pressControl('checkbox', /not legal advice/);
+  await pressButton('Get started');
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeVisible();
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);

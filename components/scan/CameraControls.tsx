@@ -58,6 +58,7 @@ export function CameraControls(props: CameraControlsProps) {
           <Button
             label={t('scan.camera.done', { pageCount })}
             size="compact"
+            maxFontSizeMultiplier={1.2}
             isDisabled={isPending}
             onPress={onDone}
             style={styles.doneButton}

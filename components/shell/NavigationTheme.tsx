@@ -2,14 +2,14 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { useTheme } from '@/components/ui';
 
 /** Colours what shows around screens: the status bar, and the backgrounds seen in transitions. */
 export function NavigationTheme({ children }: { children: ReactNode }) {
-  const { background } = useTheme().colors;
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { colors, scheme } = useTheme();
+  const { background } = colors;
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = useMemo(
     () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),
     [baseTheme, background],

@@ -2,7 +2,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { type ColorName, radius, sizes, spacing, useTheme } from './theme';
+import { type ColorName, MAX_FONT_SCALE, radius, sizes, spacing, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText';
@@ -26,6 +26,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers, where several buttons share one label. */
   accessibilityLabel?: string;
+  /** For a button whose width cannot grow. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +40,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -63,6 +66,7 @@ export function Button({
         variant={isRegular ? 'button' : 'strong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, size === 'compact' && styles.compactLabel]}
       >
         {label}

@@ -4,7 +4,7 @@ import { FieldMessage } from './FieldMessage';
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, spacing, useTheme } from './theme';
+import { radius, spacing, typography, useFontScale, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface CheckboxProps {
@@ -21,6 +21,8 @@ interface CheckboxProps {
 export function Checkbox(props: CheckboxProps) {
   const { label, description, isChecked, onChange, role = 'checkbox', error } = props;
   const { colors } = useTheme();
+  // Keeps the box centred on the first line as that grows.
+  const boxOffset = (typography.small.lineHeight * (useFontScale() - 1)) / 2;
   const uncheckedColor = error ? colors.danger : colors.inputBorder;
   return (
     <View>
@@ -37,6 +39,7 @@ export function Checkbox(props: CheckboxProps) {
         <View
           style={[
             styles.box,
+            { marginTop: boxOffset },
             role === 'radio' && styles.circle,
             isChecked
               ? { backgroundColor: colors.primary, borderColor: colors.primary }

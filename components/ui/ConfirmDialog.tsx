@@ -44,7 +44,9 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       onRequestClose={() => !isLoading && onCancel()}
     >
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.backdrop}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <View
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        >
           <Heading variant="title">{title}</Heading>
           <Text color="textMuted">{message}</Text>
           {error ? <Notice tone="danger" message={error} /> : null}
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: 64,
   },
   dialog: {
+    borderWidth: 1,
     width: '100%',
     maxWidth: 400,
     gap: spacing.md,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -10,9 +10,7 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
   if (error) {
     return (
       <View style={styles.error}>
-        <View style={styles.icon}>
-          <Icon name="alert-circle" size={16} color="danger" />
-        </View>
+        <InlineIcon name="alert-circle" size={16} textVariant="small" color="danger" />
         <Text role="alert" variant="small" color="danger" style={styles.errorText}>
           {error}
         </Text>
@@ -29,6 +27,5 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 6 },
-  icon: { paddingTop: 2 },
   errorText: { flex: 1 },
 });

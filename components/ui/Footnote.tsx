@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 /** A centred line of small print, as under a screen's main button. */
 export function Footnote({ children, icon }: { children: string; icon?: IconName }) {
   return (
     <View style={styles.footnote}>
-      {icon && <Icon name={icon} size={13} color="textMuted" />}
+      {icon && <InlineIcon name={icon} size={13} textVariant="caption" color="textMuted" />}
       <Text
         variant="caption"
         color="textMuted"
@@ -21,6 +22,6 @@ export function Footnote({ children, icon }: { children: string; icon?: IconName
 }
 
 const styles = StyleSheet.create({
-  footnote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  footnote: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

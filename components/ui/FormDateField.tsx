@@ -1,9 +1,7 @@
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-
-import { translateError } from '@/locales/translateError';
+import type { Control, FieldValues, Path } from 'react-hook-form';
 
 import { DateField, type DateFieldProps } from './DateField';
+import { useFormField } from './useFormField';
 
 interface FormDateFieldProps<Values extends FieldValues> extends Omit<
   DateFieldProps,
@@ -15,12 +13,8 @@ interface FormDateFieldProps<Values extends FieldValues> extends Omit<
 
 /** A `DateField` bound to a form whose validation messages are error codes. */
 export function FormDateField<Values extends FieldValues>(props: FormDateFieldProps<Values>) {
-  const { t } = useTranslation();
   const { control, name, ...fieldProps } = props;
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, error } = useFormField(control, name);
   return (
     <DateField
       {...fieldProps}
@@ -28,7 +22,7 @@ export function FormDateField<Values extends FieldValues>(props: FormDateFieldPr
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && translateError(t, error.message)}
+      error={error}
     />
   );
 }

@@ -1,9 +1,7 @@
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-
-import { translateError } from '@/locales/translateError';
+import type { Control, FieldValues, Path } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
+import { useFormField } from './useFormField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
@@ -19,11 +17,7 @@ export function FormTextField<Values extends FieldValues>({
   name,
   ...props
 }: FormTextFieldProps<Values>) {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, error } = useFormField(control, name);
   return (
     <TextField
       {...props}
@@ -31,7 +25,7 @@ export function FormTextField<Values extends FieldValues>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && translateError(t, error.message)}
+      error={error}
     />
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
-import { sizes, spacing } from './theme';
+import { sizes, spacing, useIsLargeText } from './theme';
 
 interface HeaderProps {
   title?: string;
@@ -28,6 +28,7 @@ export function navigateBack(): void {
 export function Header(props: HeaderProps) {
   const { title, leading = 'back', onLeadingPress = navigateBack, action, children } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <View style={styles.bar}>
@@ -44,7 +45,7 @@ export function Header(props: HeaderProps) {
           <Heading
             variant="button"
             align="center"
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >

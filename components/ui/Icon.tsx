@@ -4,7 +4,7 @@ import { type ColorName, useTheme } from './theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { radius, spacing, tones, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -30,7 +31,12 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
   useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <InlineIcon
+        size={20}
+        textVariant="small"
+        name={icon ?? DEFAULT_ICONS[tone]}
+        color={foreground}
+      />
       <View style={styles.texts}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text role={isError ? 'alert' : undefined} variant="small">

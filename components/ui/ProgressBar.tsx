@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { clamp } from '@/lib/clamp';
+
 import { MOTION_DURATION_MS, radius, useTheme } from './theme';
 
 /** `progress` runs from 0 to 1. */
 export function ProgressBar({ progress, label }: { progress: number; label: string }) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%`, { duration: MOTION_DURATION_MS }),
   }));

@@ -4,7 +4,7 @@ import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
 import { playHaptic } from './haptics';
 import { Text } from './Text';
-import { fonts, radius, shadows, spacing, useIsLargeText, useTheme } from './theme';
+import { fonts, MAX_FONT_SCALE, radius, shadows, spacing, useIsLargeText, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 export interface SegmentOption<Value extends string> {
@@ -75,7 +75,9 @@ export function SegmentedControl<Value extends string>({
           />
         ))}
       </View>
-      <FieldMessage error={error} hint={hint} />
+      {/* The hint stays beside an error, since it says how to answer. */}
+      <FieldMessage error={error} />
+      <FieldMessage hint={hint} />
     </View>
   );
 }
@@ -115,7 +117,7 @@ function Segment({ option, isTab, minWidth, isSelected, separatorStyle, onPress 
           variant="label"
           color={isSelected || !isTab ? 'text' : 'textMuted'}
           align="center"
-          maxFontSizeMultiplier={isTab ? 1.3 : 2}
+          maxFontSizeMultiplier={isTab ? 1.3 : MAX_FONT_SCALE}
           style={[styles.label, !isSelected && styles.unselectedLabel]}
         >
           {label}

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, fonts, typography, useTheme } from './theme';
+import { type ColorName, fonts, MAX_FONT_SCALE, typography, useTheme } from './theme';
 
 export type TextVariant = keyof typeof typography;
 
@@ -23,7 +23,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       android_hyphenationFrequency="normal"
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}

@@ -8,7 +8,7 @@ import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
 import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
-import { fonts, radius, sizes, spacing, useTheme } from './theme';
+import { fonts, MAX_FONT_SCALE, radius, sizes, spacing, useTheme } from './theme';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -57,7 +57,7 @@ export function TextField({
           <Input
             aria-label={label}
             accessibilityHint={error ?? hint}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             keyboardAppearance={scheme}
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}

@@ -42,7 +42,7 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const darkColors: Colors = {
   ...lightColors,
@@ -74,8 +74,8 @@ export const themes = {
   dark: { scheme: 'dark', colors: darkColors },
 } as const;
 
-export type ColorScheme = keyof typeof themes;
-export type Theme = (typeof themes)[ColorScheme];
+type ColorScheme = keyof typeof themes;
+type Theme = (typeof themes)[ColorScheme];
 
 /** The colour pairs of badges, icon tiles and notices. */
 export const tones = {
@@ -149,9 +149,16 @@ export function useTheme(): Theme {
   return themes[use(ColorSchemeContext) ?? systemScheme];
 }
 
+export const MAX_FONT_SCALE = 2;
+
+/** The factor by which the system's text size scales body text. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 /** Whether the system's text size is so large that rows should stack their content. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= 1.4;
+  return useFontScale() >= 1.4;
 }
 
 /** Whether the screen is so low that decoration would push the essentials out of view. */

@@ -1,5 +1,6 @@
 export const analysing = {
   title: 'Wir prüfen Ihr Schreiben',
+  duration: 'Das dauert meist keine Minute.',
   uploading: 'Wird hochgeladen',
   uploaded_one: '{{count}} Seite hochgeladen',
   uploaded_other: '{{count}} Seiten hochgeladen',

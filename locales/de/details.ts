@@ -1,3 +1,4 @@
+// iOS does not hyphenate, so words wider than a line of large text have a soft hyphen (U+00AD).
 export const details = {
   title: 'Angaben',
   submit: 'Schreiben prüfen',
@@ -13,7 +14,7 @@ export const details = {
     age: 'Alter',
     specialProtections: 'Besonderer Schutz',
     hasSpecialProtectionConsent: 'Einwilligung',
-    hasLegalInsurance: 'Rechtsschutzversicherung',
+    hasLegalInsurance: 'Rechtsschutz\u00ADversicherung',
   },
   received: {
     title: 'Wann haben Sie das Schreiben erhalten?',
@@ -25,7 +26,7 @@ export const details = {
   },
   workplace: {
     title: 'Ihr Arbeitsplatz',
-    employerNamePlaceholder: 'Sonst aus dem Schreiben',
+    employerNameHint: 'Sonst lesen wir den Namen aus dem Schreiben.',
     startHint:
       'Eine Ausbildung direkt davor und die Zeit vor einem Betriebsübergang zählen mit. Ohne Datum bleibt die Kündigungsfrist ungeprüft.',
     sizeHint:
@@ -51,13 +52,13 @@ export const details = {
     parental_leave: { label: 'Elternzeit', description: 'Laufend oder kurz vor Beginn beantragt' },
     care_leave: { label: 'Pflegezeit', description: 'Laufend oder kurz vor Beginn angekündigt' },
     severe_disability: {
-      label: 'Schwerbehinderung',
+      label: 'Schwer\u00ADbehinderung',
       description: 'Grad ab 50 oder gleichgestellt',
     },
     works_council_member: {
       label: 'Im Betriebsrat',
       description: 'Auch 1 Jahr nach dem Amt oder 6 Monate nach einer Kandidatur',
     },
-    apprentice: { label: 'In Ausbildung', description: 'Mit einem Berufsausbildungsvertrag' },
+    apprentice: { label: 'In Ausbildung', description: 'Mit einem Vertrag zur Berufsausbildung' },
   },
 };

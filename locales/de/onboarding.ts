@@ -1,4 +1,5 @@
 export const onboarding = {
+  title: 'Gut zu wissen',
   deadline: {
     title: 'Für eine Klage bleiben drei Wochen',
     message:

@@ -2,6 +2,7 @@ import type * as de from '../de';
 
 export const analysing: typeof de.analysing = {
   title: 'We’re checking your letter',
+  duration: 'This usually takes less than a minute.',
   uploading: 'Uploading',
   uploaded_one: '{{count}} page uploaded',
   uploaded_other: '{{count}} pages uploaded',

@@ -27,7 +27,7 @@ export const details: typeof de.details = {
   },
   workplace: {
     title: 'Your workplace',
-    employerNamePlaceholder: 'Or taken from the letter',
+    employerNameHint: 'If left empty, we read the name from the letter.',
     startHint:
       'Include an apprenticeship directly before, and time before a business transfer. Without a date we can’t check the notice period.',
     sizeHint:

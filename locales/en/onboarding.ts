@@ -1,6 +1,7 @@
 import type * as de from '../de';
 
 export const onboarding: typeof de.onboarding = {
+  title: 'Good to know',
   deadline: {
     title: 'You have three weeks to file a claim',
     message:

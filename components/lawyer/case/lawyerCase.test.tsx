@@ -118,7 +118,7 @@ test('a deletion replaces the open file', async () => {
 
 test('a revocation closes the file and drops it from the phone', async () => {
   await openCase();
-  const clearDownloads = jest.spyOn(app.adapters.files, 'clearDownloads');
+  const clearCaches = jest.spyOn(app.adapters.files, 'clearCaches');
   const firm = buildFirm({ verificationStatus: 'revoked' });
   app.server.on('GET /account', () => buildAccount({ role: 'lawyer', firm }));
 
@@ -126,5 +126,5 @@ test('a revocation closes the file and drops it from the phone', async () => {
 
   expect(screen.getByText('Access revoked')).toBeVisible();
   expect(app.getAccountStores().cases.getState().casesById).toEqual({});
-  expect(clearDownloads).toHaveBeenCalled();
+  expect(clearCaches).toHaveBeenCalled();
 });
