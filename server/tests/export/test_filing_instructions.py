@@ -27,11 +27,11 @@ def test_catalog_has_a_text_for_every_code(catalog):
     [("de", "Vorlage und keine Rechtsberatung"), ("en", "template and not legal advice")],
 )
 def test_every_document_is_called_a_template(kind, locale, expected):
-    assert expected in build_instructions(kind, ANSWERS, None, locale=locale, today=LAST_DAY).notice
+    assert expected in build_instructions(kind, ANSWERS, None, locale=locale, filing_date=LAST_DAY).notice
 
 
 def test_claim_instructions_explain_filing():
-    instructions = build_instructions("claim", ANSWERS, None, locale="en", today=LAST_DAY)
+    instructions = build_instructions("claim", ANSWERS, None, locale="en", filing_date=LAST_DAY)
 
     assert {
         "Print three copies and sign them",
@@ -42,12 +42,12 @@ def test_claim_instructions_explain_filing():
 
 
 def test_last_day_has_no_late_admission_warning():
-    assert build_instructions("claim", ANSWERS, None, locale="en", today=LAST_DAY).warnings == []
+    assert build_instructions("claim", ANSWERS, None, locale="en", filing_date=LAST_DAY).warnings == []
 
 
 @pytest.mark.parametrize(("locale", "expected"), [("de", "am 29. Juli 2027"), ("en", "by 29 July 2027")])
 def test_passed_deadline_names_the_limit_of_late_admission(locale, expected):
-    instructions = build_instructions("claim", ANSWERS, None, locale=locale, today=date(2027, 1, 30))
+    instructions = build_instructions("claim", ANSWERS, None, locale=locale, filing_date=date(2027, 1, 30))
 
     assert expected in instructions.warnings[0].text
 
@@ -65,6 +65,6 @@ def test_passed_deadline_names_the_limit_of_late_admission(locale, expected):
 def test_claim_warns_of_the_risk_in_the_case(special_protections, facts, expected_title):
     answers = ANSWERS.model_copy(update={"special_protections": special_protections})
 
-    instructions = build_instructions("claim", answers, facts, locale="en", today=LAST_DAY)
+    instructions = build_instructions("claim", answers, facts, locale="en", filing_date=LAST_DAY)
 
     assert [warning.title for warning in instructions.warnings] == [expected_title]

@@ -35,6 +35,16 @@ def test_claim_is_available_in_every_state(scenario, employee, state):
     assert get_overview(employee, case_id).json()["documents"][-1]["kind"] == "claim"
 
 
+@pytest.mark.parametrize(("filed_date", "expected_count"), [("2025-01-31", 0), ("2025-02-01", 1)])
+def test_only_a_late_claim_is_warned_of_the_passed_deadline(scenario, employee, filed_date, expected_count):
+    case_id = scenario.create_draft_case(employee, receivedDate="2025-01-10")
+    employee.put(f"/cases/{case_id}/claim-filing", json={"filedDate": filed_date}).raise_for_status()
+
+    claim = get_overview(employee, case_id).json()["documents"][-1]
+
+    assert len(claim["warnings"]) == expected_count
+
+
 def test_instructions_follow_the_request_language(scenario, employee):
     case_id = scenario.create_draft_case(employee)
 

@@ -48,7 +48,9 @@ def build_filing_overview(session: Session, case_id: UUID, today: date, locale: 
     )
     return FilingOverview(
         documents=[
-            build_instructions(kind, answers, facts, locale=locale, today=today)
+            build_instructions(
+                kind, answers, facts, locale=locale, filing_date=case.claim_filed_date or today
+            )
             for kind in list_filing_kinds(answers, facts)
         ],
         defaults=defaults.model_copy(update={"employer_name": case.employer_name or defaults.employer_name}),

@@ -38,13 +38,16 @@ _STEP_CODES: dict[FilingKind, tuple[StepCode, ...]] = {
 
 
 def build_instructions(
-    kind: FilingKind, answers: Answers, facts: LetterFacts | None, *, locale: Locale, today: date
+    kind: FilingKind, answers: Answers, facts: LetterFacts | None, *, locale: Locale, filing_date: date
 ) -> FilingInstructions:
+    """filing_date is the day on which the claim reached the court, or today if it has not."""
     catalog = _CATALOGS[locale]
     known_facts = facts or LetterFacts()
     deadline_date = compute_letter_deadline(answers, known_facts)
     late_admission_limit = format_long_date(compute_late_admission_limit(deadline_date), locale)
-    warning_codes = _list_warning_codes(kind, answers, known_facts, is_deadline_passed=today > deadline_date)
+    warning_codes = _list_warning_codes(
+        kind, answers, known_facts, is_deadline_passed=filing_date > deadline_date
+    )
     title, summary = catalog.documents[kind]
     return FilingInstructions(
         kind=kind,
