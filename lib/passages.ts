@@ -10,7 +10,9 @@ type Quadrilateral = Corner[];
 const MAX_HEIGHT_SHARE = 0.86;
 /** The share of a page's width that its text takes at most. */
 const MAX_TEXT_WIDTH = 0.86;
-/** The space that stays beside the outermost text, in line heights. */
+/** The height of a line on the screen, in points, whatever the camera's distance was. */
+const READABLE_LINE_HEIGHT = 16;
+/** The space that stays beside a passage and the outermost text, in line heights. */
 const TEXT_MARGIN = 1;
 
 interface MarkedPage extends Size {
@@ -23,8 +25,6 @@ interface PassageView {
   viewport: Size;
   /** The space around the page at scale 1. */
   margin: number;
-  /** The length of text to show, in line heights, so that it is as large in a photo from any distance. */
-  contextLength: number;
 }
 
 function getExtent(values: number[]) {
@@ -32,8 +32,8 @@ function getExtent(values: number[]) {
   return { centre: (minimum + maximum) / 2, length: maximum - minimum };
 }
 
-/** Returns the median height in pixels, which ignores the signature and the letterhead. */
-function measureLineHeight({ allPassages, width, height }: MarkedPage): number {
+/** Returns the passages' median height in pixels, which ignores the signature and the letterhead. */
+export function measureLineHeight({ allPassages, width, height }: MarkedPage): number {
   const heights = allPassages
     .map(([topLeft = [0, 0], , , bottomLeft = topLeft]) =>
       Math.hypot((topLeft[0] - bottomLeft[0]) * width, (topLeft[1] - bottomLeft[1]) * height),
@@ -43,22 +43,27 @@ function measureLineHeight({ allPassages, width, height }: MarkedPage): number {
 }
 
 /** Returns the positions of `passages` along the lines, and the ends of the context around them. */
-function listLinePositions(passages: Quadrilateral[], page: MarkedPage, contextLength: number) {
+function listLinePositions(passages: Quadrilateral[], page: MarkedPage, viewportWidth: number) {
   const axis = page.rotation % 180 === 0 ? 0 : 1;
   const listPositions = (items: Quadrilateral[]) => items.flat().map((corner) => corner[axis]);
   const lineHeight = measureLineHeight(page) / rotateSize(page, page.rotation).width;
-  const contextWidth = Math.min(MAX_TEXT_WIDTH, contextLength * lineHeight);
+  const contextWidth = Math.min(
+    MAX_TEXT_WIDTH,
+    (viewportWidth / READABLE_LINE_HEIGHT) * lineHeight,
+  );
+  const margin = TEXT_MARGIN * lineHeight;
   const positions = listPositions(passages);
 
   // The context follows the passages, but stays on the text.
   const text = getExtent(listPositions(page.allPassages));
-  const maxOffset = Math.max(0, (text.length - contextWidth) / 2 + TEXT_MARGIN * lineHeight);
+  const maxOffset = Math.max(0, (text.length - contextWidth) / 2 + margin);
   const centre = clamp(
     getExtent(positions).centre,
     text.centre - maxOffset,
     text.centre + maxOffset,
   );
-  return [...positions, centre - contextWidth / 2, centre + contextWidth / 2];
+  const paddedPositions = positions.flatMap((position) => [position - margin, position + margin]);
+  return [...paddedPositions, centre - contextWidth / 2, centre + contextWidth / 2];
 }
 
 /**
@@ -68,10 +73,10 @@ function listLinePositions(passages: Quadrilateral[], page: MarkedPage, contextL
 export function computePassageFocus(
   passages: Quadrilateral[],
   page: MarkedPage,
-  { viewport, margin, contextLength }: PassageView,
+  { viewport, margin }: PassageView,
 ): Point & { scale: number } {
   const isSideways = page.rotation % 180 !== 0;
-  const linePositions = listLinePositions(passages, page, contextLength);
+  const linePositions = listLinePositions(passages, page, viewport.width);
   const horizontal = getExtent(isSideways ? passages.flat().map(([x]) => x) : linePositions);
   const vertical = getExtent(isSideways ? linePositions : passages.flat().map(([, y]) => y));
   const area = rotateSize({ width: horizontal.length, height: vertical.length }, page.rotation);

@@ -7,9 +7,6 @@ import { IconTile, radius, spacing, Touchable, useTheme } from '@/components/ui'
 
 import { PassageViewer } from './PassageViewer';
 
-/** In line heights. */
-const CLOSE_UP_LENGTH = 24;
-
 interface PassagePreviewProps {
   caseView: CaseView;
   /** As in `openEvidence`. */
@@ -30,12 +27,7 @@ export function PassagePreview({ caseView, subject, evidence }: PassagePreviewPr
       style={[styles.preview, { backgroundColor: colors.surfaceMuted, borderColor: colors.border }]}
     >
       <View aria-hidden style={styles.page}>
-        <PassageViewer
-          caseView={caseView}
-          page={page}
-          evidence={evidence}
-          contextLength={CLOSE_UP_LENGTH}
-        />
+        <PassageViewer caseView={caseView} page={page} evidence={evidence} />
       </View>
       <View style={styles.icon}>
         <IconTile icon="maximize-2" />

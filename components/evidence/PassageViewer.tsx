@@ -7,32 +7,23 @@ import { getPagePath } from '@/api/filePaths';
 import type { CasePage, CaseView, Evidence } from '@/api/generated';
 import { IMAGE_MARGIN, ZoomableImage } from '@/components/documents/ZoomableImage';
 import { useTheme } from '@/components/ui';
-import { computePassageFocus, padQuadrilateral } from '@/lib/passages';
+import { computePassageFocus, measureLineHeight, padQuadrilateral } from '@/lib/passages';
 import type { Size } from '@/lib/zoom';
 
-/** The length of a letter's whole line, in line heights. */
-const LINE_LENGTH = 36;
 const HIGHLIGHT_OPACITY = 0.3;
-// Fractions of the page's longer side.
-const HIGHLIGHT_PADDING = 0.003;
-const HIGHLIGHT_BORDER_WIDTH = 0.0018;
+// In line heights.
+const HIGHLIGHT_PADDING = 0.08;
+const HIGHLIGHT_BORDER_WIDTH = 0.08;
 
 interface PassageViewerProps {
   caseView: CaseView;
   page: CasePage;
   /** Entries of other pages are ignored. At least one must be on `page`. */
   evidence: Evidence[];
-  /** The length of text to show, in line heights. By default whole lines are in view. */
-  contextLength?: number;
 }
 
 /** Fills its parent with the upright page, zoomed to its highlighted passages. */
-export function PassageViewer({
-  caseView,
-  page,
-  evidence,
-  contextLength = LINE_LENGTH,
-}: PassageViewerProps) {
+export function PassageViewer({ caseView, page, evidence }: PassageViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Size | null>(null);
@@ -44,11 +35,11 @@ export function PassageViewer({
     ...page,
     allPassages: listPolygons(caseView.analysis?.evidence ?? evidence),
   };
-  const longerSide = Math.max(width, height);
+  const lineHeight = measureLineHeight(markedPage);
   // Two facts can share a passage.
   const pointLists = new Set(
     polygons.map((corners) =>
-      padQuadrilateral(corners, page, HIGHLIGHT_PADDING * longerSide)
+      padQuadrilateral(corners, page, HIGHLIGHT_PADDING * lineHeight)
         .map(({ x, y }) => `${x},${y}`)
         .join(' '),
     ),
@@ -68,11 +59,7 @@ export function PassageViewer({
         rotation={page.rotation}
         focus={
           viewport
-            ? computePassageFocus(polygons, markedPage, {
-                viewport,
-                margin: IMAGE_MARGIN,
-                contextLength,
-              })
+            ? computePassageFocus(polygons, markedPage, { viewport, margin: IMAGE_MARGIN })
             : undefined
         }
       >
@@ -81,7 +68,7 @@ export function PassageViewer({
             fillOpacity={HIGHLIGHT_OPACITY}
             fill={colors.accent}
             stroke={colors.highlightBorder}
-            strokeWidth={HIGHLIGHT_BORDER_WIDTH * longerSide}
+            strokeWidth={HIGHLIGHT_BORDER_WIDTH * lineHeight}
             strokeLinejoin="round"
           >
             {[...pointLists].map((points) => (
