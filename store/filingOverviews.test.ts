@@ -44,3 +44,12 @@ test('an expired session deletes the overview', async () => {
 
   expect(getOverview()).toBeUndefined();
 });
+
+test('an overview that arrives after its case was deleted is not kept', async () => {
+  const loading = getState().loadOverview('case-1');
+  app.getAccountStores().cases.getState().removeCase('case-1');
+
+  await loading;
+
+  expect(getOverview()).toBeUndefined();
+});

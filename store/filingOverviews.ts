@@ -25,6 +25,8 @@ export function createFilingOverviewStore(scope: AccountScope, cases: StoreApi<C
 
       async loadOverview(caseId) {
         const { data } = await getFilingOverview({ client, path: { case_id: caseId } });
+        // The case can be deleted while the request runs.
+        if (!(caseId in cases.getState().casesById)) return;
         void set({ overviewsByCaseId: { ...get().overviewsByCaseId, [caseId]: data } });
       },
     }),
