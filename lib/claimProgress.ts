@@ -9,7 +9,14 @@ export interface ClaimProgress extends CaseProgress {
   handover: (CaseProgress['handover'] & { isSelfFilingUrged: boolean }) | null;
 }
 
-export type SelfFilingReason = 'passed' | 'fewDaysLeft' | 'noFirm';
+export type SelfFilingReason = 'passed' | 'lastDay' | 'fewDaysLeft' | 'noFirm';
+
+const REASONS_BY_STATUS = {
+  open: null,
+  urgent: 'fewDaysLeft',
+  last_day: 'lastDay',
+  passed: 'passed',
+} as const;
 
 /** Whether the case is open and no firm holds it, which includes a case closed with `no_mandate`. */
 export function isOwnerResponsible(progress: ClaimProgress): boolean {
@@ -21,9 +28,7 @@ export function getDeadlineFilingReason(
   deadlineDate: string,
   today: string,
 ): SelfFilingReason | null {
-  const deadlineStatus = getDeadlineStatus(countDaysLeft(deadlineDate, today));
-  if (deadlineStatus === 'open') return null;
-  return deadlineStatus === 'passed' ? 'passed' : 'fewDaysLeft';
+  return REASONS_BY_STATUS[getDeadlineStatus(countDaysLeft(deadlineDate, today))];
 }
 
 /** Returns why the owner should file the claim alone now, or null if nothing presses. */

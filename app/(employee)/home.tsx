@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { CaseSkeleton } from '@/components/case/CaseSkeleton';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { FinishedCaseList } from '@/components/home/FinishedCaseList';
@@ -7,12 +9,20 @@ import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { DraftSteps } from '@/components/steps/DraftSteps';
 import { NextSteps } from '@/components/steps/NextSteps';
-import { ErrorNotice, ErrorState, LogoHeader, Screen, useAsyncAction } from '@/components/ui';
+import {
+  ErrorNotice,
+  ErrorState,
+  LogoHeader,
+  Screen,
+  StatusView,
+  useAsyncAction,
+} from '@/components/ui';
 import { isCaseFinished, sortCasesByUrgency } from '@/lib/cases';
 import { useCaseStore, useConnectionStore, useTodayStore } from '@/store';
 import { useNewCaseDrafts } from '@/store/drafts/hooks';
 
 export default function HomeScreen() {
+  const { t } = useTranslation();
   const today = useTodayStore((state) => state.today);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const { casesById, isListLoaded, listError, loadCases } = useCaseStore((state) => state);
@@ -25,6 +35,7 @@ export default function HomeScreen() {
   const openCases = cases.filter((caseView) => !isCaseFinished(caseView));
   const [mostUrgentCase] = openCases;
   const hasContent = cases.length > 0 || drafts.length > 0;
+  const hasOpenContent = openCases.length > 0 || drafts.length > 0;
   const isEmpty = isListLoaded && !hasContent;
   const isUnloaded = !isListLoaded && !hasContent;
 
@@ -32,7 +43,7 @@ export default function HomeScreen() {
     <Screen
       header={<LogoHeader action={<SettingsButton />} />}
       footer={<ScanButtons isMainAction={isEmpty} />}
-      isFooterRaised={hasContent}
+      isFooterRaised={hasOpenContent}
       onRefresh={loadCases}
     >
       {isUnloaded && !listError && <CaseSkeleton />}
@@ -41,6 +52,9 @@ export default function HomeScreen() {
       )}
       {!isUnloaded && isOnline && <ErrorNotice error={listError} onRetry={retry.run} />}
       {isEmpty && <EmptyHome />}
+      {hasContent && !hasOpenContent && (
+        <StatusView icon="check" title={t('home.noOpenTitle')} message={t('home.noOpenMessage')} />
+      )}
       <OpenCaseList drafts={drafts} cases={openCases} />
       {mostUrgentCase && <CaseReminderPrompt caseView={mostUrgentCase} />}
       {mostUrgentCase && (

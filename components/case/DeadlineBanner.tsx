@@ -44,7 +44,7 @@ export function DeadlineBanner({ deadlineDate, isConditional, ...slots }: Deadli
       )}
       <View style={styles.countdown}>
         <Countdown daysLeft={daysLeft} status={status} />
-        <DayGrid daysLeft={daysLeft} size="banner" tone={tone} />
+        {status !== 'passed' && <DayGrid daysLeft={daysLeft} size="banner" tone={tone} />}
       </View>
       <RichText variant="small" color={mutedColor} strongColor="onBanner">
         {t(DATE_LINE_KEYS[status], { date })}
@@ -60,10 +60,17 @@ export function DeadlineBanner({ deadlineDate, isConditional, ...slots }: Deadli
 
 function Countdown({ daysLeft, status }: { daysLeft: number; status: DeadlineStatus }) {
   const { t } = useTranslation();
-  if (status === 'last_day' || status === 'passed') {
+  if (status === 'passed') {
+    return (
+      <Text variant="title" color="onBanner" style={styles.passed}>
+        {t('deadline.passed')}
+      </Text>
+    );
+  }
+  if (status === 'last_day') {
     return (
       <Text variant="title" color="onBanner" maxFontSizeMultiplier={1.2} style={styles.statusText}>
-        {t(status === 'passed' ? 'deadline.passed' : 'deadline.lastDay')}
+        {t('deadline.lastDay')}
       </Text>
     );
   }
@@ -85,6 +92,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginRight: -spacing.xs,
   },
+  passed: { flex: 1 },
   // The grid gives way on a narrow screen, so that the texts do not wrap.
   numeral: { flexShrink: 0 },
   statusText: { flexShrink: 0, maxWidth: 156 },

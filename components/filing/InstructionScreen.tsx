@@ -14,6 +14,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
+import { bindSectionSigns } from '@/lib/format';
 import { useTodayStore } from '@/store';
 
 import { ClaimFilingCard } from './ClaimFilingCard';
@@ -41,14 +42,19 @@ export function InstructionScreen({ caseView, overview, instructions }: FilingSc
   return (
     <Screen header={<Header title={t('filing.title')} />} footer={footer} isFooterRaised>
       <Heading variant="title">{title}</Heading>
-      <Text color="textMuted">{summary}</Text>
+      <Text color="textMuted">{bindSectionSigns(summary)}</Text>
       {isClaim && <CaseBanner caseView={caseView} />}
       {step && !step.isDone && (
         <Notice tone="issue" icon="clock" message={getStepDateText(t, step, today)} />
       )}
       {isHeldByFirm && <Notice tone="unclear" message={t('filing.heldByFirm')} />}
       {warnings.map((warning) => (
-        <Notice key={warning.title} tone="issue" title={warning.title} message={warning.text} />
+        <Notice
+          key={warning.title}
+          tone="issue"
+          title={warning.title}
+          message={bindSectionSigns(warning.text)}
+        />
       ))}
       {isClaim && !isHeldByFirm && <ClaimFilingCard caseView={caseView} />}
       <Section title={t('filing.instructions')}>

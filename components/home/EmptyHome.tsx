@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { CaptureIllustration, Footnote, StatusView } from '@/components/ui';
+import { CaptureIllustration, Footnote, StatusView, useIsShortScreen } from '@/components/ui';
 
 export function EmptyHome() {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <StatusView
-      illustration={<CaptureIllustration />}
+      icon="camera"
+      illustration={isShortScreen ? undefined : <CaptureIllustration />}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
     >

@@ -23,7 +23,7 @@ export function FinishedCaseList({ cases }: { cases: CaseView[] }) {
                 ? { label: t('home.unreadCount', { count: unreadCount }), tone: 'accent' }
                 : undefined
             }
-            onPress={() => openCase(id)}
+            onPress={() => openCase(id, unreadCount > 0 ? 'chat' : 'result')}
           />
         ))}
       </ListGroup>

@@ -108,6 +108,17 @@ test('a settled case is a row without a countdown', async () => {
   expect(screen.queryByTestId('deadline-banner')).toBeNull();
 });
 
+test('a settled case with unread messages opens the chat', async () => {
+  const handover = buildHandover({ outcome: 'settled' });
+  const { view } = await openHome(
+    buildAnalysedCase({ status: 'closed', handover, unreadCount: 1 }),
+  );
+
+  await pressButton(/1 new message/);
+
+  expect(view.getPathnameWithParams()).toBe('/cases/case-1?tab=chat');
+});
+
 test('a case closed without a mandate keeps its countdown', async () => {
   await openHome(
     buildAnalysedCase({ status: 'closed', handover: buildHandover({ outcome: 'no_mandate' }) }),

@@ -29,9 +29,12 @@ export function EstimateCard({ analysis, onAddSalary }: EstimateCardProps) {
     <Card testID="estimate-card">
       <View style={styles.block}>
         <View style={styles.titleRow}>
-          <Text variant="small" color="textMuted">
-            {t('result.chances')}
-          </Text>
+          <View style={[styles.block, styles.estimate]}>
+            <Text variant="small" color="textMuted">
+              {t('result.chances')}
+            </Text>
+            <Text variant="title">{analysis.estimateLabel}</Text>
+          </View>
           {attackPoints.length > 0 && (
             <Badge
               tone="issue"
@@ -39,7 +42,6 @@ export function EstimateCard({ analysis, onAddSalary }: EstimateCardProps) {
             />
           )}
         </View>
-        <Text variant="title">{analysis.estimateLabel}</Text>
         <View aria-hidden style={styles.meter}>
           {ESTIMATE_LEVELS.map((level, index) => (
             <View
@@ -81,10 +83,11 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  estimate: { flexShrink: 1 },
   meter: { flexDirection: 'row', gap: 5, marginBottom: spacing.xs },
   segment: { flex: 1, height: 8, borderRadius: radius.pill },
 });

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { CaseAnalysis } from '@/api/generated';
 import { openEvidence } from '@/components/case/routes';
 import { ExpandableRow, ListGroup, Paragraphs, Text, TextLink } from '@/components/ui';
 
 import { type Finding, getSubjectCode, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
+
+// Below this width only some badges would fit beside their title, so all go under the summary.
+const MIN_INLINE_BADGE_WIDTH = 360;
 
 interface FindingListProps {
   caseId: string;
@@ -15,6 +19,7 @@ interface FindingListProps {
 
 export function FindingList({ caseId, analysis, findings }: FindingListProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ListGroup>
       {findings.map((finding) => {
@@ -27,7 +32,7 @@ export function FindingList({ caseId, analysis, findings }: FindingListProps) {
             tone={tone}
             title={finding.title}
             subtitle={finding.summary}
-            isBadgeBesideTitle
+            isBadgeBesideTitle={width / fontScale >= MIN_INLINE_BADGE_WIDTH}
             badge={
               'verdict' in finding ? { label: t(`result.verdict.${verdict}`), tone } : undefined
             }

@@ -28,9 +28,7 @@ export function ResultDetails({ caseView }: { caseView: CaseView }) {
       {notes.length > 0 && (
         <ExpandableRow icon="info" title={t('result.notes')} subtitle={t('result.notesHint')}>
           {notes.map((note) => (
-            <Text key={note.code} variant="small">
-              {note.text}
-            </Text>
+            <Paragraphs key={note.code}>{note.text}</Paragraphs>
           ))}
         </ExpandableRow>
       )}

@@ -114,6 +114,12 @@ test('a passed deadline is not presented as one to keep', async () => {
   expect(screen.getByText('The court can admit a late claim')).toBeOnTheScreen();
 });
 
+test('the last day advises against the post', async () => {
+  await openScreen('/home', { deadlineDate: '2027-01-07' });
+
+  expect(screen.getByText(/The post is too slow now/)).toBeOnTheScreen();
+});
+
 test('five days left offer self-filing without a handover', async () => {
   await openScreen('/home', { deadlineDate: '2027-01-12' });
 

@@ -35,6 +35,11 @@ export const filing = {
       title: 'Die Zeit wird knapp',
       message: 'Ihre Klage muss rechtzeitig bei Gericht sein. Das geht auch ohne Anwalt.',
     },
+    lastDay: {
+      title: 'Reichen Sie heute ein',
+      message:
+        'Geben Sie die Klage bei Gericht ab oder faxen Sie sie. Die Post ist jetzt zu langsam.',
+    },
     noFirm: {
       title: 'Warten Sie nicht länger',
       message:
@@ -175,7 +180,7 @@ export const filing = {
         text: 'Nur der Eingang zählt. Eine E-Mail reicht nicht.',
       },
       followUp: {
-        title: 'Eingang hier eintragen',
+        title: 'Eingang in der App eintragen',
         text: 'Bis dahin läuft Ihr Countdown weiter.',
       },
     },

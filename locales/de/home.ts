@@ -4,6 +4,9 @@ export const home = {
   emptyTitle: 'Noch keine Kündigung erfasst',
   emptyMessage:
     'Fotografieren Sie das Schreiben. Sie sehen gleich, bis wann Sie klagen können und wo es angreifbar ist.',
+  noOpenTitle: 'Kein offener Fall',
+  noOpenMessage:
+    'Kommt eine weitere Kündigung, scannen Sie sie sofort. Jede hat ihre eigene Frist.',
   privacy: 'Nur Sie sehen Ihren Fall',
   status: {
     draft: 'Entwurf',

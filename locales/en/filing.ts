@@ -37,6 +37,10 @@ export const filing: typeof de.filing = {
       title: 'Time is running out',
       message: 'Your claim must reach the court in time. You need no lawyer for it.',
     },
+    lastDay: {
+      title: 'File today',
+      message: 'Hand the claim in at the court or fax it. The post is too slow now.',
+    },
     noFirm: {
       title: 'Don’t wait any longer',
       message:
@@ -135,7 +139,7 @@ export const filing: typeof de.filing = {
   hints: {
     noticeDate: 'Leave it empty only if the letter has no date.',
     employerRepresentative:
-      'Role in German and name, such as “Geschäftsführer …”; usually at the foot of the letterhead. Leave it empty for a sole trader.',
+      'Role in German and name, such as “Geschäftsführer\u00A0…”; usually at the foot of the letterhead. Leave it empty for a sole trader.',
     courtName: 'Arbeitsgericht …',
     jobTitle: 'In German, as in your contract, such as “Disponentin”.',
     specialProtections:
@@ -175,7 +179,7 @@ export const filing: typeof de.filing = {
         text: 'Only its arrival counts. An e-mail is not enough.',
       },
       followUp: {
-        title: 'Record its arrival here',
+        title: 'Record its arrival in the app',
         text: 'Until then your countdown keeps running.',
       },
     },

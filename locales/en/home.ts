@@ -5,7 +5,9 @@ export const home: typeof de.home = {
   pickFile: 'Choose a photo or PDF',
   emptyTitle: 'No dismissal recorded yet',
   emptyMessage:
-    'Photograph the letter. You will see at once by when you can file a claim and where the letter is open to attack.',
+    'Photograph the letter. You’ll see your filing deadline at once, and where the letter can be challenged.',
+  noOpenTitle: 'No open case',
+  noOpenMessage: 'If you get another dismissal, scan it at once. Each has its own deadline.',
   privacy: 'Only you can see your case',
   status: {
     draft: 'Draft',
