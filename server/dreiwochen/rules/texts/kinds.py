@@ -95,8 +95,8 @@ KINDS: dict[DismissalKind | DocumentKind, KindText] = {
         explanation=Text(
             de="Laut Schreiben läuft Ihr befristeter Vertrag aus. Gegen die Befristung können Sie bis drei "
             "Wochen nach dem vereinbarten Ende klagen (§ 17 TzBfG). Melden Sie sich arbeitsuchend.",
-            en="The letter says that your fixed-term contract is running out. You can challenge the time "
-            "limit until three weeks after the agreed end (§ 17 TzBfG). Register as job-seeking.",
+            en="The letter says that your fixed-term contract is running out. You can challenge the fixed "
+            "term up to three weeks after the agreed end (§ 17 TzBfG). Register as job-seeking.",
         ),
     ),
     "other": KindText(
@@ -117,10 +117,10 @@ KINDS: dict[DismissalKind | DocumentKind, KindText] = {
 }
 
 DEADLINE_IF_DISMISSAL = Text(
-    de="Falls es eine Kündigung ist, gilt die Klagefrist bis zum {date}.",
+    de="Falls es eine Kündigung ist, läuft die Klagefrist bis zum {date}.",
     en="If this is a dismissal, the filing deadline is {date}.",
 )
-FIXED_TERM_DEADLINE = Text(de="Die Klagefrist gilt bis zum {date}.", en="The filing deadline is {date}.")
+FIXED_TERM_DEADLINE = Text(de="Die Klagefrist läuft bis zum {date}.", en="The filing deadline is {date}.")
 UNCONFIRMED_FIXED_TERM_DEADLINE = Text(
     de="Bis Sie die Befristung und ihr Enddatum bestätigen, zeigen wir vorsichtshalber die frühere "
     "Klagefrist: {date}.",

@@ -89,9 +89,9 @@ STEPS: dict[NextStepCode, StepText] = {
         ),
         reason=Text(
             de="Sonst können Sie den Kündigungsschutz verlieren. Haben Sie die Frist ohne Schuld versäumt, "
-            "können Sie die Mitteilung sofort nachholen.",
+            "müssen Sie die Mitteilung sofort nachholen.",
             en="Otherwise you can lose your protection. If you missed the date through no fault of your "
-            "own, you can make up for it at once.",
+            "own, you must tell your employer at once.",
         ),
         legal_reference="§ 17 Abs. 1 MuSchG",
     ),

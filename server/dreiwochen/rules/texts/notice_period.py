@@ -8,7 +8,7 @@ TITLE = Text(de="Kündigungsfrist", en="Notice period")
 # {statutory_period} is empty if the earliest end date is unknown.
 FINDINGS: dict[ReasonCode, FindingText] = {
     "apprentice_rules_apply": FindingText(
-        summary=Text(de="Eigene Regeln in der Ausbildung", en="Own rules for apprentices"),
+        summary=Text(de="Eigene Regeln in der Ausbildung", en="Special rules for apprentices"),
         explanation=Text(
             de="In der Ausbildung gelten die üblichen Fristen nicht. Nach der Probezeit darf der Betrieb "
             "nur aus wichtigem Grund kündigen.",
@@ -72,9 +72,9 @@ FINDINGS: dict[ReasonCode, FindingText] = {
     "next_possible_date_only": FindingText(
         summary=Text(de="Kein festes Enddatum", en="No fixed end date"),
         explanation=Text(
-            de="Das Schreiben kündigt nur zum nächstmöglichen Zeitpunkt. Das ist erlaubt, wenn Sie das "
+            de="Das Schreiben nennt nur den nächstmöglichen Zeitpunkt. Das ist erlaubt, wenn Sie das "
             "Datum selbst ermitteln können. {statutory_period}",
-            en="The letter only dismisses you as of the next possible date. That is allowed if you can "
+            en="The letter names no date, only the next possible one. That is allowed if you can "
             "work out the date yourself. {statutory_period}",
         ),
         legal_reference="§ 622 BGB",
@@ -132,7 +132,7 @@ FINDINGS: dict[ReasonCode, FindingText] = {
             "eingehalten. Sehen Sie im Vertrag nach, ob eine Probezeit vereinbart ist und noch läuft. "
             "{statutory_period}",
             en="The letter names {effective_date}. That keeps the notice period for probation. Check in "
-            "your contract that a probation was agreed and is still running. {statutory_period}",
+            "your contract that probation was agreed and is still running. {statutory_period}",
         ),
         legal_reference="§ 622 Abs. 3 BGB",
         fact_names=("effective_date",),

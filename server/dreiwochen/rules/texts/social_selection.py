@@ -67,7 +67,7 @@ FINDINGS: dict[ReasonCode, FindingText] = {
             de="Das Schreiben muss meist keinen Grund nennen. Vor Gericht muss Ihr Arbeitgeber aber einen "
             "beweisen. Erst dann zeigt sich, ob eine Sozialauswahl nötig war.",
             en="The letter usually need not give a reason. In court your employer must prove one. Only "
-            "then does it show whether a social selection was due.",
+            "then will it be clear whether a social selection was due.",
         ),
         legal_reference="§ 1 Abs. 2, 3 KSchG",
     ),

@@ -91,7 +91,7 @@ FINDINGS: dict[AttackPointCode, FindingText] = {
             de="Nach der Probezeit von einem bis vier Monaten darf der Betrieb nur aus wichtigem Grund "
             "kündigen. Der Grund muss im Schreiben stehen. Hat Ihre Kammer einen Schlichtungsausschuss, "
             "müssen Sie ihn vor einer Klage anrufen. Fragen Sie dort sofort nach.",
-            en="After a probation of one to four months the employer may dismiss you only for serious "
+            en="After one to four months of probation the employer may dismiss you only for serious "
             "cause. The letter must state that cause. If your chamber has a conciliation committee, you "
             "must go there before the court. Ask the chamber at once.",
         ),

@@ -6,7 +6,7 @@ from dreiwochen.rules.texts.text import Text
 PERIODS: dict[NoticeTier, Text] = {
     "two_weeks": Text(
         de="In einer vereinbarten Probezeit beträgt die Frist zwei Wochen.",
-        en="During an agreed probation the notice period is two weeks.",
+        en="During an agreed probation period the notice period is two weeks.",
     ),
     "four_weeks": Text(
         de="Die Frist beträgt vier Wochen zum 15. oder zum Monatsende.",
@@ -47,7 +47,7 @@ EARLIEST_END = Text(
     en="With that period the earliest end is {date}.",
 )
 EARLIEST_END_WITHOUT_PROBATION = Text(
-    de="Ohne Probezeit ist es der {date}.", en="Without a probation it is {date}."
+    de="Ohne Probezeit ist es der {date}.", en="Without probation it is {date}."
 )
 CAVEAT = Text(
     de="Geprüft ist nur die gesetzliche Frist. Ihr Vertrag kann sie verlängern, ein Tarifvertrag auch "

@@ -48,7 +48,7 @@ FINDINGS: dict[ReasonCode, FindingText] = {
             de="Laut Schreiben wurde der Betriebsrat nicht oder noch nicht angehört. Die Anhörung muss vor "
             "der Kündigung stattfinden. Nachholen lässt sie sich nicht.",
             en="The letter says that the works council was not heard, or not yet. The hearing must come "
-            "before the dismissal. It cannot be made up later.",
+            "before the dismissal. It cannot be held afterwards.",
         ),
         legal_reference="§ 102 Abs. 1 BetrVG",
         fact_names=("works_council_hearing_not_held",),
