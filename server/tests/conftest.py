@@ -5,6 +5,8 @@ import os
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
 
 from dev.context import create_dev_settings
@@ -14,6 +16,12 @@ from dreiwochen.main import create_app
 from dreiwochen.models import Base
 from tests.support.doubles import AdjustableClock, RecordingMailSender
 from tests.support.scenario import Scenario
+
+# Every run of a property-based test tries the same examples, however busy the machine is.
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, database=None, deadline=None, suppress_health_check=[HealthCheck.too_slow]
+)
+hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from benchmarks.typesetting import typeset_page
@@ -16,12 +16,13 @@ FORMATS = [
     "{0.day}.{0.month}.{0:%y}",
     "{0:%d. %m. %Y}",
     "{0:%Y-%m-%d}",
+    "{0:%d-%m-%Y}",
+    "{0.day}.{month} {0.year}",
     "{0.day}. {month} {0.year}",
     "{0.day} {0:%B} {0.year}",
     "{0:%B} {0.day}, {0.year}",
 ]
 DATES = st.dates(date(2015, 1, 1), date(2059, 12, 31))
-seeded = settings(derandomize=True, deadline=None, database=None)
 
 
 def parse_dates(text, reference_date=None):
@@ -29,7 +30,6 @@ def parse_dates(text, reference_date=None):
     return [date_mention.resolve(reference_date) for date_mention in find_dates(sentence)]
 
 
-@seeded
 @given(DATES, st.sampled_from(FORMATS), st.sampled_from([".", ",", " und", ")"]))
 def test_date_is_read_in_every_format(value, date_format, suffix):
     printed = date_format.format(value, month=GERMAN_MONTHS.split()[value.month - 1])
@@ -37,16 +37,31 @@ def test_date_is_read_in_every_format(value, date_format, suffix):
     assert parse_dates(f"zum {printed}{suffix}") == [value]
 
 
-@seeded
 @given(DATES, st.sampled_from([("0", "O"), ("1", "l"), ("1", "I"), (".", ",")]))
 def test_misread_characters_do_not_change_a_date(value, misreading):
     assert parse_dates("zum " + f"{value:%d.%m.%Y}".replace(*misreading)) == [value]
 
 
-@seeded
 @given(st.text("0123456789.,/- OlMärzEnde", max_size=40))
 def test_arbitrary_characters_give_only_real_dates_or_none(text):
     assert all(value is None or 1900 <= value.year <= 2100 for value in parse_dates(text, date(2027, 1, 12)))
+
+
+@given(st.integers(0, 39), st.integers(0, 19), st.integers(2015, 2059))
+def test_numbers_give_exactly_their_date_or_none_if_it_does_not_exist(day, month, year):
+    days_of_year = (date(year, 1, 1) + timedelta(days=offset) for offset in range(366))
+    expected = next(
+        (each for each in days_of_year if (each.year, each.month, each.day) == (year, month, day)), None
+    )
+
+    assert parse_dates(f"zum {day:02}.{month:02}.{year}") == [expected]
+
+
+@given(DATES, st.integers(0, 364), st.sampled_from(["{0:%d.%m.}", "{0.day}. {month}"]))
+def test_date_without_a_year_is_found_within_a_year_of_the_reference_date(value, day_count, date_format):
+    printed = date_format.format(value, month=GERMAN_MONTHS.split()[value.month - 1])
+
+    assert parse_dates(f"zum {printed}", value - timedelta(days=day_count)) == [value]
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,7 @@
 from datetime import date
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.letter.text.letters import CLOSING, read_texts, write_letter
@@ -47,7 +47,6 @@ def test_page_of_repeated_text_has_no_end_date(repeated_text):
     assert read_texts(repeated_text * 300).facts.effective_date is None
 
 
-@settings(derandomize=True, deadline=None, database=None)
 @given(st.text(st.characters(exclude_characters="\t"), max_size=30), st.integers(0, len(write_letter())))
 def test_evidence_consists_of_printed_words_whatever_is_inserted(inserted_text, index):
     text = write_letter()[:index] + inserted_text + write_letter()[index:]
