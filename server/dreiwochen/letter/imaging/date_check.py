@@ -44,7 +44,8 @@ def verify_dates(transcript: Transcript) -> Transcript:
     min_confidence = float(np.interp(transcript.sharpness, SHARPNESS_RANGE, MIN_AGREED_CONFIDENCES))
     further_readings = iter(read_strips(strips))
     revised = {
-        line: _vote([line, *islice(further_readings, len(STRETCHES))], min_confidence) for line in doubtful
+        line: _select_reading([line, *islice(further_readings, len(STRETCHES))], min_confidence)
+        for line in doubtful
     }
     return replace(transcript, lines=[revised.get(line, line) for line in transcript.lines])
 
@@ -53,7 +54,7 @@ def _get_date_parts(line: LineReading) -> list[Word]:
     return [word for word in line.words if DATE_PART.search(word.text)]
 
 
-def _vote(readings: list[LineReading], min_confidence: float) -> LineReading:
+def _select_reading(readings: list[LineReading], min_confidence: float) -> LineReading:
     def count_votes(word: Word) -> int:
         pattern = r"\W*".join(filter(str.isalnum, word.text))
         return sum(bool(re.search(rf"(?<!\d){pattern}(?!\d)", reading.text)) for reading in readings)

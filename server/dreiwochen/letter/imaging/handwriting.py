@@ -45,7 +45,7 @@ def find_handwriting(area: SignatureArea, legible_mask: ByteImage) -> ByteImage 
     return np.maximum.reduce(pen_marks) if pen_marks else None
 
 
-def compute_log_odds(features: MarkFeatures) -> float:
+def _compute_log_odds(features: MarkFeatures) -> float:
     """Return the log odds of handwriting against all alternatives together."""
     terms = [np.multiply(WEIGHTS[name], value) for name, value in features._asdict().items()]
     log_odds = np.sum(terms, axis=0) + WEIGHTS["intercept"]
@@ -57,4 +57,4 @@ def _is_handwriting(mark: ByteImage, area: SignatureArea, legible_mask: ByteImag
     is_legible = np.count_nonzero(mark & legible_mask) > MIN_LEGIBLE_SHARE * np.count_nonzero(mark)
     min_log_odds = LEGIBILITY_PENALTY if is_legible else 0
     has_free_stroke = features.isolated_stroke_length > MIN_ISOLATED_STROKE_LENGTH
-    return has_free_stroke and compute_log_odds(features) > min_log_odds
+    return has_free_stroke and _compute_log_odds(features) > min_log_odds

@@ -55,10 +55,6 @@ class Sentence:
     # The tokens' texts, joined by spaces.
     text: str
 
-    @property
-    def first_segment(self) -> Segment:
-        return self.tokens[0].sources[0][0]
-
     def contains(self, pattern: Pattern) -> bool:
         return pattern.search(self.text) is not None
 

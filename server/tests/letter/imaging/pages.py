@@ -1,5 +1,6 @@
 """Synthetic letter pages, and photos of them."""
 
+from datetime import date
 from io import BytesIO
 from pathlib import Path
 
@@ -24,11 +25,15 @@ OPENING = [
 ]
 CLOSING = ["Mit freundlichen Grüßen", "", "", "Petra Schulze"]
 LETTER = OPENING + CLOSING
+END_DATE = date(2027, 3, 31)
 
 # Pixels on a page that render_page returns for LETTER.
 PAGE_SIDE = 1684
 END_DATE_CENTER = (795, 341)
 SIGNATURE_ORIGIN = (170, 500)
+
+PHOTO_SIZE = (1500, 2000)
+SENSOR_NOISE = np.random.default_rng(0).normal(0, 2, (*PHOTO_SIZE[::-1], 1)).astype(np.float32)
 
 
 def load_sample(name):
@@ -64,14 +69,10 @@ def photograph_page(page, table=70):
     homography = cv2.getPerspectiveTransform(
         corners, np.float32([[300, 120], [1330, 230], [1380, 1900], [60, 1780]])
     )
-    view, coverage = (
-        cv2.warpPerspective(layer, homography, (1500, 2000))
-        for layer in (0.92 * np.float32(page), np.ones((page.height, page.width, 3), np.float32))
-    )
-    noise = np.random.default_rng(0).normal(0, 2, (2000, 1500, 1))
-    return Image.fromarray(
-        np.clip(view + (1 - coverage) * table + noise, 0, 255).astype(np.uint8)
-    ), homography
+    view = cv2.warpPerspective(0.92 * np.float32(page), homography, PHOTO_SIZE)
+    coverage = cv2.warpPerspective(np.ones((page.height, page.width), np.float32), homography, PHOTO_SIZE)
+    view += (1 - coverage[..., None]) * np.float32(table) + SENSOR_NOISE
+    return Image.fromarray(np.clip(view, 0, 255).astype(np.uint8)), homography
 
 
 def scale_brightness(image, factors):

@@ -6,6 +6,7 @@ import pytest
 from PIL import ExifTags, Image, ImageOps
 
 from tests.letter.imaging.pages import (
+    END_DATE,
     LETTER,
     create_pdf,
     encode_image,
@@ -15,8 +16,6 @@ from tests.letter.imaging.pages import (
     render_page,
     sign_page,
 )
-
-END_DATE = date(2027, 3, 31)
 
 
 def encode_with_orientation(image, orientation):

@@ -7,6 +7,7 @@ from PIL import Image, ImageDraw, ImageFilter, ImageOps
 
 from tests.letter.imaging.pages import (
     CLOSING,
+    END_DATE,
     END_DATE_CENTER,
     OPENING,
     load_sample,
@@ -17,8 +18,6 @@ from tests.letter.imaging.pages import (
     scale_brightness,
     sign_page,
 )
-
-END_DATE = date(2027, 3, 31)
 
 
 @pytest.mark.parametrize("rotation", [0, 90, 180, 270])

@@ -1,8 +1,6 @@
 import pytest
 
-from tests.letter.text.letters import CLOSING, HEAD, read_facts
-
-RECIPIENT = "Frau Eva Lang\nParkweg 2\n22301 Hamburg\n"
+from tests.letter.text.letters import CLOSING, HEAD, RECIPIENT, read_facts
 
 
 def test_spelling_that_recurs_wins_over_a_misread_one():

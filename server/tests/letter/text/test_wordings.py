@@ -1,14 +1,30 @@
 import pytest
 
 from benchmarks.typesetting import typeset_page
-from benchmarks.wordings import (
-    MAIN_FIELDS,
-    UNLABELLED_FIELDS,
-    load_framed_wordings,
-    load_letters,
-    read_damaged,
-)
+from benchmarks.wordings import MAIN_FIELDS, Wording, load_letters, read_damaged, read_fixture
 from dreiwochen.letter.text.extraction import extract_facts
+from dreiwochen.rules.facts import LetterFacts
+
+# The signature is read from the image; the wordings do not label whether its area is missing.
+UNLABELLED_FIELDS = {"has_handwritten_signature", "is_signature_area_missing"}
+
+
+def load_framed_wordings():
+    """Return each subject and body inside its letterhead and closing, with all fields labelled."""
+    frames = read_fixture("frames")
+    wordings = []
+    for entry in read_fixture("tuning")["wording"]:
+        frame = frames[entry["frame"]]
+        facts = frame["facts"] | entry["facts"]
+        # The reader reports the signer's role only for dismissals, and no employer for unrelated documents.
+        if "document_kind" in facts:
+            facts |= {"signer_has_known_role": False}
+        if facts.get("document_kind") == "other":
+            facts |= {"employer_name": None, "employer_address": None}
+        text = frame["text"].format(subject=entry["subject"], body=entry["body"])
+        wordings.append(Wording(text, LetterFacts.model_validate(facts)))
+    return wordings
+
 
 WORDINGS = load_framed_wordings()
 LETTERS = load_letters("tuning")
