@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.access import CaseNotFoundError
@@ -37,7 +37,7 @@ class FirmCaseFilter(ApiModel):
 def list_firm_cases(
     session: Session, case_filter: FirmCaseFilter, cursor: str | None, limit: int
 ) -> CursorPage[FirmCase]:
-    """List open cases by nearest deadline, or closed ones by latest deadline."""
+    """List open cases by nearest deadline, filed claims last, or closed ones by latest deadline."""
     query = _build_list_query(case_filter.status, case_filter.is_mine, case_filter.is_unread)
     rows, next_cursor = query.fetch_page(
         session, cursor, limit, search_words=split_search(case_filter.search)
@@ -83,4 +83,8 @@ def _build_list_query(status: FirmCaseStatus, is_mine: bool, is_unread: bool) ->
         query = query.where(columns.accepted_by_user_id == func.get_user_id())
     if is_unread:
         query = query.where(query.selected_columns.unread_count > 0)
-    return PagedQuery(query, (columns.deadline_date, columns.id), is_descending=status == "closed")
+    if status == "closed":
+        return PagedQuery(query, (columns.deadline_date, columns.id), is_descending=True)
+    # A cursor holds only text, in which "false" sorts before "true".
+    is_filed = cast(columns.claim_filed_date.is_not(None), Text)
+    return PagedQuery(query, (is_filed, columns.deadline_date, columns.id))

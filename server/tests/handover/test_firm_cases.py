@@ -59,6 +59,17 @@ def test_open_cases_are_sorted_by_deadline(scenario, employee, lawyer):
     assert get_item_ids(lawyer.get("/firm/cases")) == [sooner_id, later_id]
 
 
+def test_filed_claim_is_listed_after_running_deadlines(scenario, employee, lawyer):
+    running_id = scenario.create_accepted_case(employee, lawyer, receivedDate="2025-03-06")
+    filed_id = scenario.create_accepted_case(employee, lawyer, receivedDate="2025-03-04")
+    lawyer.put(f"/cases/{filed_id}/claim-filing", json={"filedDate": "2025-03-10"}).raise_for_status()
+
+    first_page = lawyer.get("/firm/cases", params={"limit": 1})
+    second_page = lawyer.get("/firm/cases", params={"cursor": first_page.json()["nextCursor"]})
+
+    assert get_item_ids(first_page) + get_item_ids(second_page) == [running_id, filed_id]
+
+
 def test_mine_filter_leaves_out_a_colleagues_case(scenario, employee, lawyer):
     own_id = scenario.create_accepted_case(employee, lawyer)
     scenario.create_accepted_case(employee, scenario.create_lawyer(firm_id=lawyer.firm_id))
