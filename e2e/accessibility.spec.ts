@@ -34,7 +34,7 @@ test('the main screens of both roles have no serious violation', async ({ page }
     '/home': 'Nordlicht',
     '/scan/pages': 'Add your letter',
     [`/cases/${caseId}`]: 'Chances of success',
-    [`/cases/${caseId}?tab=chat`]: 'has accepted your case',
+    [`/cases/${caseId}?tab=chat`]: 'accepted your case',
     [`/cases/${caseId}?tab=documents`]: 'No attachments yet',
     '/settings': 'App lock',
   });

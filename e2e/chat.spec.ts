@@ -11,8 +11,8 @@ async function openChatForBoth(employeePage: Page, lawyerPage: Page): Promise<vo
   const { employee, lawyer, caseId } = await createAcceptedCase();
   await openAppAs(employeePage, employee, `/cases/${caseId}?tab=chat`);
   await openAppAs(lawyerPage, lawyer, `/cases/${caseId}?tab=chat`);
-  await expect(employeePage.getByText('has accepted your case')).toBeVisible();
-  await expect(lawyerPage.getByText('has accepted the case')).toBeVisible();
+  await expect(employeePage.getByText('accepted your case')).toBeVisible();
+  await expect(lawyerPage.getByText('accepted the case')).toBeVisible();
 }
 
 test('acceptance check 10: the lawyer receives a message with a 2 MB PDF at once, also under Documents', async ({
@@ -46,8 +46,8 @@ test('the employee answers a document request with an upload', async ({ page, op
   await openChatForBoth(page, lawyerPage);
 
   await lawyerPage.getByRole('tab', { name: 'Documents' }).click();
-  await lawyerPage.getByRole('button', { name: 'Request a document' }).click();
-  await lawyerPage.getByRole('button', { name: 'Employment contract' }).click();
+  await lawyerPage.getByRole('button', { name: 'Request documents' }).click();
+  await lawyerPage.getByRole('checkbox', { name: 'Employment contract' }).click();
   await lawyerPage.getByRole('button', { name: 'Request', exact: true }).click();
   await expect(lawyerPage.getByText('Requested on 10 Mar')).toBeVisible();
 

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, radius, spacing, Text, useTheme } from '@/components/ui';
 
+export const BUBBLE_WIDTH = '88%';
+
 interface BubbleProps {
   isOwn: boolean;
   /** Draws an own message on a surface, as a received one is, for content with its own colours. */
@@ -45,7 +47,7 @@ export function Bubble({ isOwn, isCard = false, caption, body, children }: Bubbl
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '84%',
+    maxWidth: BUBBLE_WIDTH,
     gap: spacing.xs,
     paddingHorizontal: 14,
     paddingTop: 10,
@@ -55,6 +57,6 @@ const styles = StyleSheet.create({
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: 6 },
   received: { alignSelf: 'flex-start', borderBottomLeftRadius: 6 },
-  card: { width: '84%' },
+  card: { width: BUBBLE_WIDTH },
   body: { lineHeight: 22 },
 });

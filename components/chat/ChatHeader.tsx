@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { CaseView } from '@/api/generated';
 import {
@@ -13,33 +14,40 @@ import {
 } from '@/components/ui';
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft } from '@/lib/format';
+import { canHandOver } from '@/lib/handover';
 import { useLanguage } from '@/locales/useLanguage';
 import { useTodayStore } from '@/store';
 
-import { getAuthorName, useOwnRole } from './parties';
+import { describeOpponent, getAuthorName, useOwnRole } from './parties';
 
-/** Names the other party, beside the filing deadline. */
+/** Names the firm to the client and the matter to the firm, beside the filing deadline. */
 export function ChatHeader({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isClient = useOwnRole() === 'employee';
   const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
-  const isOpen = caseView.status === 'accepted';
+  const isCompact = useIsLargeText() || isShortScreen;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // With the keyboard too, the header would leave no room for a message.
+  if (isCompact && isKeyboardVisible) return null;
+
+  const { status, employerName, reference } = caseView;
+  const isOpen = status === 'accepted';
+  const [title, subtitle] = isClient
+    ? [getAuthorName(t, caseView, 'lawyer', null), t(isOpen ? 'chat.verifiedFirm' : 'chat.firm')]
+    : [describeOpponent(t, employerName), t('caseScreen.menuTitle', { reference })];
   return (
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
-      {!isShortScreen && !isLargeText && (
-        <IconTile icon={isClient ? 'briefcase' : 'user'} tone="primary" />
-      )}
+      {!isCompact && <IconTile icon="briefcase" tone="primary" />}
       <View style={styles.content}>
         <Text variant="strong" numberOfLines={1}>
-          {getAuthorName(t, caseView, isClient ? 'lawyer' : 'employee', null)}
+          {title}
         </Text>
         <View style={styles.details}>
           <Text variant="small" color="textMuted" numberOfLines={1}>
-            {isClient ? t(isOpen ? 'chat.verifiedFirm' : 'chat.firm') : t('chat.client')}
+            {subtitle}
           </Text>
-          {isOpen && <CountdownChip caseView={caseView} />}
+          {(isOpen || (isClient && canHandOver(caseView))) && <CountdownChip caseView={caseView} />}
         </View>
       </View>
     </View>
@@ -73,7 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
   },
-  content: { flex: 1 },
+  content: { flex: 1, gap: 2 },
   details: {
     justifyContent: 'space-between',
     flexDirection: 'row',

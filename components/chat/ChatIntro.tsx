@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { Footnote, spacing, Text } from '@/components/ui';
+import { formatDate } from '@/lib/format';
+import { useLanguage } from '@/locales/useLanguage';
 
 import { getAuthorName, useOwnRole } from './parties';
 
@@ -10,14 +12,19 @@ import { getAuthorName, useOwnRole } from './parties';
 export function ChatIntro({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const isClient = useOwnRole() === 'employee';
-  const acceptedByName = caseView.handover?.acceptedByName ?? null;
+  const language = useLanguage();
+  const { acceptedByName = null, acceptedAt } = caseView.handover ?? {};
+  const date = acceptedAt && formatDate(acceptedAt, language);
   const lawyerName = getAuthorName(t, caseView, 'lawyer', acceptedByName);
   const clientName = getAuthorName(t, caseView, 'employee', null);
   return (
     <View style={styles.intro}>
       <View style={styles.texts}>
         <Text variant="label" align="center">
-          {t(isClient ? 'chat.acceptedForClient' : 'chat.acceptedForFirm', { name: lawyerName })}
+          {t(isClient ? 'chat.acceptedForClient' : 'chat.acceptedForFirm', {
+            name: lawyerName,
+            date,
+          })}
         </Text>
         {caseView.status === 'accepted' && (
           <Text variant="small" color="textMuted" align="center">

@@ -58,7 +58,7 @@ describe('the history', () => {
     const laterMessage = buildMessage(3, { sentAt: '2025-03-11T11:00:00Z' });
     await openChat({ messages: [...buildMessages(2), laterMessage] });
 
-    expect(screen.getAllByText(/10 Mar/)).toHaveLength(1);
+    expect(screen.getAllByText(/^(Mon, )?10 Mar/)).toHaveLength(1);
     expect(screen.getAllByText(/11 Mar/)).toHaveLength(1);
     expect(screen.getAllByText('RAin Weber')).toHaveLength(2);
   });
@@ -133,6 +133,18 @@ describe('sending', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
 
     expect(app.listSentMessages()).toHaveLength(2);
+  });
+
+  test('an unsent message cannot be sent again once the case is closed', async () => {
+    await openChat();
+    sendText('Hello');
+    await act(() => jest.advanceTimersByTimeAsync(10_100));
+
+    const { storeCase } = app.getAccountStores().cases.getState();
+    act(() => storeCase(buildAcceptedCase({ status: 'closed' })));
+
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
   });
 
   test.each([

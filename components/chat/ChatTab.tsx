@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import {
@@ -53,9 +53,9 @@ export function ChatTab({ caseView, closedNotice }: ChatTabProps) {
       {conversation ? (
         <MessageList key={caseId} caseView={caseView} conversation={conversation} />
       ) : (
-        <View style={styles.placeholder}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.placeholder}>
           {load.error ? <ErrorState error={load.error} onRetry={load.retry} /> : <ChatSkeleton />}
-        </View>
+        </ScrollView>
       )}
     </ScreenBody>
   );
@@ -74,6 +74,6 @@ function ChatSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', padding: spacing.screen },
+  placeholder: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.screen },
   ownSkeleton: { alignItems: 'flex-end' },
 });

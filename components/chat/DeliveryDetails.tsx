@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ErrorNotice, ProgressBar, spacing, Text } from '@/components/ui';
-import { useOutboxStore } from '@/store';
+import { useCaseStore, useOutboxStore } from '@/store';
 import type { Delivery } from '@/store/chat/delivery';
 import type { OutgoingMessage } from '@/store/chat/outbox';
 
@@ -26,6 +26,7 @@ export function DeliveryDetails({ message, delivery }: DeliveryDetailsProps) {
   const retryMessage = useOutboxStore((state) => state.retryMessage);
   const discardMessage = useOutboxStore((state) => state.discardMessage);
   const isConnected = useIsConnected();
+  const isClosed = useCaseStore((state) => state.casesById[message.caseId]?.status === 'closed');
 
   if (delivery.status === 'sending') return null;
   if (delivery.status === 'uploading') {
@@ -61,7 +62,7 @@ export function DeliveryDetails({ message, delivery }: DeliveryDetailsProps) {
           label={t('chat.discard')}
           onPress={() => discardMessage(message)}
         />
-        {delivery.isRetryable && (
+        {delivery.isRetryable && !isClosed && (
           <Button
             variant="secondary"
             size="compact"

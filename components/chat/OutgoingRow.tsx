@@ -8,7 +8,7 @@ import { useOutboxStore } from '@/store';
 import { selectDelivery } from '@/store/chat/delivery';
 import type { OutgoingMessage } from '@/store/chat/outbox';
 
-import { Bubble } from './Bubble';
+import { Bubble, BUBBLE_WIDTH } from './Bubble';
 import { DeliveryDetails, describeDelivery } from './DeliveryDetails';
 import { FileLabel } from './FileLabel';
 import { RequestCard } from './RequestCard';
@@ -45,5 +45,5 @@ export const OutgoingRow = memo(function OutgoingRow({ message }: { message: Out
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.md },
-  details: { alignSelf: 'flex-end', width: '84%' },
+  details: { alignSelf: 'flex-end', width: BUBBLE_WIDTH },
 });

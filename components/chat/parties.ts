@@ -23,3 +23,8 @@ export function getAuthorName(
   if (role === 'employee') return handover?.clientName ?? name ?? t('chat.client');
   return name ?? handover?.firmName ?? t('chat.firm');
 }
+
+/** Returns "against <employer>". */
+export function describeOpponent(t: TFunction, employerName: string | null): string {
+  return employerName ? t('mandates.against', { employerName }) : t('lawyer.unknownEmployer');
+}

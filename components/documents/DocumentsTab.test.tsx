@@ -85,7 +85,7 @@ test('an upload from an open request answers that request', async () => {
   await openDocuments({ messages: [request] });
   app.server.on(UPLOAD_ROUTE, () => buildAttachment());
 
-  pressButton('Contract, Requested by the firm, Open');
+  pressButton('Contract, Requested by the firm, Pending');
   chooseFile();
 
   await waitFor(() =>
@@ -125,6 +125,35 @@ test('a file that the server refuses says why and offers no retry', async () => 
 
   expect(await screen.findByText(/password/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
+});
+
+describe("a lawyer's request", () => {
+  const sendRequest = () => act(async () => pressButton('Request'));
+
+  beforeEach(async () => {
+    await openDocuments({ role: 'lawyer' });
+    pressButton('Request documents');
+  });
+
+  test('is sent once for each chosen document', async () => {
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Employment contract' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Power of attorney' }));
+    fireEvent.changeText(screen.getByLabelText(/^Another document/), ' Reference ');
+
+    await sendRequest();
+
+    expect(app.listSentMessages()).toMatchObject([
+      { kind: 'document_request', body: 'Employment contract' },
+      { kind: 'document_request', body: 'Power of attorney' },
+      { kind: 'document_request', body: 'Reference' },
+    ]);
+  });
+
+  test('needs a document', async () => {
+    await sendRequest();
+
+    expect(screen.getByText('Please choose or name a document.')).toBeOnTheScreen();
+  });
 });
 
 test('a closed case takes no document and shows no open request', async () => {

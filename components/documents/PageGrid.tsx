@@ -19,20 +19,17 @@ export function PageGrid({ caseView }: { caseView: CaseView }) {
   const { colors } = useTheme();
   const language = useLanguage();
   const isOwner = useOwnRole() === 'employee';
-  // A name and a date do not fit on one line under a thumbnail.
-  const uploader = isOwner
-    ? `${t('chat.you')} · `
-    : `${getAuthorName(t, caseView, 'employee', null)}\n`;
+  const uploader = isOwner ? t('chat.you') : getAuthorName(t, caseView, 'employee', null);
 
   return (
     <View style={styles.grid}>
       {caseView.pages.map(({ id, rotation, createdAt }, index) => {
         const title = t('documents.page', { number: index + 1 });
-        const details = uploader + formatDate(createdAt, language, 'short');
+        const date = formatDate(createdAt, language, 'short');
         return (
           <Touchable
             key={id}
-            aria-label={`${title}, ${details}`}
+            aria-label={[title, uploader, date].join(', ')}
             onPress={() => router.navigate(`/cases/${caseView.id}/pages/${id}`)}
             style={styles.page}
           >
@@ -49,8 +46,14 @@ export function PageGrid({ caseView }: { caseView: CaseView }) {
               />
             </View>
             <Text variant="label">{title}</Text>
+            {/* A name and a date do not fit on one line under a thumbnail. */}
+            {!isOwner && (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {uploader}
+              </Text>
+            )}
             <Text variant="caption" color="textMuted">
-              {details}
+              {isOwner ? `${uploader} · ${date}` : date}
             </Text>
           </Touchable>
         );

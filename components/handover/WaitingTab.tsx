@@ -1,43 +1,57 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
 import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
 import { Button, Footnote, ScreenBody, StatusView } from '@/components/ui';
-import { useCaseStore } from '@/store';
+import { getSelfFilingReason } from '@/lib/claimProgress';
+import { useCaseStore, useTodayStore } from '@/store';
 
+import { HandoverStatusCard } from './HandoverStatusCard';
 import { getWaitingText } from './waitingText';
 import { WithdrawDialog } from './WithdrawDialog';
 
-/** The chat tab of a case that waits in the pool. */
+/** The chat tab of a case that waits in the pool. Once waiting is risky, filing alone comes first. */
 export function WaitingTab({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const loadCase = useCaseStore((state) => state.loadCase);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  const footer = (
-    <Button
-      label={t('handover.withdrawal.action')}
-      variant="text"
-      onPress={() => setIsDialogOpen(true)}
-    />
-  );
+  const isUrgent = useTodayStore(({ today }) => getSelfFilingReason(caseView, today) !== null);
 
   return (
-    <ScreenBody footer={footer} onRefresh={() => loadCase(caseView.id)}>
-      <View>
-        <StatusView icon="clock" tone="issue" {...getWaitingText(t, caseView)} />
-      </View>
+    <ScreenBody onRefresh={() => loadCase(caseView.id)}>
+      {!isUrgent && (
+        <View>
+          <StatusView icon="clock" tone="issue" {...getWaitingText(t, caseView)} />
+        </View>
+      )}
       <CaseBanner caseView={caseView} />
       <SelfFilingOffer caseView={caseView} isAlwaysVisible />
+      {isUrgent && <HandoverStatusCard caseView={caseView} />}
       <Footnote icon="message-circle">{t('handover.waiting.notification')}</Footnote>
-      <WithdrawDialog
-        caseId={caseView.id}
-        isOpen={isDialogOpen}
-        onClose={() => setIsDialogOpen(false)}
-      />
+      {!isUrgent && <WithdrawButton caseId={caseView.id} />}
     </ScreenBody>
   );
 }
+
+function WithdrawButton({ caseId }: { caseId: string }) {
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <View style={styles.withdrawal}>
+      <Button
+        label={t('handover.withdrawal.action')}
+        variant="text"
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <WithdrawDialog
+        caseId={caseId}
+        isOpen={isDialogOpen}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ withdrawal: { marginTop: 'auto' } });

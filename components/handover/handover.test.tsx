@@ -96,6 +96,15 @@ test('a waiting case keeps its countdown and says that it runs on', async () => 
   expect(screen.getByText(/does not stop the filing deadline/)).toBeVisible();
 });
 
+test('a case that no firm can see offers filing alone before anything else', async () => {
+  const handover = buildHandover({ firmCount: 0, isSelfFilingUrged: true });
+
+  await openCase({ ...POOLED_CASE, handover }, 'chat');
+
+  const [firstText] = screen.getAllByText(/^(File the claim yourself|No firm available)$/);
+  expect(firstText).toHaveTextContent('File the claim yourself');
+});
+
 test('a withdrawn case can be handed over again', async () => {
   const { server } = await openCase(POOLED_CASE, 'chat');
   server.on('DELETE /cases/case-1/handover', () => buildAnalysedCase());

@@ -11,5 +11,6 @@ export function getWaitingText(t: TFunction, { handover, claimFiledDate }: CaseV
       : t('handover.waiting.noFirm'),
     !claimFiledDate && t('handover.deadlineRuns'),
   ];
-  return { title: t('handover.waiting.title'), message: sentences.filter(Boolean).join(' ') };
+  const title = t(firmCount > 0 ? 'handover.waiting.title' : 'handover.waiting.noFirmTitle');
+  return { title, message: sentences.filter(Boolean).join(' ') };
 }

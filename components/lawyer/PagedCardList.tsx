@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactNode, useEffect } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -60,10 +61,12 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
   const isOnline = useConnectionStore((state) => state.isOnline);
   const refreshControl = useRefreshControl(refresh);
   const retry = useAsyncAction(refresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const rows = props.rows ?? items;
   const isLoaded = status === 'loaded';
   const errorState = <ErrorState error={error} onRetry={retry.run} isRetrying={retry.isPending} />;
 
+  useScrollToTop(listRef);
   useEffect(() => {
     void refresh();
   }, [refresh]);
@@ -71,6 +74,7 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
   return (
     <Screen isScrollable={false} hasBottomInset={false}>
       <FlashList
+        ref={listRef}
         data={rows}
         renderItem={renderItem}
         keyExtractor={getKey}
@@ -114,7 +118,7 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  status: { paddingTop: 56 },
+  status: { paddingTop: spacing.lg },
   gap: { height: spacing.md },
   footer: { paddingTop: spacing.md },
 });

@@ -50,6 +50,7 @@ export { TextLink } from './TextLink';
 export { TitledCard } from './TitledCard';
 export * from './theme';
 export { useToast } from './Toast';
+export { ToggleChip } from './ToggleChip';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { useAndroidBack } from './useAndroidBack';

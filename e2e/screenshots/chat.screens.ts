@@ -32,7 +32,7 @@ test('chat', async ({ page, context, app, t }) => {
   await app.findControl('button', t('chat.removeFile')).waitFor();
   await app.capture('file-staged');
   await app.press(t('chat.send'));
-  await app.findControl('button', t('documents.photoName')).waitFor();
+  await app.findControl('button', new RegExp(t('documents.open', { name: '.+jpg' }))).waitFor();
 
   const upload = await holdRequests(page, `/cases/${caseId}/attachments`);
   await app.press(t('chat.attach'));

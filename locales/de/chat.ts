@@ -4,8 +4,8 @@ export const chat = {
   firm: 'Kanzlei',
   you: 'Sie',
   claimFiled: 'Klage eingereicht',
-  acceptedForClient: '{{name}} hat Ihren Fall angenommen',
-  acceptedForFirm: '{{name}} hat den Fall angenommen',
+  acceptedForClient: '{{name}} hat Ihren Fall am {{date}} angenommen',
+  acceptedForFirm: '{{name}} hat den Fall am {{date}} angenommen',
   introForClient:
     'Hier schreiben Sie direkt mit der Kanzlei. Nur Sie und die Kanzlei sehen diesen Chat.',
   introForFirm: 'Hier schreiben Sie direkt mit {{name}}. Ihre Kanzlei kann mitlesen.',

@@ -54,6 +54,7 @@ export const handover = {
   },
   waiting: {
     title: 'Warten auf eine Kanzlei',
+    noFirmTitle: 'Keine Kanzlei verfügbar',
     firms_one: 'Eine Kanzlei in Ihrer Region sieht Ihren Fall.',
     firms_other: '{{count}} Kanzleien in Ihrer Region sehen Ihren Fall.',
     noFirm: 'In Ihrer Region ist gerade keine Kanzlei verfügbar. Bitte warten Sie nicht darauf.',

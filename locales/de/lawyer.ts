@@ -19,7 +19,7 @@ export const lawyer = {
   conflict: {
     title: 'Besteht ein Interessenkonflikt?',
     message:
-      'Prüfen Sie beide Parteien gegen Ihre Mandate (§ 43a Abs. 4 BRAO). Erst danach öffnet sich die Akte.',
+      'Prüfen Sie beide Parteien gegen Ihre Mandate (§\u00a043a Abs.\u00a04 BRAO). Erst danach öffnet sich die Akte.',
     unknownEmployer:
       'Den Arbeitgeber sehen Sie erst im Schreiben. Zeigt sich dort ein Konflikt, schließen Sie den Fall mit „Kein Mandat“.',
     clear: 'Kein Konflikt, Akte öffnen',
@@ -54,6 +54,7 @@ export const lawyer = {
     corrections: 'Von der Mandantschaft korrigiert',
     correctedBeforeAcceptance: 'Vor Ihrer Annahme, seither unverändert.',
     correctedOn: 'Angaben geändert am {{date}}, {{time}} Uhr',
+    quotedAnswer: '„{{label}}“',
     correctedAnswers: 'Seit Ihrer Annahme geändert: {{answers}}.',
     correctedMessage:
       'Frist und Prüfung sind neu berechnet. Bitte gleichen Sie Ihren Fristenkalender ab.',

@@ -5,7 +5,7 @@ export const pool = {
   order: { running: 'kürzeste Frist zuerst', expired: 'zuletzt abgelaufene zuerst' },
   lists: { label: 'Stand der Klagefrist', running: 'Frist läuft', expired: 'Abgelaufen' },
   lateAdmission:
-    'Hier ist die Klagefrist abgelaufen. Die nachträgliche Zulassung nach § 5 KSchG kann noch möglich sein.',
+    'Hier ist die Klagefrist abgelaufen. Die nachträgliche Zulassung nach §\u00a05 KSchG kann noch möglich sein.',
   dateAndRegion: '{{date}} · Region\u00a0{{region}}',
   checks: {
     notice_period: 'Kündigungsfrist',

@@ -16,7 +16,7 @@ export const handover: typeof de.handover = {
     anonymous: 'No name, no employer',
   },
   firm: {
-    title: 'The firm that accepts sees',
+    title: 'The accepting firm sees',
     contact: 'Name, postcode, phone and note',
     pages_one: 'Your letter ({{count}} page)',
     pages_other: 'Your letter ({{count}} pages)',
@@ -45,13 +45,13 @@ export const handover: typeof de.handover = {
     'I consent to this disclosure. That includes any health or trade union data that the letter or my documents may hold. I can withdraw the handover until a firm accepts.',
   invitation: {
     title: 'Talk to a law firm',
-    message: 'Hand over your case. Once a firm accepts, you write to it here.',
+    message: 'Hand over your case. Once a firm accepts, you can chat with it here.',
     specialists: {
       title: 'People, not a chatbot',
       subtitle: 'Verified employment law specialists',
     },
     privacy: {
-      title: 'Without your name at first',
+      title: 'Anonymous at first',
       subtitle: 'Only the accepting firm sees the case',
     },
     costs: { title: 'Free handover', subtitle: 'You learn of any fees beforehand' },
@@ -59,10 +59,11 @@ export const handover: typeof de.handover = {
   },
   waiting: {
     title: 'Waiting for a firm',
+    noFirmTitle: 'No firm available',
     firms_one: 'One firm in your region can see your case.',
     firms_other: '{{count}} firms in your region can see your case.',
-    noFirm: 'No firm is available in your region at present. Please do not wait for one.',
-    notification: 'The chat opens here as soon as a firm accepts.',
+    noFirm: 'No firm covers your region at present. Please do not wait for one.',
+    notification: 'The chat opens once a firm accepts.',
   },
   withdrawal: {
     action: 'Withdraw handover',

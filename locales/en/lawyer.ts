@@ -21,7 +21,7 @@ export const lawyer: typeof de.lawyer = {
   conflict: {
     title: 'Is there a conflict of interest?',
     message:
-      'Check both parties against your mandates (§ 43a(4) BRAO). The file opens only after that.',
+      'Check both parties against your mandates (§\u00a043a(4) BRAO). The file opens only after that.',
     unknownEmployer:
       'You will see the employer only in the letter. If that reveals a conflict, close the case with “No mandate”.',
     clear: 'No conflict, open the file',
@@ -29,7 +29,7 @@ export const lawyer: typeof de.lawyer = {
     confirmTitle: 'Close without a mandate?',
     confirmMessage:
       'The file stays closed to your firm. {{clientName}} learns only that there is no mandate, and can hand the case over again at once.',
-    confirm: 'Close without a mandate',
+    confirm: 'Close case',
   },
   declined: {
     title: 'Closed without a mandate',
@@ -38,7 +38,7 @@ export const lawyer: typeof de.lawyer = {
   deleted: {
     title: 'Client deleted case',
     message:
-      'The file, chat and documents are deleted here. That does not end a mandate. Your own file copy is what counts.',
+      'The file, chat and documents have been deleted. That does not end a mandate, so please rely on your own copy of the file.',
   },
   file: {
     postcode: 'Postcode {{postcode}}',
@@ -47,16 +47,17 @@ export const lawyer: typeof de.lawyer = {
     cannotCall: 'This device cannot start a call.',
     note: 'Handover note',
     letter: 'The letter',
-    facts: 'Facts that were read',
-    factsHint: 'With their passages in the letter',
+    facts: 'Facts read from the letter',
+    factsHint: 'Each with its passage',
     omittedPages_one: 'One page of the PDF is missing here. Request it in full if you need it.',
     omittedPages_other:
       '{{count}} pages of the PDF are missing here. Request it in full if you need it.',
     corrections: 'Corrected by the client',
     correctedBeforeAcceptance: 'Before you accepted, and unchanged since.',
     correctedOn: 'Details changed on {{date}} at {{time}}',
+    quotedAnswer: '“{{label}}”',
     correctedAnswers: 'Changed since you accepted: {{answers}}.',
-    correctedMessage: 'The deadline and checks were recomputed. Please check your deadline diary.',
+    correctedMessage: 'The deadline and checks were recalculated. Please check your diary.',
     noAnalysis: 'The letter was not machine-readable. The deadline rests on the day of receipt.',
     attackPoints: 'Points of attack',
     estimate: 'What the client sees',
@@ -82,7 +83,7 @@ export const lawyer: typeof de.lawyer = {
   verification: {
     title: 'Verification pending',
     message:
-      'We verify your admission before you see any case. This page then switches to the pool by itself.',
+      'We verify your admission before you see any case. This page then switches to the pool automatically.',
     nameMissing:
       'We verify your admission before you see any case. We still need your name for that.',
     name: 'Your name',

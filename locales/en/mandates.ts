@@ -9,7 +9,7 @@ export const mandates: typeof de.mandates = {
   mineLabel: 'Only my mandates',
   unread: 'Unread',
   unreadLabel: 'Only mandates with unread messages',
-  against: 'v {{employerName}}',
+  against: 'against {{employerName}}',
   conflictPending: 'Conflict check pending',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',

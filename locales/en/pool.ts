@@ -4,10 +4,10 @@ export const pool: typeof de.pool = {
   title: 'Open cases',
   regions_one: 'Region {{regions}}',
   regions_other: 'Regions {{regions}}',
-  order: { running: 'nearest deadline first', expired: 'most recently expired first' },
-  lists: { label: 'State of the filing deadline', running: 'Running', expired: 'Expired' },
+  order: { running: 'nearest deadline first', expired: 'most recent first' },
+  lists: { label: 'State of the filing deadline', running: 'In time', expired: 'Expired' },
   lateAdmission:
-    'The filing deadline of these cases has passed. Late admission under § 5 KSchG may still be possible.',
+    'The filing deadline of these cases has passed. Late admission under §\u00a05 KSchG may still be possible.',
   dateAndRegion: '{{date}} · Region\u00a0{{region}}',
   checks: {
     notice_period: 'Notice period',
@@ -26,7 +26,7 @@ export const pool: typeof de.pool = {
     none: 'No assessment',
   },
   noSeverance: 'No severance range',
-  readAfterAccepting: 'Read it after accepting',
+  readAfterAccepting: 'Accept to read it',
   accept: 'Accept',
   acceptCase: 'Accept: deadline {{date}}, region {{region}}',
   unavailable: 'No longer open',
@@ -38,5 +38,5 @@ export const pool: typeof de.pool = {
     message: 'You can read your open mandates and recently opened files offline.',
   },
   emptyTitles: { running: 'No case is waiting', expired: 'No expired cases' },
-  emptyMessage: 'New cases from your regions appear here by themselves.',
+  emptyMessage: 'New cases from your regions appear here automatically.',
 };

@@ -18,7 +18,7 @@ export function CorrectionNotice({ caseView }: { caseView: CaseView }) {
 
   const time = { date: formatDate(correctedAt, language), time: formatTime(correctedAt) };
   const labels = ANSWER_NAMES.filter((name) => correctedAnswerNames.includes(name)).map((name) =>
-    getAnswerLabel(t, name),
+    t('lawyer.file.quotedAnswer', { label: getAnswerLabel(t, name) }),
   );
   const sentences = [
     labels.length > 0 && t('lawyer.file.correctedAnswers', { answers: labels.join(', ') }),

@@ -62,6 +62,10 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
       <Section title={t('facts.clientAnswers')}>
         <AnswerCards caseView={caseView} canCorrect={false} />
       </Section>
+      <OtherDocumentCard caseView={caseView} />
+      {analysis && (
+        <AttackPointSection caseId={id} analysis={analysis} title={t('lawyer.file.attackPoints')} />
+      )}
       <Section title={t('lawyer.file.letter')}>
         <PageGrid caseView={caseView} />
         {analysis && (
@@ -82,14 +86,8 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
         )}
       </Section>
       <CorrectionSection caseView={caseView} />
-      <OtherDocumentCard caseView={caseView} />
       {analysis ? (
         <>
-          <AttackPointSection
-            caseId={id}
-            analysis={analysis}
-            title={t('lawyer.file.attackPoints')}
-          />
           <CheckSection caseId={id} analysis={analysis} />
           {analysis.successEstimate && (
             <Section title={t('lawyer.file.estimate')}>

@@ -80,7 +80,7 @@ test('the file names the answers that the client changed', async () => {
   });
 
   expect(
-    screen.getByText(/^Changed since you accepted: Received on, Monthly gross salary\./),
+    screen.getByText(/^Changed since you accepted: “Received on”, “Monthly gross salary”\./),
   ).toBeVisible();
 });
 

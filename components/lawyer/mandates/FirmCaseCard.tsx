@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FirmCase } from '@/api/generated';
 import { openCase } from '@/components/case/routes';
+import { describeOpponent } from '@/components/chat/parties';
 import { Badge, type BadgeProps, Card, Icon, spacing, Text, Touchable } from '@/components/ui';
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft } from '@/lib/format';
@@ -35,9 +36,7 @@ export const FirmCaseCard = memo(function FirmCaseCard({ firmCase }: { firmCase:
   const storeFirmCase = useFirmCaseStore((state) => state.storeFirmCase);
   const { id, clientName, employerName, reference, acceptedByName, unreadCount } = firmCase;
 
-  const opponent = employerName
-    ? t('mandates.against', { employerName })
-    : t('lawyer.unknownEmployer');
+  const opponent = describeOpponent(t, employerName);
   const badges = [getProgressBadge(t, language, firmCase, today)];
   if (firmCase.status === 'accepted' && !firmCase.conflictClearedAt) {
     badges.push({ icon: 'shield', tone: 'issue', label: t('mandates.conflictPending') });
@@ -60,7 +59,9 @@ export const FirmCaseCard = memo(function FirmCaseCard({ firmCase }: { firmCase:
       <Card style={styles.card}>
         <View style={styles.row}>
           <View style={styles.texts}>
-            <Text variant="section">{clientName}</Text>
+            <Text variant="section" style={styles.name}>
+              {clientName}
+            </Text>
             <Text variant="small" color="textMuted">
               {opponent}
             </Text>
@@ -81,7 +82,8 @@ export const FirmCaseCard = memo(function FirmCaseCard({ firmCase }: { firmCase:
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: spacing.md },
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  name: { lineHeight: 26 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

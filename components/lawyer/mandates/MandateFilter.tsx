@@ -5,23 +5,25 @@ import {
   fonts,
   Icon,
   IconButton,
-  type IconName,
   radius,
   sizes,
   spacing,
-  Text,
-  Touchable,
+  ToggleChip,
   useTheme,
 } from '@/components/ui';
 import { useFirmCaseStore } from '@/store';
 
 const MAX_SEARCH_LENGTH = 100;
+const TOGGLES = [
+  { name: 'unread', icon: 'message-circle' },
+  { name: 'mine', icon: 'user' },
+] as const;
 
 /** The search field and the toggles. */
 export function MandateFilter() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const search = useFirmCaseStore((state) => state.filter.search);
+  const filter = useFirmCaseStore((state) => state.filter);
   const changeFilter = useFirmCaseStore((state) => state.changeFilter);
   const outline = { backgroundColor: colors.surface, borderColor: colors.inputBorder };
 
@@ -33,7 +35,7 @@ export function MandateFilter() {
           role="searchbox"
           aria-label={t('mandates.searchLabel')}
           placeholder={t('mandates.searchPlaceholder')}
-          value={search}
+          value={filter.search}
           onChangeText={(text) => changeFilter({ search: text })}
           maxLength={MAX_SEARCH_LENGTH}
           autoCorrect={false}
@@ -45,7 +47,7 @@ export function MandateFilter() {
           cursorColor={colors.primary}
           style={[styles.input, { color: colors.text }]}
         />
-        {search !== '' && (
+        {filter.search !== '' && (
           <IconButton
             icon="x"
             label={t('mandates.clearSearch')}
@@ -54,32 +56,18 @@ export function MandateFilter() {
         )}
       </View>
       <View style={styles.toggles}>
-        <FilterToggle name="unread" icon="message-circle" />
-        <FilterToggle name="mine" icon="user" />
+        {TOGGLES.map(({ name, icon }) => (
+          <ToggleChip
+            key={name}
+            icon={icon}
+            label={t(`mandates.${name}`)}
+            accessibilityLabel={t(`mandates.${name}Label`)}
+            isChecked={filter[name]}
+            onChange={(isChecked) => changeFilter({ [name]: isChecked })}
+          />
+        ))}
       </View>
     </View>
-  );
-}
-
-function FilterToggle({ name, icon }: { name: 'unread' | 'mine'; icon: IconName }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isChecked = useFirmCaseStore((state) => state.filter[name]);
-  const changeFilter = useFirmCaseStore((state) => state.changeFilter);
-  const textColor = isChecked ? 'onPrimary' : 'text';
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={t(`mandates.${name}Label`)}
-      aria-checked={isChecked}
-      onPress={() => changeFilter({ [name]: !isChecked })}
-      style={[styles.toggle, { backgroundColor: isChecked ? colors.primary : colors.surfaceMuted }]}
-    >
-      <Icon name={isChecked ? 'check' : icon} size={16} color={textColor} />
-      <Text variant="label" color={textColor} maxFontSizeMultiplier={1.4}>
-        {t(`mandates.${name}`)}
-      </Text>
-    </Touchable>
   );
 }
 
@@ -103,11 +91,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.pill,
-  },
 });

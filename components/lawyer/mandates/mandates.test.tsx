@@ -35,7 +35,7 @@ test('a card names the parties, the deadline and the unread messages', async () 
 
   await renderLawyerScreens(app, '/mandates');
 
-  const name = 'Jana Beispiel, v Nordlicht Logistik GmbH, 19 days left · 26 Jan, 2 unread';
+  const name = 'Jana Beispiel, against Nordlicht Logistik GmbH, 19 days left · 26 Jan, 2 unread';
   expect(screen.getByRole('button', { name })).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ import {
 import { countDaysLeft, getDeadlineStatus } from '@/lib/deadline';
 import { formatDate, formatDaysLeft, formatMoneyRange } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
-import { useTodayStore } from '@/store';
+import { useConnectionStore, useTodayStore } from '@/store';
 
 interface PoolCardProps {
   poolCase: PoolCase;
@@ -30,6 +30,7 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const isOnline = useConnectionStore((connection) => connection.isOnline);
   const { id, deadlineDate, region, summary } = poolCase;
   const daysLeft = useTodayStore(({ today }) => countDaysLeft(deadlineDate, today));
   const isUrgent = getDeadlineStatus(daysLeft) !== 'open';
@@ -38,18 +39,26 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
 
   return (
     <Card testID={`pool-case-${id}`} style={state === 'unavailable' && styles.unavailableCard}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <Heading variant="title" color={state === 'unavailable' ? 'textMuted' : activeTitleColor}>
+      <View>
+        <View style={styles.row}>
+          <Heading
+            variant="title"
+            color={state === 'unavailable' ? 'textMuted' : activeTitleColor}
+            style={styles.title}
+          >
             {formatDaysLeft(t, daysLeft)}
           </Heading>
-          <Text variant="small" color="textMuted">
-            {t('pool.dateAndRegion', { date, region })}
-          </Text>
+          {!isLargeText && daysLeft >= 0 && (
+            <DayGrid
+              daysLeft={daysLeft}
+              size="card"
+              tone={isUrgent ? 'surfaceUrgent' : 'surface'}
+            />
+          )}
         </View>
-        {!isLargeText && (
-          <DayGrid daysLeft={daysLeft} size="card" tone={isUrgent ? 'surfaceUrgent' : 'surface'} />
-        )}
+        <Text variant="small" color="textMuted">
+          {t('pool.dateAndRegion', { date, region })}
+        </Text>
       </View>
       <View style={styles.badges}>
         <FindingBadges summary={summary} />
@@ -68,6 +77,7 @@ export const PoolCard = memo(function PoolCard({ poolCase, state, onAccept }: Po
             accessibilityLabel={t('pool.acceptCase', { date, region })}
             size="compact"
             isLoading={state === 'accepting'}
+            isDisabled={!isOnline}
             onPress={() => onAccept(id)}
             style={styles.button}
           />
@@ -121,8 +131,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actionRow: { minHeight: sizes.touchTarget },
   stack: { flexDirection: 'column', alignItems: 'stretch' },
-  texts: { flex: 1 },
+  title: { flex: 1 },
   estimate: { flexGrow: 1, flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { minWidth: 118 },
+  button: { minWidth: 96 },
 });

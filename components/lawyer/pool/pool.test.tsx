@@ -131,6 +131,14 @@ test('a case that is taken or withdrawn keeps its row for a moment', async () =>
   expect(screen.queryByTestId('pool-case-case-1')).toBeNull();
 });
 
+test('offline, a case cannot be accepted', async () => {
+  await openPool([FIRST_CASE]);
+
+  act(() => app.stores.connection.setState({ isOnline: false }));
+
+  expect(screen.getByRole('button', { name: /^Accept/ })).toBeDisabled();
+});
+
 test('a tap on a row that has just moved accepts nothing', async () => {
   await openPool([SECOND_CASE]);
   await changePool([FIRST_CASE, SECOND_CASE]);

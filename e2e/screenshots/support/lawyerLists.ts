@@ -4,8 +4,6 @@ import type { FirmCase, PoolCase, PoolSummary } from '@/api/generated';
 
 import { startInstant } from '../../support/settings';
 
-const CASE_COUNT = 40;
-
 const CLIENT_NAMES = ['Lena Vorlage', 'Maximiliane Muster-Hohenzollern', 'Ali Örnek', 'Tom Probe'];
 const EMPLOYER_NAMES = [
   'Elbtal Software AG',
@@ -42,8 +40,8 @@ function pickCyclically<Value>(values: Value[], index: number): Value {
   return values[index % values.length]!;
 }
 
-export function buildPoolCases(firstDaysLeft: number): PoolCase[] {
-  return Array.from({ length: CASE_COUNT }, (_, index) => ({
+export function buildPoolCases(firstDaysLeft: number, caseCount: number): PoolCase[] {
+  return Array.from({ length: caseCount }, (_, index) => ({
     id: `pool-${firstDaysLeft}-${index}`,
     region: pickCyclically(['20', '21', '22'], index),
     deadlineDate: computeDeadline(firstDaysLeft + Math.floor(index / 2)),
@@ -51,16 +49,16 @@ export function buildPoolCases(firstDaysLeft: number): PoolCase[] {
   }));
 }
 
-export function buildFirmCases(status: FirmCase['status']): FirmCase[] {
+export function buildFirmCases(status: FirmCase['status'], caseCount: number): FirmCase[] {
   const isClosed = status === 'closed';
-  return Array.from({ length: CASE_COUNT }, (_, index) => ({
+  return Array.from({ length: caseCount }, (_, index) => ({
     id: `${status}-${index}`,
     reference: `A1B2C3${String(index).padStart(2, '0')}`,
     status,
     clientName: pickCyclically(CLIENT_NAMES, index),
     employerName: pickCyclically(EMPLOYER_NAMES, index),
     deadlineDate: computeDeadline(index - 1),
-    claimFiledDate: index % 5 === 4 ? computeDeadline(-2) : null,
+    claimFiledDate: index >= 20 ? computeDeadline(-2) : null,
     acceptedAt: startInstant,
     acceptedByUserId: null,
     acceptedByName: 'RAin Erika Muster',
