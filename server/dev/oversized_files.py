@@ -8,6 +8,8 @@ from PIL import Image
 from PIL.PngImagePlugin import putchunk
 
 MEBIBYTE = 2**20
+DRAW_IMAGE = b"595 0 0 842 0 0 cm /Scan Do"
+SLOW_CONTENT = b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000
 
 
 def create_oversized_png() -> bytes:
@@ -48,11 +50,7 @@ def create_slow_jpeg() -> bytes:
 
 def create_pdf_with_oversized_image() -> bytes:
     """Its image declares 900 megapixels."""
-    image = _create_stream(
-        b"/Subtype /Image /Width 30000 /Height 30000 /ColorSpace /DeviceGray /BitsPerComponent 8",
-        bytes(MEBIBYTE),
-    )
-    return _create_pdf(_create_stream(b"", b"595 0 0 842 0 0 cm /Scan Do"), image)
+    return _create_pdf(_create_stream(b"", DRAW_IMAGE), _create_image(side=30_000))
 
 
 def create_pdf_with_oversized_content() -> bytes:
@@ -62,7 +60,17 @@ def create_pdf_with_oversized_content() -> bytes:
 
 def create_slow_pdf() -> bytes:
     """Fills its whole page 50,000 times, which takes little memory."""
-    return _create_pdf(_create_stream(b"", b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000), b"null")
+    return _create_pdf(_create_stream(b"", SLOW_CONTENT), b"null")
+
+
+def create_slow_pdf_with_scan() -> bytes:
+    """Its image of 9 megapixels gives it the time limit of a scan."""
+    return _create_pdf(_create_stream(b"", SLOW_CONTENT + DRAW_IMAGE), _create_image(side=3_000))
+
+
+def _create_image(side: int) -> bytes:
+    entries = b"/Subtype /Image /Width %d /Height %d /ColorSpace /DeviceGray /BitsPerComponent 8"
+    return _create_stream(entries % (side, side), bytes(MEBIBYTE))
 
 
 def _create_stream(entries: bytes, content: bytes) -> bytes:

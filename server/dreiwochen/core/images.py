@@ -1,7 +1,8 @@
 """Decoding and encoding of JPEG and PNG files."""
 
 import math
-from contextlib import closing
+from collections.abc import Callable
+from contextlib import AbstractContextManager, closing, nullcontext
 from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps
@@ -25,10 +26,16 @@ def require_pixel_count(pixel_count: int) -> None:
         raise ImageTooLargeError(f"pixel_count must be at most {MAX_PIXEL_COUNT}, got {pixel_count}")
 
 
-def decode_image(content: bytes, max_side: int, min_pixel_count: int = 0) -> Image.Image:
+def decode_image(
+    content: bytes,
+    max_side: int,
+    min_pixel_count: int = 0,
+    limit_time: Callable[[], AbstractContextManager[None]] = nullcontext,
+) -> Image.Image:
     """Return an RGB image, upright by EXIF and without metadata.
 
-    It is scaled down to max_side pixels a side, but not below min_pixel_count.
+    It is scaled down to max_side pixels a side, but not below min_pixel_count. limit_time encloses the
+    decoder, which is the only step whose time the pixel count does not bound.
     """
     try:
         # closing() frees the source's pixels, which the image's own context manager does not.
@@ -37,7 +44,8 @@ def decode_image(content: bytes, max_side: int, min_pixel_count: int = 0) -> Ima
             require_pixel_count(pixel_count)
             scale = min(1.0, max(max_side / max(source.size), math.sqrt(min_pixel_count / pixel_count)))
             size = max(1, round(source.width * scale)), max(1, round(source.height * scale))
-            _load_pixels(source, size)
+            with limit_time():
+                _load_pixels(source, size)
             image = _resize_to_rgb(source, size)
             # Only this tag is copied, because exif_transpose raises if any other is malformed.
             image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation, 1)

@@ -21,7 +21,7 @@ from dreiwochen.core.errors import ApplicationError, FileTooLargeError
 Result = TypeVar("Result")
 
 MAX_MEMORY_BYTES = 272 * 2**20
-# CPU time instead of elapsed time, so that a busy machine refuses no file that an idle one accepts.
+# CPU time, because elapsed time would count the wait for a core on a busy machine.
 MAX_DECODING_SECONDS = 1.5
 MAX_CHILD_COUNT = min(3, os.cpu_count() or 1)
 
@@ -33,18 +33,23 @@ _executor = ThreadPoolExecutor(MAX_CHILD_COUNT)
 
 
 def run_tasks(tasks: Iterable[Callable[[], Result]], limit_error: type[FileTooLargeError]) -> list[Result]:
-    """Return the results in order. Raise a task's ApplicationError, or limit_error if it passed a limit."""
+    """Return the results in order. Raise a task's ApplicationError, or limit_error if it exceeded a limit."""
     return list(_executor.map(partial(_run_task, limit_error=limit_error), tasks))
 
 
 @contextmanager
 def limit_decoding_time() -> Iterator[None]:
     """Terminate the process with SIGPROF after MAX_DECODING_SECONDS. For use inside a task only."""
-    signal.setitimer(signal.ITIMER_PROF, MAX_DECODING_SECONDS)
+    set_remaining_time(MAX_DECODING_SECONDS)
     try:
         yield
     finally:
-        signal.setitimer(signal.ITIMER_PROF, 0)
+        set_remaining_time(0)
+
+
+def set_remaining_time(seconds: float) -> None:
+    """0 removes the limit."""
+    signal.setitimer(signal.ITIMER_PROF, seconds)
 
 
 def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) -> Result:
@@ -56,9 +61,7 @@ def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) 
         try:
             result: Result | ApplicationError = receiver.recv()
         except EOFError as error:
-            raise limit_error(
-                f"decoding must take at most {MAX_DECODING_SECONDS} s and {MAX_MEMORY_BYTES} bytes"
-            ) from error
+            raise limit_error(f"decoding exceeded its CPU time or {MAX_MEMORY_BYTES} bytes") from error
         finally:
             process.join()
     if isinstance(result, ApplicationError):
@@ -74,7 +77,7 @@ def _send_result(sender: Connection, task: Callable[[], object]) -> None:
         max_data_bytes = _read_data_segment_bytes() + MAX_MEMORY_BYTES
         resource.setrlimit(resource.RLIMIT_DATA, (max_data_bytes, max_data_bytes))
     try:
-        # The parent takes a missing result as a passed limit.
+        # The parent takes a missing result as an exceeded limit.
         with suppress(MemoryError):
             sender.send(task())
     except ApplicationError as error:

@@ -11,12 +11,15 @@ from dreiwochen.core.errors import DamagedFileError
 from dreiwochen.core.images import decode_image, encode_jpeg, encode_png, require_pixel_count
 from dreiwochen.core.media_types import MediaType
 from dreiwochen.core.pdf import count_pdf_pages, get_largest_image_pixel_count, render_pdf_page
-from dreiwochen.documents.child_processes import limit_decoding_time
+from dreiwochen.documents.child_processes import limit_decoding_time, set_remaining_time
 
 MAX_IMAGE_SIDE = 3500
 THUMBNAIL_SIDE = 480
 # A long screenshot of a chat would be illegible at MAX_IMAGE_SIDE.
 MIN_ATTACHMENT_PIXEL_COUNT = 8_000_000
+# A page with an image of A4 at 200 dpi or more gets longer: in JPEG 2000, a real scan takes over a second.
+MIN_SCAN_PIXEL_COUNT = 3_800_000
+MAX_SCAN_DECODING_SECONDS = 5
 
 # Loads the image plugins once, before the children are forked.
 Image.preinit()
@@ -31,14 +34,12 @@ class Rendition:
 
 
 def render_letter_photo(content: bytes) -> Rendition:
-    with limit_decoding_time():
-        image = decode_image(content, MAX_IMAGE_SIDE)
+    image = decode_image(content, MAX_IMAGE_SIDE, limit_time=limit_decoding_time)
     return _encode_rendition(image, "image/jpeg")
 
 
 def render_attached_image(content: bytes, media_type: MediaType) -> Rendition:
-    with limit_decoding_time():
-        image = decode_image(content, MAX_IMAGE_SIDE, MIN_ATTACHMENT_PIXEL_COUNT)
+    image = decode_image(content, MAX_IMAGE_SIDE, MIN_ATTACHMENT_PIXEL_COUNT, limit_decoding_time)
     return _encode_rendition(image, media_type)
 
 
@@ -52,7 +53,10 @@ def read_page_count(pdf: bytes) -> int:
 
 def render_page(pdf: bytes, page_index: int, max_side: int) -> Rendition:
     with limit_decoding_time():
-        require_pixel_count(get_largest_image_pixel_count(pdf, page_index))
+        pixel_count = get_largest_image_pixel_count(pdf, page_index)
+        require_pixel_count(pixel_count)
+        if pixel_count >= MIN_SCAN_PIXEL_COUNT:
+            set_remaining_time(MAX_SCAN_DECODING_SECONDS)
         image = render_pdf_page(pdf, page_index, max_side)
     return _encode_rendition(image, "image/jpeg")
 

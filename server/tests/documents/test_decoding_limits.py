@@ -1,9 +1,11 @@
+import signal
 from io import BytesIO
 
 import pytest
 from PIL import Image
 
 from dev import oversized_files
+from dreiwochen.documents import renditions
 from dreiwochen.documents.conversion import convert_attachment_file, convert_letter_file
 from tests.support.files import create_image, create_pdf
 from tests.support.responses import get_error
@@ -26,6 +28,16 @@ def test_small_file_that_expands_past_a_limit_gets_413(scenario, employee, route
     path = f"/cases/{scenario.create_draft_case(employee)}/{route}"
 
     assert get_error(employee.upload(path, create_file())) == (413, expected_code)
+
+
+@pytest.mark.parametrize(("size", "expected_seconds"), [((600, 800), 1.5), ((1654, 2339), 5)])
+def test_only_a_scanned_page_gets_more_time(monkeypatch, size, expected_seconds):
+    limits = []
+    monkeypatch.setattr(signal, "setitimer", lambda _timer, seconds: limits.append(seconds))
+
+    renditions.render_page(create_image("PDF", size), page_index=0, max_side=100)
+
+    assert max(limits) == expected_seconds
 
 
 def test_photo_of_108_megapixels_is_scaled_down():
