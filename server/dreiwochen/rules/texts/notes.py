@@ -18,10 +18,10 @@ NOTES: dict[NoteCode, Text] = {
         "was not notified to you (§ 4 Satz 4 KSchG). Have a lawyer check this at once.",
     ),
     "estimate_assumes_timely_action": Text(
-        de="Eine Frist ist schon verstrichen. Haben Sie nicht rechtzeitig gehandelt, zählt die "
-        "Einschätzung Punkte mit, die bereits verloren sein können.",
-        en="A deadline has already passed. Unless you acted in time, the estimate counts points that may "
-        "already be lost.",
+        de="Die Einschätzung setzt voraus, dass Sie rechtzeitig gehandelt haben. Sonst können Punkte schon "
+        "verloren sein, etwa eine fehlende Vollmacht nach einer Woche.",
+        en="The estimate assumes that you acted in time. Otherwise points may already be lost, such as a "
+        "missing power of attorney after one week.",
     ),
     "severance_offer_at_risk": Text(
         de="Das Schreiben bietet eine Abfindung an, wenn Sie nicht klagen. Mit einer Klage verlieren Sie "
