@@ -59,6 +59,7 @@ export function ProfileForm({ account }: { account: Account }) {
           tone="primary"
           title={t('settings.email.title')}
           subtitle={account.email}
+          isSubtitleTruncated
           onPress={() => router.push('/settings/email')}
         />
         {account.firm && (

@@ -29,6 +29,7 @@ export function SettingsContent() {
           tone="primary"
           title={account.displayName ?? t('settings.profile.unnamed')}
           subtitle={account.email}
+          isSubtitleTruncated
           onPress={() => router.push('/settings/profile')}
         />
       </ListGroup>

@@ -24,7 +24,7 @@ interface NextStepsProps {
 export function NextSteps({ caseView, isCompact = false, hasCaseName }: NextStepsProps) {
   const { t } = useTranslation();
   const today = useTodayStore((state) => state.today);
-  const [isCollapsed, setIsCollapsed] = useState(isCompact);
+  const [isExpanded, setIsExpanded] = useState(!isCompact);
   const [openCode, setOpenCode] = useState<CaseStep['code'] | null>(null);
   const { id, nextSteps, deadlineDate, claimFiledDate } = caseView;
   if (isCaseFinished(caseView)) return null;
@@ -34,6 +34,8 @@ export function NextSteps({ caseView, isCompact = false, hasCaseName }: NextStep
   const firstSteps = earlySteps.filter(({ isDone }) => !isDone).slice(0, COMPACT_STEP_COUNT);
   const hasCalendarRow = !claimFiledDate && deadlineDate >= today;
   const hiddenCount = nextSteps.length - firstSteps.length + Number(hasCalendarRow);
+  // A single step takes no more room than the row that would reveal it.
+  const isCollapsed = !isExpanded && hiddenCount > 1;
   const openStep = nextSteps.find(({ code }) => code === openCode);
 
   const renderStep = (step: CaseStep) => (
@@ -57,12 +59,12 @@ export function NextSteps({ caseView, isCompact = false, hasCaseName }: NextStep
         <ClaimRow caseView={caseView} />
         {!isCollapsed && hasCalendarRow && <CalendarRow deadlineDate={deadlineDate} />}
         {!isCollapsed && nextSteps.filter(isAfterClaim).map(renderStep)}
-        {isCollapsed && hiddenCount > 0 && (
+        {isCollapsed && (
           <ListRow
             title={t('steps.showMore', { count: hiddenCount })}
             titleColor="primary"
             isExpanded={false}
-            onPress={() => setIsCollapsed(false)}
+            onPress={() => setIsExpanded(true)}
           />
         )}
       </ListGroup>

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Shortens the subtitle to one line, for text without spaces such as an e-mail address. */
+  isSubtitleTruncated?: boolean;
   icon?: IconName;
   /** The tone of the icon tile. */
   tone?: Tone;
@@ -67,7 +69,12 @@ function ListRowContent(props: ListRowProps) {
             {badge && props.isBadgeBesideTitle && <Badge {...badge} />}
           </View>
           {subtitle ? (
-            <Text variant="small" color="textMuted">
+            <Text
+              variant="small"
+              color="textMuted"
+              numberOfLines={props.isSubtitleTruncated ? 1 : undefined}
+              ellipsizeMode="middle"
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -65,7 +65,7 @@ test('a case with a firm', async ({ page, app, t }) => {
 test('the claim for a draft', async ({ page, context, app, t }) => {
   await openAppAs(page, await authenticateUser());
   await app.press(t('home.pickFile'));
-  await pickFile(page, /PDF$/, createPdf('Kündigung.pdf'));
+  await pickFile(page, new RegExp(`^${t('scan.choosePdf')}`), createPdf('Kündigung.pdf'));
   await app.press(t('common.continue'));
   await app.fill(t('details.labels.receivedDate'), '20.02.2025');
   await openPath(page, '/home');

@@ -15,7 +15,7 @@ export const filing = {
   createPdf: 'PDF erstellen',
   shortNotice: 'Eine Vorlage, keine Rechtsberatung.',
   heldByFirm:
-    'Eine Kanzlei hat Ihren Fall angenommen. Sprechen Sie mit ihr, bevor Sie selbst etwas abgeben. Den Eingang der Klage trägt sie ein.',
+    'Eine Kanzlei hat Ihren Fall angenommen. Sprechen Sie mit ihr, bevor Sie selbst etwas abgeben. Die Kanzlei trägt den Eingang der Klage ein.',
   notApplicable: 'Diese Vorlage passt nicht zu Ihren Angaben',
   courtOfficeFallback:
     'Es geht auch ohne Vorlage: Die Rechtsantragstelle des Arbeitsgerichts nimmt Ihre Klage kostenlos auf. Bringen Sie Ausweis, Kündigung, Arbeitsvertrag und die letzte Gehaltsabrechnung mit.',

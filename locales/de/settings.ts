@@ -2,7 +2,7 @@ export const settings = {
   title: 'Einstellungen',
   mail: {
     title: 'E-Mail-Hinweise',
-    employee: 'Etwa neue Nachrichten',
+    employee: 'Neues zu Ihrem Fall',
     lawyer: 'Neue Fälle und Nachrichten',
     off: 'Warnungen zur Klagefrist kommen weiterhin',
   },
@@ -50,7 +50,7 @@ export const settings = {
       'Zurzeit melden Sie sich mit <strong>{{email}}</strong> an. Wir senden einen Code an die neue Adresse.',
     label: 'Neue E-Mail-Adresse',
     otherSessions: 'Danach sind Sie auf anderen Geräten abgemeldet.',
-    confirm: 'Adresse ändern',
+    confirm: 'Neue Adresse bestätigen',
     changed: 'E-Mail-Adresse geändert',
   },
   export: {
@@ -65,7 +65,7 @@ export const settings = {
     casesDetail: 'Angaben, Ergebnis und Chat',
     files_one: '{{count}} Datei',
     files_other: '{{count}} Dateien',
-    filesDetail: 'Seiten und Dokumente, {{size}}',
+    filesDetail: '{{size}} an Seiten und Dokumenten',
     firmCases:
       'Die Fälle gehören der Kanzlei und sind nicht enthalten. Sie exportieren sie im jeweiligen Fall.',
     warning:

@@ -10,8 +10,7 @@ export const steps = {
   markDone: 'Als erledigt markieren',
   markOpen: 'Doch noch nicht erledigt',
   openDocument: 'Schreiben erstellen',
-  showMore_one: '{{count}} weiteren Schritt zeigen',
-  showMore_other: '{{count}} weitere Schritte zeigen',
+  showMore: '{{count}} weitere Schritte zeigen',
   claim: {
     handOver: 'Fall übergeben',
     orFileYourself: 'Oder selbst Klage einreichen',

@@ -4,7 +4,7 @@ export const settings: typeof de.settings = {
   title: 'Settings',
   mail: {
     title: 'E-mail notifications',
-    employee: 'Such as new messages',
+    employee: 'News about your case',
     lawyer: 'New cases and messages',
     off: 'Deadline warnings are still sent',
   },
@@ -52,7 +52,7 @@ export const settings: typeof de.settings = {
       'You currently sign in with <strong>{{email}}</strong>. We’ll send a code to the new address.',
     label: 'New e-mail address',
     otherSessions: 'Afterwards you’re signed out on other devices.',
-    confirm: 'Change address',
+    confirm: 'Confirm new address',
     changed: 'E-mail address changed',
   },
   export: {
@@ -67,7 +67,7 @@ export const settings: typeof de.settings = {
     casesDetail: 'Details, result and chat',
     files_one: '{{count}} file',
     files_other: '{{count}} files',
-    filesDetail: 'Pages and documents, {{size}}',
+    filesDetail: '{{size}} of pages and documents',
     firmCases: 'Cases belong to the firm and aren’t included. You export each from its own screen.',
     warning: 'The file has no password. Don’t save it on a device of your employer.',
     start: 'Export and share',

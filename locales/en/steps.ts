@@ -12,8 +12,7 @@ export const steps: typeof de.steps = {
   markDone: 'Mark as done',
   markOpen: 'Not done after all',
   openDocument: 'Create the letter',
-  showMore_one: 'Show {{count}} more step',
-  showMore_other: 'Show {{count}} more steps',
+  showMore: 'Show {{count}} more steps',
   claim: {
     handOver: 'Get a lawyer',
     orFileYourself: 'Or file the claim on your own',
