@@ -33,7 +33,7 @@ DECLARATION = compile_phrases(
     r"decided to end your|will terminate on",
 )
 # These words make a conditional sentence a declaration all the same.
-PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich|unwirksam|nicht bereits|precaution")
+PRECAUTION = compile_phrases(r"hilfsweise|vorsorglich(?! weise)|unwirksam|nicht bereits|precaution")
 IMMEDIACY = compile_phrases(r"hiermit|hereby")
 DATED_NOTICE = compile_phrases(
     r"(?:ge)?kündig(?:en|e|t)\b … zum (?:\d|ende|nächst)|zum \d … (?:ge)?kündig(?:en|e|t)\b", _NOMINAL_NOTICE

@@ -9,7 +9,7 @@ from dreiwochen.letter.text.document import Document
 from dreiwochen.letter.text.endings import find_endings
 from dreiwochen.letter.text.findings import Finding
 from dreiwochen.letter.text.fixed_terms import find_early_end, find_expiry
-from dreiwochen.letter.text.mentions import Mention, find_mention, reject_sentences
+from dreiwochen.letter.text.mentions import Mention, find_mention, find_mention_outside, reject_sentences
 from dreiwochen.letter.text.other_contracts import is_about_other_contract, names_only_other_contract
 from dreiwochen.letter.text.patterns import JOB_SEEKING_ADVICE, Pattern
 from dreiwochen.letter.text.sentences import Sentence
@@ -45,6 +45,7 @@ EXCLUSIONS: KindPatterns = {
     "resignation_confirmation": patterns.EMPLOYERS_NOTICE,
     "fixed_term_end": patterns.EARLY_END,
 }
+KINDS_THAT_CITE_A_NOTICE = ("resignation_confirmation", "other")
 
 
 def find_document_kind(document: Document, declarations: Sequence[Mention]) -> Finding[DocumentKind]:
@@ -102,9 +103,13 @@ def _find_contradiction(
     ]
     if kind == "fixed_term_end" and (early_end := find_early_end(statements)):
         return early_end
+    job_statements = _reject_other_objects(statements)
+    dated = find_mention_outside(patterns.DATED_DISMISSAL, job_statements, patterns.AVOIDED_DISMISSAL)
+    if dated and kind not in KINDS_THAT_CITE_A_NOTICE:
+        return dated
     if kind in EXCLUSIONS:
         return find_mention(EXCLUSIONS[kind], statements)
-    return None if has_title else find_mention(patterns.CUTOFF_DATE, _reject_other_objects(statements))
+    return None if has_title else find_mention(patterns.CUTOFF_DATE, job_statements)
 
 
 def _reject_other_objects(sentences: Sequence[Sentence]) -> list[Sentence]:

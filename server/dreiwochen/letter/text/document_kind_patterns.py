@@ -1,7 +1,7 @@
 """The wording of each kind of document. A title counts in the subject, a statement in the body."""
 
 from dreiwochen.letter.text.endings import ENDING
-from dreiwochen.letter.text.patterns import CONTRACT, EMPLOYMENT_CONTRACT, compile_phrases
+from dreiwochen.letter.text.patterns import CONTRACT, EMPLOYMENT_CONTRACT, NEGATION, compile_phrases
 
 DISMISSAL_TITLE = compile_phrases(
     r"(?:^(?:(?:betreff|betr|subject|re) )?|(?:und|sowie|hier) )"
@@ -11,7 +11,7 @@ DISMISSAL_TITLE = compile_phrases(
 # Any wording that a dismissal could use.
 DISMISSAL_HINT = compile_phrases(
     r"(?!an|ver|er|un)\w*kündig(?!ungs(?:frist|schutz\b))|kündigungsfrist … (?:zum|am) \d",
-    r"(?:einhaltung|wahrung) der|entlass|gefeuert|rausgeworfen|beend|ausscheiden",
+    r"(?:einhaltung|wahrung) der|entlass|gefeuert|rausgeworfen|beend|ausscheiden|austritt\b",
     r"arbeits?suchend|arbeitslos|arbeitsamt|agentur für arbeit|letzte[rn] (?:arbeits)?tag|deine papiere",
     r"trennen|trennung|nicht (?:mehr|weiter|länger) (?:\w+ ){0,3}\w*(?:kommen|beschäftigen|erscheinen)",
     rf"(?:{CONTRACT}|stelle) … (?:endet|ende\b|beend|aufgelöst|auflös|vorbei|end\b|ends\b)",
@@ -40,7 +40,7 @@ ADDRESSEE = compile_phrases(r"(?:du|dich|dir|dein\w*|sie|ihnen|ihr\w*|your?)\b")
 EMPLOYMENT_CONTEXT = compile_phrases(
     EMPLOYMENT_CONTRACT,
     r"arbeits?suchend|agentur für arbeit|arbeits(?:agentur|amt|zeugnis|platz|tag|papiere)|resturlaub",
-    r"probezeit|betriebsrat|betriebsbedingt|freigestellt|lohn|gehalt|beschäftig",
+    r"probezeit|betriebsrat|betriebsbedingt|freigestellt|lohn|gehalt|beschäftig|anstellung",
 )
 OWN_RESIGNATION = compile_phrases(
     rf"kündige (?:(?:ich|hiermit) ){{0,2}}meine?n? (?:\w+ )?(?:{EMPLOYMENT_CONTRACT})\b"
@@ -99,7 +99,8 @@ RESIGNATION = compile_phrases(
     rf"{_OWN_NOTICE} … (?:(?:wir|ich)\b … (?:erhalten|kenntnis|an\.)|(?:uns|mir) … (?:ein|zu)gegangen)",
     rf"(?:wir haben|haben wir|ich habe|habe ich) {_OWN_NOTICE} … (?:erhalten|kenntnis)",
     rf"{_OWN_NOTICE} … (?:eingegangen|angekommen)",
-    r"(?:haben sie|sie haben|du hast|hast du) … gekündigt|(?:dem|der) (?:sie|du)\b … gekündigt ha",
+    r"(?:haben sie|sie haben|du hast|hast du) … gekündigt(?! (?:hat|wurde|worden)\b)",
+    r"(?:dem|der) (?:sie|du)\b … gekündigt ha",
     r"mit de[mr] sie\b … kündigen\W*$",
 )
 
@@ -149,6 +150,9 @@ REFERENCE_TITLE = compile_phrases(r"^\w*zeugnis")
 # Wording that rules a kind out.
 # Without a title, a day from which something applies may be the end of the job in unknown words.
 CUTOFF_DATE = compile_phrases(r"(?<!bis\s)(?:zum|per|nach dem|mit ablauf des) (?:\d+\. ?\w|ende)")
+# Warnings threaten a dismissal, but give it no date.
+DATED_DISMISSAL = compile_phrases(r"kündigung (?:(?:ihres|deines|des) \w+ )?zum (?:\d|ende)")
+AVOIDED_DISMISSAL = compile_phrases(NEGATION, r"vermeid|anstelle|statt\b|beabsichtig|zurück")
 DECLINED_AGREEMENT = compile_phrases(
     r"nicht (?:\w+ )?(?:zustande|angenommen|unterzeichnet|unterschrieben)",
     r"abgelehnt|ausgeschlagen|gescheitert|keine einigung|declined|rejected",
@@ -162,5 +166,6 @@ EARLY_END = compile_phrases(
     r"vorzeitig|vor (?:dem )?(?:ablauf|ende) (?:de[rs] )?(?:befrist|vereinbart|vertrag|laufzeit)",
     r"(?:bereits|schon) (?:am|zum|mit ablauf)\b … (?:endet|enden|beend)|endet … (?:bereits|schon) (?:am|zum)",
     r"fristgerecht|fristgemäß|fristlos|ordentlich|sofortiger wirkung|kündigungs(?:frist|recht)",
-    r"(?:ihr|dein) unbefristete|probezeit(?! (?:\w+ ){0,2}(?:gut|erfolgreich) bestanden)",
+    r"mit (?:einer|der) (?:\w+ )?frist\b",
+    r"(?:ihr|dein)\w{0,2} unbefristete|probezeit(?! (?:\w+ ){0,2}(?:gut|erfolgreich) bestanden)",
 )

@@ -1,6 +1,7 @@
 """Compares the end that a letter states with the end of the fixed term that it cites."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from dreiwochen.letter.text.dates import DateMention, find_dates
 from dreiwochen.letter.text.endings import find_endings
@@ -17,6 +18,7 @@ BACK_REFERENCE = compile_phrases(
     r"diese[mn] (?:tag|zeitpunkt|termin|datum)|dann\b|damit|somit|automatisch|vereinbar|befrist|ablauf",
     r"kündigung bedarf",
 )
+TERM_THEN_END = compile_phrases(r"befristete … (?:zum|am|mit ablauf des) ")
 EXPIRY = compile_phrases(r"endet|vertragsende|letzter (?:arbeits)?tag|verlänger|über (?:\w+ ){1,3}hinaus")
 
 
@@ -36,6 +38,15 @@ def find_early_end(sentences: Sequence[Sentence]) -> Mention | None:
         is_same_day = any(_is_same_day(end, term) for end in end_dates for term in term_dates)
         if not (is_same_day if end_dates else ending.sentence.contains(BACK_REFERENCE)):
             return ending
+    return next(filter(None, map(_find_end_after_term, sentences)), None)
+
+
+def _find_end_after_term(sentence: Sentence) -> Mention | None:
+    """Return the second date of "Ihr bis 31. August befristeter Vertrag endet am 28. Februar"."""
+    for term, end in pairwise(find_dates(sentence)):
+        between = sentence.text[term.mention.end : end.mention.start].lstrip()
+        if TERM_THEN_END.fullmatch(between) and not _is_same_day(term, end):
+            return end.mention
     return None
 
 
