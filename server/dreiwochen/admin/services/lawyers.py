@@ -19,7 +19,7 @@ CREDENTIAL_COLUMNS = {
 }
 STATUS = case(
     (LawyerProfile.revoked_at.is_not(None) | Firm.revoked_at.is_not(None), "revoked"),
-    (exists().where(verified_lawyers.c.user_id == User.id), "verified"),
+    (verified_lawyers.c.user_id.is_not(None), "verified"),
     else_="pending",
 ).label("status")
 LAWYER_QUERY = (
@@ -35,9 +35,10 @@ LAWYER_QUERY = (
         Firm.name.label("firm_name"),
         STATUS,
     )
-    .join_from(User, LawyerProfile)
-    .join(Firm)
-    .where(User.deleted_at.is_(None))
+    .join_from(LawyerProfile, Firm)
+    # Every profile has a user. An outer join keeps the planner's row estimate right, and counts skip it.
+    .outerjoin(User, User.id == LawyerProfile.user_id)
+    .outerjoin(verified_lawyers, verified_lawyers.c.user_id == LawyerProfile.user_id)
 )
 
 
@@ -58,7 +59,7 @@ def count_pending_lawyers(session: Session) -> int:
 
 
 def get_lawyer(session: Session, lawyer_id: UUID) -> AnyRow:
-    return get_row(session, LAWYER_QUERY.where(User.id == lawyer_id), f"lawyer {lawyer_id}")
+    return get_row(session, LAWYER_QUERY.where(LawyerProfile.user_id == lawyer_id), f"lawyer {lawyer_id}")
 
 
 def count_cases_closed_by_revocation(session: Session, lawyer: AnyRow) -> int:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from sqlalchemy import Boolean, Integer, Text, column, func, select, table
 from sqlalchemy.orm import Session
 
-from dreiwochen.firms.models import verified_lawyers
+from dreiwochen.firms.models import Firm, verified_lawyers
 from dreiwochen.rules.filing_deadline import get_deadline_status
 
 pool_counts = table(
@@ -43,17 +43,17 @@ class RegionSummary:
 def list_region_summaries(session: Session) -> list[RegionSummary]:
     """List the regions with a case or a firm. Those without a firm come first, then the nearest deadline."""
     coverage = (
-        select(func.unnest(verified_lawyers.c.region_prefixes).label("region"), verified_lawyers.c.firm_id)
-        .distinct()
+        select(func.unnest(Firm.region_prefixes).label("region"))
+        .where(Firm.id.in_(select(verified_lawyers.c.firm_id)))
         .subquery()
     )
     firm_counts = session.execute(select(coverage.c.region, func.count()).group_by(coverage.c.region))
     summaries = {region: RegionSummary(region, firm_count) for region, firm_count in firm_counts}
-    for row in session.execute(select(pool_counts)):
-        summary = summaries.setdefault(row.region, RegionSummary(row.region))
-        summary.waiting_count += row.case_count
-        if not row.is_claim_filed:
-            summary.add_deadlines(row.days_left, row.case_count)
+    for region, days_left, is_claim_filed, case_count in session.execute(select(pool_counts)).all():
+        summary = summaries.setdefault(region, RegionSummary(region))
+        summary.waiting_count += case_count
+        if not is_claim_filed:
+            summary.add_deadlines(days_left, case_count)
     return sorted(summaries.values(), key=_get_sort_key)
 
 
