@@ -4,16 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnseenDeletions } from '@/components/lawyer/mandates/useUnseenDeletions';
-import { Icon, type IconName, typography, useTheme } from '@/components/ui';
+import { TabBarIcon } from '@/components/lawyer/TabBarIcon';
+import { Text, useTheme } from '@/components/ui';
 import { useFirmCaseStore } from '@/store';
 
 const TAB_BAR_HEIGHT = 58;
-
-function createTabIcon(name: IconName) {
-  return function TabIcon({ focused }: { focused: boolean }) {
-    return <Icon name={name} size={22} color={focused ? 'primary' : 'textMuted'} />;
-  };
-}
 
 export default function LawyerLayout() {
   const { t } = useTranslation();
@@ -36,16 +31,18 @@ export default function LawyerLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.caption,
-        tabBarBadgeStyle: {
-          end: -10,
-          backgroundColor: colors.accent,
-          color: colors.onAccent,
-          fontFamily: typography.label.fontFamily,
-          fontSize: typography.caption.fontSize,
-        },
+        // The bar's height is fixed, so its labels scale less than other text.
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="caption"
+            color={focused ? 'primary' : 'textMuted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {children}
+          </Text>
+        ),
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.surface,
@@ -55,21 +52,28 @@ export default function LawyerLayout() {
     >
       <Tabs.Screen
         name="pool"
-        options={{ title: t('lawyer.tabs.pool'), tabBarIcon: createTabIcon('inbox') }}
+        options={{
+          title: t('lawyer.tabs.pool'),
+          tabBarIcon: ({ focused }) => <TabBarIcon name="inbox" isFocused={focused} />,
+        }}
       />
       <Tabs.Screen
         name="mandates"
         options={{
           title: t('lawyer.tabs.mandates'),
-          tabBarIcon: createTabIcon('briefcase'),
-          tabBarBadge: newsCount || undefined,
+          tabBarIcon: ({ focused }) => (
+            <TabBarIcon name="briefcase" isFocused={focused} badgeCount={newsCount} />
+          ),
           tabBarAccessibilityLabel:
             newsCount > 0 ? t('lawyer.tabs.mandatesWithNews', { count: newsCount }) : undefined,
         }}
       />
       <Tabs.Screen
         name="preferences"
-        options={{ title: t('lawyer.tabs.settings'), tabBarIcon: createTabIcon('settings') }}
+        options={{
+          title: t('lawyer.tabs.settings'),
+          tabBarIcon: ({ focused }) => <TabBarIcon name="settings" isFocused={focused} />,
+        }}
       />
     </Tabs>
   );

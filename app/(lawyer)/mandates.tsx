@@ -30,7 +30,7 @@ export default function MandatesScreen() {
         options={[
           { value: 'open', label: t('mandates.lists.open') },
           { value: 'closed', label: t('mandates.lists.closed') },
-          { value: 'deleted', label: t('mandates.lists.deleted'), count: deletions.length },
+          { value: 'deleted', label: t('mandates.lists.deleted') },
         ]}
         value={listName}
         onChange={showList}

@@ -26,7 +26,8 @@ export function ChatHeader({ caseView }: { caseView: CaseView }) {
   const { colors } = useTheme();
   const isClient = useOwnRole() === 'employee';
   const isShortScreen = useIsShortScreen();
-  const isCompact = useIsLargeText() || isShortScreen;
+  const isLargeText = useIsLargeText();
+  const isCompact = isLargeText || isShortScreen;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // With the keyboard too, the header would leave no room for a message.
   if (isCompact && isKeyboardVisible) return null;
@@ -40,13 +41,15 @@ export function ChatHeader({ caseView }: { caseView: CaseView }) {
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
       {!isCompact && <IconTile icon="briefcase" tone="primary" />}
       <View style={styles.content}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <View style={styles.details}>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          {!isLargeText && (
+            <Text variant="small" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
           {(isOpen || (isClient && canHandOver(caseView))) && <CountdownChip caseView={caseView} />}
         </View>
       </View>

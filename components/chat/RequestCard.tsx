@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, spacing, Text } from '@/components/ui';
+import { Button, IconTile, spacing, Text, useIsLargeText } from '@/components/ui';
 
 interface RequestCardProps {
   name: string;
@@ -12,13 +12,16 @@ interface RequestCardProps {
 
 export function RequestCard({ name, isAnswered = false, onAnswer }: RequestCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <IconTile
-          icon={isAnswered ? 'check' : 'file-plus'}
-          tone={isAnswered ? 'primary' : 'issue'}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={isAnswered ? 'check' : 'file-plus'}
+            tone={isAnswered ? 'primary' : 'issue'}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="strong" selectable>
             {name}

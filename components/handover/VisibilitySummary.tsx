@@ -7,9 +7,9 @@ import {
   Card,
   Divider,
   Heading,
-  Icon,
   type IconName,
   IconTile,
+  InlineIcon,
   spacing,
   Text,
   type Tone,
@@ -71,13 +71,12 @@ function Audience({ icon, tone, title, children }: AudienceProps) {
 function Item({ label, isHidden }: { label: string; isHidden?: boolean }) {
   return (
     <View style={styles.item}>
-      <View style={styles.marker}>
-        <Icon
-          name={isHidden ? 'x' : 'check'}
-          size={16}
-          color={isHidden ? 'textMuted' : 'primary'}
-        />
-      </View>
+      <InlineIcon
+        textVariant="small"
+        name={isHidden ? 'x' : 'check'}
+        size={16}
+        color={isHidden ? 'textMuted' : 'primary'}
+      />
       <Text variant="small" color={isHidden ? 'textMuted' : 'text'} style={styles.text}>
         {label}
       </Text>
@@ -89,6 +88,5 @@ const styles = StyleSheet.create({
   audience: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
   item: { flexDirection: 'row', gap: spacing.sm },
-  marker: { paddingTop: 2 },
   text: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +43,11 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+  }, []);
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    // An unmount alone leaves the sheet open if it has not begun to open, or is resized as it closes.
+    return () => modal?.dismiss();
   }, []);
   useAndroidBack(onClose);
 

@@ -25,6 +25,7 @@ export { Header, navigateBack } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { InlineIcon } from './InlineIcon';
 export { KeyValueRow } from './KeyValueRow';
 export { LetterIllustration } from './LetterIllustration';
 export { ListGroup } from './ListGroup';

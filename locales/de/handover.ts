@@ -57,7 +57,7 @@ export const handover = {
     noFirmTitle: 'Keine Kanzlei verfügbar',
     firms_one: 'Eine Kanzlei in Ihrer Region sieht Ihren Fall.',
     firms_other: '{{count}} Kanzleien in Ihrer Region sehen Ihren Fall.',
-    noFirm: 'In Ihrer Region ist gerade keine Kanzlei verfügbar. Bitte warten Sie nicht darauf.',
+    noFirm: 'In Ihrer Region nimmt gerade keine Kanzlei teil. Bitte warten Sie nicht darauf.',
     notification: 'Sobald eine Kanzlei annimmt, öffnet sich hier der Chat.',
   },
   withdrawal: {

@@ -2,7 +2,7 @@ export const pool = {
   title: 'Offene Fälle',
   regions_one: 'Region {{regions}}',
   regions_other: 'Regionen {{regions}}',
-  order: { running: 'kürzeste Frist zuerst', expired: 'zuletzt abgelaufene zuerst' },
+  order: { running: 'kürzeste Frist zuerst', expired: 'neueste zuerst' },
   lists: { label: 'Stand der Klagefrist', running: 'Frist läuft', expired: 'Abgelaufen' },
   lateAdmission:
     'Hier ist die Klagefrist abgelaufen. Die nachträgliche Zulassung nach §\u00a05 KSchG kann noch möglich sein.',
@@ -23,7 +23,7 @@ export const pool = {
     low: 'Aussicht gering',
     none: 'Ohne Einschätzung',
   },
-  noSeverance: 'Ohne Abfindungsspanne',
+  noSeverance: 'Abfindung offen',
   readAfterAccepting: 'Einsicht nach Annahme',
   accept: 'Annehmen',
   acceptCase: 'Annehmen: Frist {{date}}, Region {{region}}',
