@@ -74,8 +74,3 @@ export function formatFileSize(sizeBytes: number, language: Language): string {
   if (kilobytes < 1000) return `${formatNumber(kilobytes, language)} KB`;
   return `${formatNumber(kilobytes / BYTES_PER_KILOBYTE, language, 1)} MB`;
 }
-
-/** Keeps each § on the line of its number. */
-export function bindSectionSigns(text: string): string {
-  return text.replaceAll('§ ', '§\u00A0');
-}

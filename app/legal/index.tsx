@@ -9,7 +9,7 @@ const ICONS = { terms: 'file-text', privacy: 'shield', imprint: 'info' } as cons
 export default function LegalIndexScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<Header title={t('settings.legal.title')} />}>
+    <Screen header={<Header title={t('settings.legal.shortTitle')} />}>
       <ListGroup>
         {LEGAL_PAGES.map((page) => (
           <ListRow

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { InstructionItem } from '@/api/generated';
 import { ListGroup, radius, spacing, Text, useTheme } from '@/components/ui';
+import { addBreakHints } from '@/lib/lineBreaks';
 
 export function InstructionList({ steps }: { steps: InstructionItem[] }) {
   const { colors } = useTheme();
@@ -15,9 +16,9 @@ export function InstructionList({ steps }: { steps: InstructionItem[] }) {
             </Text>
           </View>
           <View style={styles.texts}>
-            <Text variant="strong">{title}</Text>
+            <Text variant="strong">{addBreakHints(title)}</Text>
             <Text variant="small" color="textMuted">
-              {text}
+              {addBreakHints(text)}
             </Text>
           </View>
         </View>

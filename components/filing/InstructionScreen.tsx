@@ -14,7 +14,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { bindSectionSigns } from '@/lib/format';
+import { addBreakHints } from '@/lib/lineBreaks';
 import { useTodayStore } from '@/store';
 
 import { ClaimFilingCard } from './ClaimFilingCard';
@@ -41,8 +41,8 @@ export function InstructionScreen({ caseView, overview, instructions }: FilingSc
 
   return (
     <Screen header={<Header title={t('filing.title')} />} footer={footer} isFooterRaised>
-      <Heading variant="title">{title}</Heading>
-      <Text color="textMuted">{bindSectionSigns(summary)}</Text>
+      <Heading variant="title">{addBreakHints(title)}</Heading>
+      <Text color="textMuted">{addBreakHints(summary)}</Text>
       {isClaim && <CaseBanner caseView={caseView} />}
       {step && !step.isDone && (
         <Notice tone="issue" icon="clock" message={getStepDateText(t, step, today)} />
@@ -53,7 +53,7 @@ export function InstructionScreen({ caseView, overview, instructions }: FilingSc
           key={warning.title}
           tone="issue"
           title={warning.title}
-          message={bindSectionSigns(warning.text)}
+          message={addBreakHints(warning.text)}
         />
       ))}
       {isClaim && !isHeldByFirm && <ClaimFilingCard caseView={caseView} />}
@@ -68,7 +68,7 @@ export function InstructionScreen({ caseView, overview, instructions }: FilingSc
               <ListRow
                 key={letter.kind}
                 icon="mail"
-                title={letter.title}
+                title={addBreakHints(letter.title)}
                 onPress={() => openFiling(caseView.id, letter.kind)}
               />
             ))}

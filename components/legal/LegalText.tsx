@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LegalDocument } from '@/api/generated';
 import { Notice, Section, spacing, Text } from '@/components/ui';
 import { formatDate } from '@/lib/format';
+import { addBreakHints } from '@/lib/lineBreaks';
 import { useLanguage } from '@/locales/useLanguage';
 
 export function LegalText({ document }: { document: LegalDocument }) {
@@ -16,7 +17,7 @@ export function LegalText({ document }: { document: LegalDocument }) {
         <Section key={heading} title={heading}>
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} selectable>
-              {paragraph}
+              {addBreakHints(paragraph)}
             </Text>
           ))}
           {items.map((item) => (
@@ -25,7 +26,7 @@ export function LegalText({ document }: { document: LegalDocument }) {
                 •
               </Text>
               <Text selectable style={styles.itemText}>
-                {item}
+                {addBreakHints(item)}
               </Text>
             </View>
           ))}

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { CaseAnalysis } from '@/api/generated';
 import { openEvidence } from '@/components/case/routes';
 import { ExpandableRow, ListGroup, Paragraphs, Text, TextLink } from '@/components/ui';
+import { addBreakHints } from '@/lib/lineBreaks';
 
 import { type Finding, getSubjectCode, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
 
@@ -30,8 +31,8 @@ export function FindingList({ caseId, analysis, findings }: FindingListProps) {
             key={finding.code}
             icon={icon}
             tone={tone}
-            title={finding.title}
-            subtitle={finding.summary}
+            title={addBreakHints(finding.title)}
+            subtitle={addBreakHints(finding.summary)}
             isBadgeBesideTitle={width / fontScale >= MIN_INLINE_BADGE_WIDTH}
             badge={
               'verdict' in finding ? { label: t(`result.verdict.${verdict}`), tone } : undefined

@@ -7,6 +7,7 @@ import { isFixedTermEndConfirmed } from '@/components/case/CaseBanner';
 import { openCorrection } from '@/components/case/routes';
 import { useCanCorrect } from '@/components/correction/useCanCorrect';
 import { Button, type IconName, Paragraphs, spacing, TitledCard } from '@/components/ui';
+import { addBreakHints } from '@/lib/lineBreaks';
 
 const KIND_ICONS: Partial<Record<ReportKind['documentKind'], IconName>> = {
   termination_agreement: 'pen-tool',
@@ -28,7 +29,7 @@ export function OtherDocumentCard({ caseView }: { caseView: CaseView }) {
     <TitledCard
       icon={KIND_ICONS[kind.documentKind] ?? 'help-circle'}
       tone="unclear"
-      title={kind.title}
+      title={addBreakHints(kind.title)}
     >
       <Paragraphs>{kind.explanation}</Paragraphs>
       {canCorrect && (

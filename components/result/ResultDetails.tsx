@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CaseView } from '@/api/generated';
 import { openFacts } from '@/components/case/routes';
 import { ExpandableRow, ListGroup, ListRow, Paragraphs, Text, TextLink } from '@/components/ui';
+import { addBreakHints } from '@/lib/lineBreaks';
 
 import { listNotes } from './notes';
 
@@ -21,7 +22,11 @@ export function ResultDetails({ caseView }: { caseView: CaseView }) {
         onPress={() => openFacts(caseView.id)}
       />
       {analysis?.kind.documentKind === 'dismissal' && (
-        <ExpandableRow icon="file-text" title={analysis.kind.title} subtitle={t('result.kindHint')}>
+        <ExpandableRow
+          icon="file-text"
+          title={addBreakHints(analysis.kind.title)}
+          subtitle={t('result.kindHint')}
+        >
           <Paragraphs>{analysis.kind.explanation}</Paragraphs>
         </ExpandableRow>
       )}

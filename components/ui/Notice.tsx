@@ -61,5 +61,10 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.md, padding: 14, borderRadius: radius.button },
   texts: { flex: 1, gap: 2 },
-  action: { justifyContent: 'center', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });

@@ -1,4 +1,4 @@
-import { bindSectionSigns } from '@/lib/format';
+import { addBreakHints } from '@/lib/lineBreaks';
 
 import { Text } from './Text';
 
@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function Paragraphs({ children }: { children: string }) {
   return children.split('\n\n').map((paragraph, index) => (
     <Text key={paragraph} variant="small" color={index === 0 ? 'text' : 'textMuted'}>
-      {bindSectionSigns(paragraph)}
+      {addBreakHints(paragraph)}
     </Text>
   ));
 }

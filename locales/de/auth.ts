@@ -10,7 +10,7 @@ export const auth = {
   hideInviteCode: 'Ohne Kanzlei-Code anmelden',
   sendCode: 'Code senden',
   privacyPromise: 'Server in Deutschland · jederzeit löschbar',
-  terms: 'Nutzungsbedingungen',
+  terms: 'Nutzungs\u00ADbedingungen',
   privacy: 'Datenschutz',
   imprint: 'Impressum',
   codeTitle: 'Schauen Sie in Ihr Postfach',

@@ -17,6 +17,7 @@ export const settings = {
   },
   legal: {
     title: 'Datenschutz und Impressum',
+    shortTitle: 'Rechtliches',
     terms: 'Was die App leistet und was nicht',
     privacy: 'Was wir speichern, wer es sieht',
     imprint: 'Anbieter und Kontakt',

@@ -19,6 +19,7 @@ export const settings: typeof de.settings = {
   },
   legal: {
     title: 'Privacy and imprint',
+    shortTitle: 'Legal',
     terms: 'What the app does and doesn’t do',
     privacy: 'What we store and who sees it',
     imprint: 'Provider and contact',
