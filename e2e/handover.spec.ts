@@ -91,7 +91,7 @@ test('after a conflict of interest the case goes to another firm', async ({ page
   await openAppAs(page, employee, `/cases/${caseId}`);
 
   await lawyerPage.getByRole('button', { name: 'There is a conflict' }).click();
-  await lawyerPage.getByRole('button', { name: 'Close without a mandate' }).click();
+  await lawyerPage.getByRole('button', { name: 'Close case' }).click();
   await expect(lawyerPage.getByText('Your firm has not seen the file.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Hand over to another firm' }).click();

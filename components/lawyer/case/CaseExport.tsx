@@ -8,10 +8,14 @@ import { Button, ListGroup, ListRow, Section } from '@/components/ui';
 
 interface CaseSummaryButtonProps {
   caseView: CaseView;
-  style?: StyleProp<ViewStyle>;
+  size: 'regular' | 'compact';
+  style: StyleProp<ViewStyle>;
 }
 
-export function CaseSummaryButton({ caseView: { id, reference }, style }: CaseSummaryButtonProps) {
+export function CaseSummaryButton({
+  caseView: { id, reference },
+  ...props
+}: CaseSummaryButtonProps) {
   const { t } = useTranslation();
   const share = useShareFile();
   const fileName = `${t('settings.caseExport.fileName', { reference })}.pdf`;
@@ -21,7 +25,7 @@ export function CaseSummaryButton({ caseView: { id, reference }, style }: CaseSu
       variant="secondary"
       isLoading={share.isPending}
       onPress={() => share.run(getCaseSummaryPath(id), fileName, 'application/pdf')}
-      style={style}
+      {...props}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
@@ -30,6 +30,9 @@ import { CloseCaseSheet } from './CloseCaseSheet';
 import { ClosingNotice } from './ClosingNotice';
 import { CorrectionNotice, CorrectionSection } from './CorrectionSection';
 
+// On a narrower screen the two buttons would stack, and cover much of the file.
+const MIN_WIDTH_FOR_REGULAR_BUTTONS = 360;
+
 export function FileTab({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const { id, analysis, handover, omittedPageCount } = caseView;
@@ -37,14 +40,17 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
   const isOnline = useConnectionStore((state) => state.isOnline);
   const loadCase = useCaseStore((state) => state.loadCase);
   const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
+  const buttonSize =
+    useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_BUTTONS ? 'compact' : 'regular';
   const isOpen = caseView.status === 'accepted';
 
   const footer = (
     <View style={styles.buttons}>
-      <CaseSummaryButton caseView={caseView} style={styles.button} />
+      <CaseSummaryButton caseView={caseView} size={buttonSize} style={styles.button} />
       {isOpen && (
         <Button
           label={t('lawyer.closing.title')}
+          size={buttonSize}
           onPress={() => setIsClosingOpen(true)}
           style={styles.button}
         />
