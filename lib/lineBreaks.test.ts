@@ -9,6 +9,7 @@ test.each([
   ['Rechtsantragstelle', 'Rechts-antragstelle'],
   ['Kündigungsfrist', 'Kündigungsfrist'],
   ['des Mutterschutzes', 'des Mutterschutzes'],
+  ['datenschutzbeauftragte@example.com', 'datenschutzbeauftragte@example.com'],
 ])('%s may break as %s', (word, expected) => {
   expect(addBreakHints(word).replaceAll('\u00AD', '-')).toBe(expected);
 });
