@@ -45,7 +45,7 @@ export default function OnboardingScreen() {
       title={t('onboarding.title')}
       leading={index > 0 ? 'back' : 'none'}
       onLeadingPress={showPreviousCard}
-      action={<SettingsButton />}
+      action={<SettingsButton hasCircle={false} />}
     >
       <StepProgress step={index + 1} stepCount={TOPICS.length} />
     </Header>

@@ -7,6 +7,7 @@ import {
   radius,
   spacing,
   Text,
+  useIsLargeText,
   useIsShortScreen,
   useTheme,
 } from '@/components/ui';
@@ -15,9 +16,10 @@ export function WelcomeIntro({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isShortScreen = useIsShortScreen();
+  const hasHero = !useIsLargeText() && !isShortScreen && !isCompact;
   return (
     <>
-      {!isCompact && !isShortScreen && (
+      {hasHero && (
         <View style={[styles.hero, { backgroundColor: colors.banner }]}>
           <DayGrid daysLeft={16} size="hero" tone="banner" />
         </View>

@@ -17,7 +17,7 @@ export function PageThumbnail({ draftId, page }: { draftId: string; page: DraftP
   return (
     <View style={styles.placeholder}>
       <IconTile icon="file-text" tone="primary" size="medium" />
-      <Text variant="small" align="center" numberOfLines={3}>
+      <Text variant="caption" align="center" numberOfLines={2}>
         {page.name}
       </Text>
     </View>
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    // Leaves room for the tile's badge.
+    paddingBottom: spacing.xl,
   },
 });

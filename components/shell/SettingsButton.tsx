@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui';
 
-export function SettingsButton() {
+/** A `LogoHeader` draws its control in a circle, and a `Header` does not. */
+export function SettingsButton({ hasCircle = true }: { hasCircle?: boolean }) {
   const { t } = useTranslation();
   return (
     <IconButton
       icon="settings"
-      tone="neutral"
+      tone={hasCircle ? 'neutral' : undefined}
       label={t('settings.title')}
       onPress={() => router.push('/settings')}
     />

@@ -2,7 +2,15 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { type ColorName, MAX_FONT_SCALE, radius, sizes, spacing, useTheme } from './theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from './theme';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText';
@@ -45,6 +53,8 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
+  // With large text the icon gives way, so that the label stays centred when it wraps.
+  const hasRoomForIcon = !useIsLargeText() && !isLoading;
   const isRegular = size === 'regular' && background !== undefined;
   return (
     <Touchable
@@ -61,7 +71,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      {hasRoomForIcon && icon && <Icon name={icon} color={foreground} />}
       <Text
         variant={isRegular ? 'button' : 'strong'}
         color={foreground}

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   accessory: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
 });

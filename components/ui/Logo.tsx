@@ -10,7 +10,7 @@ export function Logo() {
   return (
     <View style={styles.logo}>
       <DayGrid daysLeft={14} size="logo" tone="surface" />
-      <Text variant="section" maxFontSizeMultiplier={1.2}>
+      <Text variant="section" allowFontScaling={false}>
         {t('common.appName')}
       </Text>
     </View>

@@ -39,9 +39,6 @@ test('unfinished analyses', async ({ page, context, app, t }, { project }) => {
     analysisRequestedAt: startInstant,
   });
   await app.capture('running', t('analysing.reading'));
-  await context.setOffline(true);
-  await app.capture('offline', t('analysing.offline'));
-  await context.setOffline(false);
   await page.clock.fastForward('02:00');
   await app.capture('delayed', t('analysing.delayed.title'));
 
@@ -55,6 +52,15 @@ test('unfinished analyses', async ({ page, context, app, t }, { project }) => {
   await app.capture('failed', t('analysing.failed.title'));
   await openChangedCase({ status: 'draft' });
   await app.capture('upload-unfinished', t('analysing.unfinished.message'));
+
+  await openChangedCase({
+    status: 'analysing',
+    analysisStage: 'queued',
+    analysisRequestedAt: await page.evaluate(() => new Date().toISOString()),
+  });
+  await app.waitForText(t('analysing.queued'));
+  await context.setOffline(true);
+  await app.capture('offline', t('analysing.offline'));
 });
 
 test('a rescan across a handover', async ({ page, app, t }) => {

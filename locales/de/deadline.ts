@@ -8,7 +8,7 @@ export const deadline = {
   lastDay: 'Letzter Tag',
   passed: 'Frist abgelaufen',
   endsOn: 'Klagefrist endet am <strong>{{date}}</strong>',
-  endsToday: 'Klagefrist endet heute um 24 Uhr deutscher Zeit: <strong>{{date}}</strong>',
+  endsToday: 'Klagefrist endet heute um 24 Uhr deutscher\u00A0Zeit: <strong>{{date}}</strong>',
   endedOn: 'Klagefrist endete am <strong>{{date}}</strong>',
   lateAdmission: 'Eine Kanzlei kann noch prüfen, ob die Klage nachträglich zugelassen wird.',
   ifDismissal: 'Falls dies eine Kündigung ist:',

@@ -27,7 +27,7 @@ export const scan = {
   },
   empty: {
     title: 'Schreiben hinzufügen',
-    message: 'Bis zu sechs Seiten, als Foto oder PDF mit höchstens 20 MB.',
+    message: 'Bis zu sechs Seiten, als Foto oder PDF mit höchstens 20\u00A0MB.',
   },
   pages: {
     title: 'Ihre Seiten',

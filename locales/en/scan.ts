@@ -27,7 +27,7 @@ export const scan: typeof de.scan = {
   },
   empty: {
     title: 'Add your letter',
-    message: 'Up to six pages, as photos or a PDF of 20 MB at most.',
+    message: 'Up to six pages, as photos or a PDF of 20\u00A0MB at most.',
   },
   pages: {
     title: 'Your pages',

@@ -95,7 +95,7 @@ test('saved base64 content is decoded', async () => {
   expect(await new File(uri).text()).toBe('%PDF');
 });
 
-test('clearing downloads also removes picker copies and cached images', async () => {
+test('clearing the caches removes downloads, picker copies and cached images', async () => {
   createCacheFile('downloads/1/export.zip');
   const pickedFile = createCacheFile('ImagePicker/letter.jpg');
 
