@@ -44,7 +44,7 @@ export const filing: typeof de.filing = {
     noFirm: {
       title: 'Don’t wait any longer',
       message:
-        'No firm has accepted so far. Keep the deadline yourself. A firm can still take over later.',
+        'No firm has accepted so far. Meet the deadline yourself. A firm can still take over later.',
     },
     passed: {
       title: 'Act now anyway',
@@ -79,7 +79,7 @@ export const filing: typeof de.filing = {
     },
     court: {
       title: 'The labour court',
-      explanation: 'Choose the court for your place of work or your employer’s seat.',
+      explanation: 'Choose the court for your place of work or your employer’s registered office.',
     },
     job: {
       title: 'Your job',

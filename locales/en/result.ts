@@ -2,7 +2,7 @@ import type * as de from '../de';
 
 export const result: typeof de.result = {
   deadlineKeepsRunning:
-    'Only a claim at the court keeps the deadline. Handover, acceptance, negotiating or waiting for your insurer do not stop it.',
+    'Only a claim at the court meets the deadline. Handover, acceptance, negotiating or waiting for your insurer do not stop it.',
   lateAdmission: 'What is still possible',
   finishedDeadline: 'Filing deadline: {{date}}',
   continuedElsewhere: 'This case continues as a new case. You will find the filing deadline there.',

@@ -18,7 +18,7 @@ export const steps: typeof de.steps = {
     orFileYourself: 'Or file the claim on your own',
     choiceTitle: 'Who will file the claim?',
     handOverHint: 'This does not stop the deadline',
-    keepDeadline: 'Keep the filing deadline',
+    keepDeadline: 'Meet the filing deadline',
     keepDeadlineHint: 'You can file without a lawyer',
     fileLate: 'Act now anyway',
     fileLateHint: 'The court can admit a late claim',
