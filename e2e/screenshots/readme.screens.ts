@@ -35,6 +35,9 @@ test('pictures for the README', async ({ page, app, t }) => {
 
   await openPath(page, `/cases/${caseId}/evidence?subject=notice_period`);
   await page.getByTestId('highlight').last().waitFor();
+  // A double tap zooms out from the passage to the whole page.
+  await page.waitForTimeout(1000);
+  await page.getByTestId('passage-viewer').dblclick({ delay: 40 });
   await savePicture('evidence');
 
   const request = { client: lawyer.client, path: { case_id: caseId } };
