@@ -15,7 +15,8 @@ test('chat', async ({ page, context, app, t }) => {
   const { employee, lawyer, caseId } = await createAcceptedCase();
   const messageList = await holdRequests(page, `/cases/${caseId}/messages`);
   await openAppAs(page, employee, `/cases/${caseId}?tab=chat`);
-  await app.capture('loading', t('chat.verifiedFirm'));
+  await app.findControl('textbox', t('chat.input')).waitFor();
+  await app.capture('loading');
   await messageList.fail();
   await app.capture('error', t('common.retry'));
   await messageList.release();
