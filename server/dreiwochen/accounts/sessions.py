@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import LoginSession, User
 from dreiwochen.core.context import Context
+from dreiwochen.core.database import execute_first_statement
 from dreiwochen.core.errors import UnauthorizedError
 from dreiwochen.core.identity import Identity
 from dreiwochen.core.settings import Settings
@@ -45,7 +46,7 @@ def authenticate_token(context: Context, token: str) -> Identity:
     session_id = _decode_session_id(context.settings.secret_key, token)
     now = context.clock()
     with context.database.authentication_engine.connect() as connection:
-        row = connection.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+        row = execute_first_statement(connection, SELECT_SESSION, {"session_id": session_id}).one_or_none()
         if row is None or now - row.last_used_at > IDLE_TIMEOUT:
             raise UnauthorizedError("the session has ended")
         if now - row.last_used_at > LAST_USE_RESOLUTION:

@@ -7,9 +7,23 @@ from typing import Any, Literal
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import DateTime, Engine, Row, Select, Text, create_engine, func, select, text
+from sqlalchemy import (
+    Connection,
+    DateTime,
+    Engine,
+    Executable,
+    Result,
+    Row,
+    Select,
+    Text,
+    create_engine,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.dialects.postgresql import UUID as POSTGRESQL_UUID
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from dreiwochen.core.clock import Clock
@@ -65,19 +79,35 @@ class Database:
 
     @contextmanager
     def _open_session(self, role: str, user_id: str) -> Iterator[Session]:
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+        with Session(self.engine, expire_on_commit=False) as session:
             context = {"role": role, "user_id": user_id, "now": self._clock().isoformat()}
             # NULL for a service role, which has no account.
-            if session.execute(SET_TRANSACTION_CONTEXT, context).one().is_account_active is False:
+            if (
+                execute_first_statement(session, SET_TRANSACTION_CONTEXT, context).one().is_account_active
+                is False
+            ):
                 raise UnauthorizedError("the account was deleted")
             yield session
+            session.commit()
+
+
+def execute_first_statement(
+    connection: Connection | Session, statement: Executable, parameters: dict[str, Any]
+) -> Result[*tuple[Any, ...]]:
+    """Reconnect if PostgreSQL has closed the pooled connection, without the round trip of pool_pre_ping."""
+    try:
+        return connection.execute(statement, parameters)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    connection.rollback()
+    return connection.execute(statement, parameters)
 
 
 def _create_engine(url: str, role: str, **options: Any) -> Engine:
     return create_engine(
         url,
         max_overflow=0,
-        pool_pre_ping=True,
         hide_parameters=True,
         json_deserializer=from_json,
         connect_args={"options": f"-c role={role} -c jit=off -c timezone=UTC", "connect_timeout": 5},

@@ -37,6 +37,13 @@ def test_requests_get_503_during_the_outage(client, employee, stop_database):
     assert errors == [(503, "unavailable")] * 2
 
 
+def test_first_request_after_the_outage_succeeds(employee, stop_database):
+    with stop_database():
+        pass
+
+    assert employee.get("/cases").status_code == 200
+
+
 def test_queued_analysis_finishes_after_the_outage(scenario, employee, stop_database):
     case_id = scenario.create_analysing_case(employee)
     with stop_database():
