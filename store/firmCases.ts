@@ -40,6 +40,11 @@ export interface FirmCaseState {
   reset(): void;
 }
 
+interface Version1State {
+  cachedOpenCases: FirmCase[];
+  seenDeletionTime: string | null;
+}
+
 const CACHED_CASE_LIMIT = 50;
 
 export function createFirmCaseStore(scope: AccountScope) {
@@ -105,8 +110,11 @@ export function createFirmCaseStore(scope: AccountScope) {
       name: 'firmCases',
       version: 2,
       persistedKeys: ['seenDeletionTime'],
-      // Version 1 also held the open cases, which outlasted the session.
-      migrate: (state) => ({ seenDeletionTime: (state as FirmCaseState).seenDeletionTime }),
+      migrate(state) {
+        const { cachedOpenCases, seenDeletionTime } = state as Version1State;
+        openCaseCache.setState({ items: cachedOpenCases });
+        return { seenDeletionTime };
+      },
     },
     (set, get) => ({
       openList,
@@ -176,6 +184,9 @@ export function createFirmCaseStore(scope: AccountScope) {
   scope.onStart(() => {
     const { role, socket } = scope;
     if (role !== 'lawyer') return [];
+    // Nothing is written before the start, and version 1 has client names outside the cache.
+    openCaseCache.setState({});
+    store.setState({});
     const { items } = openCaseCache.getState();
     if (items.length > 0) openList.setState({ items, status: 'loaded' });
     return [

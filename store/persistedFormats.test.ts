@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { serveCase } from '@/test/fakeCaseServer';
-import { startTestApp } from '@/test/testApp';
+import { startTestApp, type TestApp } from '@/test/testApp';
 
 // These literals are what released apps have stored. Never edit one: when a test fails, raise the
 // store's `version` and add a `migrate`, since the server has no copy of this data.
@@ -58,6 +58,11 @@ const OUTGOING_MESSAGE_V1 = {
 
 const HANDOVER_TEXTS_V1 = { name: 'Jana Beispiel', postcode: '20257', phone: '', note: 'Urgent' };
 
+const FIRM_CASES_V1 = {
+  cachedOpenCases: [{ id: 'case-1', clientName: 'Jana Beispiel' }],
+  seenDeletionTime: '2027-01-06T12:00:00Z',
+};
+
 const writeVersion1 = (name: string, state: object) =>
   AsyncStorage.setItem(`accounts/account-1/${name}`, JSON.stringify({ version: 1, state }));
 
@@ -78,7 +83,6 @@ test.each([
   ['outbox', 'chat-outbox', { outgoingMessages: [OUTGOING_MESSAGE_V1] }],
   ['handover', 'handover', { textsByCaseId: { 'case-1': HANDOVER_TEXTS_V1 } }],
   ['filing', 'filing', { editsByCaseId: { 'case-1': { employeeStreet: 'Hafenweg 1' } } }],
-  ['firmCases', 'firmCases', { seenDeletionTime: '2027-01-06T12:00:00Z' }],
   ['appLock', 'appLock', { isEnabled: true }],
   ['reminders', 'reminders', { isEnabled: false, isPromptAnswered: true }],
 ] as const)('the %s store opens version 1', async (storeName, storageName, state) => {
@@ -98,5 +102,36 @@ test('a cached case of version 1 has no corrected answers', async () => {
 
   expect(app.getAccountStores().cases.getState().casesById).toEqual({
     a: { id: 'a', correctedAnswerNames: [] },
+  });
+});
+
+describe("a firm's cases of version 1, without a server", () => {
+  let app: TestApp;
+
+  const getFirmCases = () => app.getAccountStores().firmCases.getState();
+
+  beforeEach(async () => {
+    app = await startTestApp();
+    await writeVersion1('firmCases', FIRM_CASES_V1);
+    await app.signIn({ role: 'lawyer' });
+  });
+
+  test('keep the time of the last seen deletion', () => {
+    expect(getFirmCases().seenDeletionTime).toBe('2027-01-06T12:00:00Z');
+  });
+
+  test('are listed, also after a restart', async () => {
+    await app.restart();
+
+    expect(getFirmCases().openList.getState().items).toEqual(FIRM_CASES_V1.cachedOpenCases);
+  });
+
+  test('leave the phone when the session expires', async () => {
+    app.server.closeSockets(4401);
+
+    await waitFor(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(JSON.stringify(entries)).not.toContain('Jana Beispiel');
+    });
   });
 });
