@@ -10,17 +10,15 @@ import type { CaseState } from './cases';
  * `cases`. Returns the function that unsubscribes.
  */
 export function pruneRemovedCases(
-  { role }: AccountScope,
   cases: StoreApi<CaseState>,
   listCaseIds: () => Iterable<string>,
   removeData: (caseId: string) => void,
 ): () => void {
   function prune({ casesById, isListLoaded }: CaseState, previous: CaseState): void {
-    // An employee's cache can be empty while the cases exist, such as after an expired session.
-    const isCacheComplete = role === 'lawyer' || isListLoaded;
     for (const caseId of new Set(listCaseIds())) {
       if (caseId in casesById) continue;
-      if (isCacheComplete || caseId in previous.casesById) removeData(caseId);
+      // The cache can be empty while the cases exist, such as after an expired session.
+      if (isListLoaded || caseId in previous.casesById) removeData(caseId);
     }
   }
 
@@ -39,7 +37,6 @@ export function pruneCaseRecords<Key extends string, State extends Record<Key, o
     recordKeys.map((key) => {
       const getRecord = () => store.getState()[key] as Record<string, unknown>;
       return pruneRemovedCases(
-        scope,
         cases,
         () => Object.keys(getRecord()),
         (caseId) => store.setState({ [key]: omitKey(getRecord(), caseId) } as Partial<State>),

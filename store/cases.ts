@@ -13,7 +13,10 @@ export interface CaseState {
   casesById: Record<string, CaseView>;
   /** Why the last load of a case failed. A cached case may exist all the same. */
   errorsByCaseId: Record<string, ApiError | undefined>;
-  /** Whether the employee's list has ever loaded, so that an empty list means "no cases". */
+  /**
+   * Whether a case that `casesById` lacks is gone. That holds once an employee's list has loaded, or
+   * a lawyer's cases with unsent content have.
+   */
   isListLoaded: boolean;
   listError: ApiError | null;
   /** Loads every page of the list. Never rejects; a failure sets `listError`. */
@@ -29,6 +32,11 @@ export interface CaseState {
   storeCase(caseView: CaseView): void;
   /** Removes a case from the phone only. */
   removeCase(caseId: string): void;
+}
+
+/** Whether `error`, of a case's load, means that the server no longer shows that case. */
+export function isCaseGone(error: ApiError | undefined): boolean {
+  return error?.status === 403 || error?.status === 404;
 }
 
 function migrateFromVersion1({ casesById, isListLoaded }: CaseState): Partial<CaseState> {
@@ -80,7 +88,7 @@ export function createCaseStore(scope: AccountScope) {
       storeCase(data);
     } catch (thrown) {
       const error = toApiError(thrown);
-      if (error.status === 403 || error.status === 404) removeCase(caseId);
+      if (isCaseGone(error)) removeCase(caseId);
       store.setState(({ errorsByCaseId }) => ({
         errorsByCaseId: { ...errorsByCaseId, [caseId]: error },
       }));

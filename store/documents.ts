@@ -116,7 +116,6 @@ export function createDocumentStore(scope: AccountScope, cases: StoreApi<CaseSta
       }
     }),
     pruneRemovedCases(
-      scope,
       cases,
       () => [...storedRequestIndexes.keys(), ...Object.keys(store.getState().documentsByCaseId)],
       removeDocuments,

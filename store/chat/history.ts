@@ -125,7 +125,7 @@ export function createChatHistoryStore(scope: AccountScope, cases: StoreApi<Case
         if (caseId in store.getState().conversations) updateConversation(caseId, [], sequence);
         else refreshConversation(caseId);
       }),
-      pruneRemovedCases(scope, cases, () => trackedCaseIds, removeConversation),
+      pruneRemovedCases(cases, () => trackedCaseIds, removeConversation),
     ];
   });
   return store;

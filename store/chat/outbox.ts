@@ -191,7 +191,6 @@ export function createOutboxStore(scope: AccountScope, dependencies: OutboxDepen
       ),
     ),
     pruneRemovedCases(
-      scope,
       cases,
       () => store.getState().outgoingMessages.map(({ caseId }) => caseId),
       (removedCaseId) => removeMessagesWhere(({ caseId }) => caseId === removedCaseId),

@@ -172,7 +172,7 @@ export function createDraftStore(scope: AccountScope, cases: StoreApi<CaseState>
     ...startUploadQueue(scope, store, cases),
     socket.subscribe('case:deleted', ({ caseId }) => handleCaseRemoval(caseId)),
     // A rescan ends with its case, also if the socket missed the deletion.
-    pruneRemovedCases(scope, cases, listRescanIds, handleCaseRemoval),
+    pruneRemovedCases(cases, listRescanIds, handleCaseRemoval),
   ]);
   return store;
 }
