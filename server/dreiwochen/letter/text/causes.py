@@ -31,7 +31,7 @@ STATED_CAUSE = compile_phrases(
 PAST_ACT = compile_phrases(
     r"(?:sie (?:haben|sind|wurden)|(?:haben|sind|wurden) sie|du hast|hast du)\b"
     rf" … {_PARTICIPLE}(?:\W*$|,| und)",
-    rf"^(?:am|gestern|letzte|vergangene)\w* (?:\S+ ){{0,6}}{_SIMPLE_PAST} sie\b",
+    rf"^(?:am|gestern|letzte|vergangene)\w* (?:\S+\s){{0,6}}{_SIMPLE_PAST} sie\b",
     rf"(?:dass|weil|da|was|nachdem) (?:sie|du)\b … {_PARTICIPLE} (?:haben|hast)\b",
 )
 # Praise and what the employee merely knows.

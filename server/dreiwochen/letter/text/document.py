@@ -16,7 +16,7 @@ SALUTATION = compile_phrases(
 )
 GREETING = compile_phrases(
     # Any line with "Grüße" among its first words, since a signature often covers the rest.
-    r"(?:\S+ ){0,3}(?:grüßen?|gruß)\b",
+    r"(?:\S+\s){0,3}(?:\S*[^\w\s])?(?:grüßen?|gruß)\b",
     r"(?:\w{1,4} )?(?:freundliche|beste|herzliche|kollegiale|viele|liebe|schöne)\w? gr[uo]",
     r"mit freundl|mit \w+ hochachtung|hochacht|(?:mfg|vg|lg)\b",
     r"mit (?:den )?(?:besten|guten) wünschen\W*$",

@@ -30,7 +30,7 @@ def compile_phrases(*phrases: str | Pattern) -> Pattern:
 
     A phrase is a compiled pattern, or a lower-case regular expression in German spelling. In the latter, a
     letter also matches its misreadings, a space also matches punctuation, and " … " skips up to 160
-    characters.
+    characters. Repeat `\\S+` only with `\\s` as separator: with a space it backtracks on a row of dots.
     """
     sources = (_translate_phrase(phrase) if isinstance(phrase, str) else phrase.pattern for phrase in phrases)
     return re.compile(rf"(?<![a-z0-9])(?:{'|'.join(sources)})")

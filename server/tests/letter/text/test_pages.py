@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.letter.text.letters import CLOSING, read_texts, write_letter
+from tests.letter.text.letters import BODY, CLOSING, read_texts, write_letter
 
 FIRST_PAGE = write_letter(closing="")
 LAST_PAGE = f"Seite 2\n\nDer Betriebsrat wurde vor der Kündigung in aller Form angehört.\n\n{CLOSING}"
@@ -41,10 +41,17 @@ def test_enclosure_supplies_no_kind_date_or_closing():
 
 
 @pytest.mark.parametrize(
-    "repeated_text", ["wir kündigen zum 1.1. ", "a" * 100 + " ", "Nord GmbH ", "\t1\n", "-\n"]
+    "repeated_text",
+    ["wir kündigen zum 1.1. ", "a" * 100 + " ", "Nord GmbH ", "\t1\n", "-\n", "Name" + "." * 56 + "\n"],
 )
 def test_page_of_repeated_text_has_no_end_date(repeated_text):
     assert read_texts(repeated_text * 300).facts.effective_date is None
+
+
+def test_dotted_line_to_fill_in_does_not_stall_the_reader():
+    letter = write_letter(f"{BODY}\n\nAm{'.' * 58} erhalten.")
+
+    assert read_texts(letter).facts.effective_date == date(2027, 3, 31)
 
 
 @given(st.text(st.characters(exclude_characters="\t"), max_size=30), st.integers(0, len(write_letter())))
