@@ -1,6 +1,7 @@
 """Decoding and encoding of JPEG and PNG files."""
 
 import math
+import struct
 from collections.abc import Callable
 from contextlib import AbstractContextManager, closing, nullcontext
 from io import BytesIO
@@ -48,7 +49,7 @@ def decode_image(
                 _load_pixels(source, size)
             image = _resize_to_rgb(source, size)
             # Only this tag is copied, because exif_transpose raises if any other is malformed.
-            image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation, 1)
+            image.getexif()[ExifTags.Base.Orientation] = _read_orientation(source)
     except (OSError, SyntaxError, ValueError) as error:
         raise DamagedFileError("content is not a complete JPEG or PNG image") from error
     ImageOps.exif_transpose(image, in_place=True)
@@ -77,6 +78,15 @@ def _load_pixels(source: Image.Image, min_size: tuple[int, int]) -> None:
         if "progressive" in source.info and pixel_count > LARGE_PROGRESSIVE_PIXEL_COUNT:
             raise ImageTooLargeError(f"cannot buffer a progressive JPEG of {pixel_count} pixels") from error
         raise
+
+
+def _read_orientation(source: Image.Image) -> int:
+    """An EXIF block that cannot be parsed counts as none, since the pixels are intact."""
+    try:
+        orientation: int = source.getexif().get(ExifTags.Base.Orientation, 1)
+    except (SyntaxError, ValueError, struct.error):
+        return 1
+    return orientation
 
 
 def _resize_to_rgb(source: Image.Image, size: tuple[int, int]) -> Image.Image:

@@ -4,6 +4,7 @@ import pytest
 from PIL import Image, ImageChops
 
 from dreiwochen.core.images import decode_image, encode_png
+from tests.support.files import create_image
 
 
 @pytest.mark.parametrize(
@@ -30,3 +31,11 @@ def test_strips_join_without_a_seam():
     image = decode_image(encode_png(gradient), max_side=730)
 
     assert ImageChops.difference(image, gradient.resize((73, 730))).convert("L").getextrema()[1] <= 1
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+@pytest.mark.parametrize("exif", [b"Exif\0\0no TIFF header", b"Exif\0\0II*\0"])
+def test_image_with_a_broken_exif_block_is_decoded(image_format, exif):
+    content = create_image(image_format, size=(80, 60), dpi=(72, 72), exif=exif)
+
+    assert decode_image(content, max_side=100).size == (80, 60)
