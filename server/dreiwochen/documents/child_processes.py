@@ -16,7 +16,10 @@ from multiprocessing.connection import Connection
 from pathlib import Path
 from typing import TypeVar
 
+import structlog
+
 from dreiwochen.core.errors import ApplicationError, FileTooLargeError
+from dreiwochen.core.logs import configure_logging
 
 Result = TypeVar("Result")
 
@@ -30,6 +33,8 @@ _processes = multiprocessing.get_context("forkserver")
 # Each child imports the parent's main script again, which in production imports uvicorn.
 _processes.set_forkserver_preload(["dreiwochen.documents.renditions", "uvicorn"])
 _executor = ThreadPoolExecutor(MAX_CHILD_COUNT)
+
+logger = structlog.get_logger()
 
 
 def run_tasks(tasks: Iterable[Callable[[], Result]], limit_error: type[FileTooLargeError]) -> list[Result]:
@@ -59,12 +64,12 @@ def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) 
         with sender:
             process.start()
         try:
-            result: Result | ApplicationError = receiver.recv()
+            result: Result | Exception = receiver.recv()
         except EOFError as error:
             raise limit_error(f"decoding exceeded its CPU time or {MAX_MEMORY_BYTES} bytes") from error
         finally:
             process.join()
-    if isinstance(result, ApplicationError):
+    if isinstance(result, Exception):
         raise result
     return result
 
@@ -82,6 +87,11 @@ def _send_result(sender: Connection, task: Callable[[], object]) -> None:
             sender.send(task())
     except ApplicationError as error:
         sender.send(error)
+    except Exception:
+        # Left uncaught, it would count as an exceeded limit, and multiprocessing would print its message.
+        configure_logging()
+        logger.exception("decoding_failed")
+        sender.send(RuntimeError("the task raised an unexpected exception in its child process"))
 
 
 def _read_data_segment_bytes() -> int:

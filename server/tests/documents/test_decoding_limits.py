@@ -1,11 +1,14 @@
 import signal
+from functools import partial
 from io import BytesIO
 
 import pytest
 from PIL import Image
 
 from dev import oversized_files
+from dreiwochen.core.images import ImageTooLargeError
 from dreiwochen.documents import renditions
+from dreiwochen.documents.child_processes import run_tasks
 from dreiwochen.documents.conversion import convert_attachment_file, convert_letter_file
 from tests.support.files import create_image, create_pdf
 from tests.support.responses import get_error
@@ -28,6 +31,11 @@ def test_small_file_that_expands_past_a_limit_gets_413(scenario, employee, route
     path = f"/cases/{scenario.create_draft_case(employee)}/{route}"
 
     assert get_error(employee.upload(path, create_file())) == (413, expected_code)
+
+
+def test_unexpected_exception_in_a_child_is_not_taken_for_an_exceeded_limit():
+    with pytest.raises(RuntimeError, match="unexpected exception"):
+        run_tasks([partial(int, "no number")], ImageTooLargeError)
 
 
 @pytest.mark.parametrize(("size", "expected_seconds"), [((600, 800), 1.5), ((1654, 2339), 5)])
