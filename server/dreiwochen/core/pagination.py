@@ -2,9 +2,9 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Label, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.orm import Session
@@ -14,6 +14,9 @@ from dreiwochen.core.errors import InvalidFieldError
 from dreiwochen.core.schemas import ApiModel
 
 Item = TypeVar("Item")
+
+# PostgreSQL rejects a null character in text.
+CURSOR_VALUES = TypeAdapter(list[Annotated[str, Field(pattern=r"^[^\x00]*$")]])
 
 
 class CursorPage(ApiModel, Generic[Item]):
@@ -55,7 +58,7 @@ class PagedQuery:
 
     def _decode_cursor(self, cursor: str) -> dict[str, Any]:
         try:
-            values = TypeAdapter(list[str]).validate_json(urlsafe_b64decode(cursor))
+            values = CURSOR_VALUES.validate_json(urlsafe_b64decode(cursor))
             return {
                 column.name: TypeAdapter(column.type.python_type).validate_python(value)
                 for column, value in zip(self._key_columns, values, strict=True)

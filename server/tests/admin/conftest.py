@@ -18,6 +18,9 @@ class Browser:
         self.response = self.client.get(f"/admin{path}")
         return self.get_text()
 
+    def open_next_page(self):
+        return self.open_page(self.find_match(r'href="/admin([^"]*)">Next page'))
+
     def submit_form(self, path, **values):
         csrf_token = self.find_match(r'name="csrf_token" value="(\w+)"')
         self.response = self.client.post(f"/admin{path}", data={"csrf_token": csrf_token, **values})

@@ -68,7 +68,7 @@ def test_list_pages_through_every_firm_once(console, owner_connection):
     )
 
     first_text = console.open_page("/firms?search=büro")
-    second_text = console.open_page(console.find_match(r'href="/admin([^"]*)">Next page'))
+    second_text = console.open_next_page()
 
     assert sorted(map(int, re.findall(r"Büro (\d+)", first_text + second_text))) == list(range(1, 41))
 
@@ -87,6 +87,26 @@ def test_firms_are_filtered(console, scenario, lawyer, query, expected_text):
     scenario.create_lawyer(regions=["80", "81"])
 
     assert expected_text in console.open_page(f"/firms?{query}")
+
+
+def test_list_pages_through_every_lawyer_once(console, lawyer, owner_connection):
+    owner_connection.execute(
+        "WITH new_users AS (INSERT INTO users (email, role, locale, display_name)"
+        " SELECT n || '@example.com', 'lawyer', 'de', 'Person ' || n"
+        " FROM generate_series(1, 40) n RETURNING id)"
+        " INSERT INTO lawyer_profiles (user_id, firm_id) SELECT id, %s FROM new_users",
+        [lawyer.firm_id],
+    )
+
+    text = console.open_page("/lawyers") + console.open_next_page()
+
+    assert sorted(map(int, re.findall(r"Person (\d+)", text))) == list(range(1, 41))
+
+
+def test_deleted_lawyer_leaves_the_list(console, lawyer):
+    lawyer.delete("/account").raise_for_status()
+
+    assert "Kanzlei Muster" not in console.open_page("/lawyers")
 
 
 def test_lawyers_are_filtered(console, scenario, lawyer):

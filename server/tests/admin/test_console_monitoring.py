@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 import pytest
@@ -60,6 +61,19 @@ def test_no_page_shows_case_content(console, lawyer, reported_case_id):
         console.open_page(path)
         for secret in ("Jana", "Nordlicht", "Vertraulich", reported_case_id):
             assert secret not in console.response.text
+
+
+def test_list_pages_through_every_report_once(console, employee, lawyer, owner_connection):
+    owner_connection.execute(
+        "INSERT INTO reports (id, reporter_id, client_id, firm_id, reference, text)"
+        " SELECT gen_random_uuid(), %(user_id)s, %(user_id)s, %(firm_id)s, 'ABCD1234', 'Meldung ' || n"
+        " FROM generate_series(1, 40) n",
+        {"user_id": employee.identity.user_id, "firm_id": lawyer.firm_id},
+    )
+
+    text = console.open_page("/reports") + console.open_next_page()
+
+    assert sorted(map(int, re.findall(r"Meldung (\d+)", text))) == list(range(1, 41))
 
 
 def test_resolved_report_moves_to_its_own_list(console, reported_case_id):

@@ -4,7 +4,7 @@ import pytest
 
 from dreiwochen.documents.file_names import clean_file_name
 from tests.support.files import create_pdf
-from tests.support.responses import get_item_ids
+from tests.support.responses import get_item_ids, list_paged_ids
 
 PDF = create_pdf()
 
@@ -36,6 +36,15 @@ def test_list_names_the_uploader(scenario, employee, lawyer):
     (attachment,) = employee.get(f"/cases/{case_id}/attachments").json()["items"]
 
     assert (attachment["uploaderRole"], attachment["uploaderName"]) == ("lawyer", "RAin Erika Muster")
+
+
+def test_list_pages_newest_first(context, scenario, employee):
+    case_id = scenario.create_draft_case(employee)
+    older_id = attach_pdf(employee, case_id).json()["id"]
+    context.clock.advance(minutes=1)
+    newer_id = attach_pdf(employee, case_id).json()["id"]
+
+    assert list_paged_ids(employee, f"/cases/{case_id}/attachments") == [newer_id, older_id]
 
 
 def test_repeated_upload_is_stored_once(scenario, employee):

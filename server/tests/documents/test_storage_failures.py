@@ -7,7 +7,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.files import create_pdf
-from tests.support.responses import get_error
+from tests.support.responses import get_error, get_item_ids
 
 PDF = create_pdf()
 
@@ -65,4 +65,4 @@ def test_second_handover_that_cannot_copy_the_pages_creates_no_case(scenario, em
         response = scenario.hand_over_case(employee, case_id)
 
     assert get_error(response) == (503, "storage_unavailable")
-    assert [case["id"] for case in employee.get("/cases").json()["items"]] == [case_id]
+    assert get_item_ids(employee.get("/cases")) == [case_id]

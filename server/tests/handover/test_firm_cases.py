@@ -1,8 +1,12 @@
+import json
+from base64 import urlsafe_b64encode
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import func, update
 
 from dreiwochen.firms.models import Firm
-from tests.support.responses import get_item_ids
+from tests.support.responses import get_field_errors, get_item_ids, list_paged_ids
 
 
 def accept_without_conflict_check(scenario, employee, lawyer):
@@ -64,10 +68,31 @@ def test_filed_claim_is_listed_after_running_deadlines(scenario, employee, lawye
     filed_id = scenario.create_accepted_case(employee, lawyer, receivedDate="2025-03-04")
     lawyer.put(f"/cases/{filed_id}/claim-filing", json={"filedDate": "2025-03-10"}).raise_for_status()
 
-    first_page = lawyer.get("/firm/cases", params={"limit": 1})
-    second_page = lawyer.get("/firm/cases", params={"cursor": first_page.json()["nextCursor"]})
+    assert list_paged_ids(lawyer, "/firm/cases") == [running_id, filed_id]
 
-    assert get_item_ids(first_page) + get_item_ids(second_page) == [running_id, filed_id]
+
+def test_closed_cases_page_by_latest_deadline(scenario, employee, lawyer):
+    sooner_id, later_id = (
+        scenario.create_closed_case(employee, lawyer, receivedDate=day)
+        for day in ("2025-03-04", "2025-03-06")
+    )
+
+    assert list_paged_ids(lawyer, "/firm/cases", status="closed") == [later_id, sooner_id]
+
+
+def test_cases_deleted_at_the_same_time_are_each_listed_once(scenario, employee, lawyer):
+    for _ in range(2):
+        employee.delete(f"/cases/{scenario.create_accepted_case(employee, lawyer)}").raise_for_status()
+
+    first_id, second_id = list_paged_ids(lawyer, "/firm/deleted-cases")
+
+    assert first_id != second_id
+
+
+def test_cursor_with_a_null_character_is_invalid(lawyer):
+    cursor = urlsafe_b64encode(json.dumps(["\0", "2025-03-26", str(uuid4())]).encode()).decode()
+
+    assert get_field_errors(lawyer.get("/firm/cases", params={"cursor": cursor})) == {"cursor": "invalid"}
 
 
 def test_mine_filter_leaves_out_a_colleagues_case(scenario, employee, lawyer):

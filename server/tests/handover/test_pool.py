@@ -1,7 +1,7 @@
 from functools import partial
 
 from tests.support.concurrency import run_concurrently
-from tests.support.responses import get_error, get_item_ids, receive_frame
+from tests.support.responses import get_error, get_item_ids, list_paged_ids, receive_frame
 
 
 def test_pool_shows_only_deadline_region_verdicts_and_range(scenario, employee, lawyer):
@@ -47,10 +47,15 @@ def test_pool_pages_by_nearest_deadline(scenario, employee, lawyer):
         scenario.create_pooled_case(employee, receivedDate=day) for day in ("2025-03-06", "2025-03-04")
     )
 
-    first_page = lawyer.get("/pool", params={"limit": 1})
-    second_page = lawyer.get("/pool", params={"limit": 1, "cursor": first_page.json()["nextCursor"]})
+    assert list_paged_ids(lawyer, "/pool") == [sooner_id, later_id]
 
-    assert get_item_ids(first_page) + get_item_ids(second_page) == [sooner_id, later_id]
+
+def test_expired_cases_page_by_latest_deadline(scenario, employee, lawyer):
+    sooner_id, later_id = (
+        scenario.create_pooled_case(employee, receivedDate=day) for day in ("2025-02-12", "2025-02-14")
+    )
+
+    assert list_paged_ids(lawyer, "/pool", expired=True) == [later_id, sooner_id]
 
 
 def test_case_expires_after_its_last_day(scenario, employee, lawyer):
