@@ -39,6 +39,8 @@ export interface Draft {
   deadlineDate: string | null;
   /** Set before the first request, whose response may be lost. */
   mayExistOnServer: boolean;
+  /** The `requestId` of the last submission whose answers the server has confirmed. */
+  answeredRequestId?: string;
   status: { kind: 'editing' } | Submission | Refusal;
 }
 

@@ -10,13 +10,15 @@ import { createPageTransfer, type UploadOptions } from './pageTransfer';
 /** Creates the case of `draft`, or replaces its answers. */
 export async function sendAnswers(
   { client }: AccountScope['api'],
-  { id, mayExistOnServer }: Draft,
+  { id, mayExistOnServer, status, answeredRequestId }: Draft,
   answers: Answers,
   signal?: AbortSignal,
 ): Promise<CaseView> {
   const { data } = await sdk.createCase({ client, signal, body: { ...answers, id } });
   // A repeated creation keeps the answers of the first one.
   if (!mayExistOnServer) return data;
+  // Sending them again would undo a correction that another phone has made since.
+  if (status.kind === 'submitted' && status.requestId === answeredRequestId) return data;
   return (await sdk.updateCase({ client, signal, path: { case_id: id }, body: answers })).data;
 }
 
@@ -28,7 +30,7 @@ export async function uploadDraft(
   scope: AccountScope,
   draft: Draft,
   { requestId, answers }: Submission,
-  options: UploadOptions,
+  options: UploadOptions & { onAnswersStored(): Promise<void> },
 ): Promise<CaseView> {
   const { api } = scope;
   const request = { client: api.client, signal: options.signal, path: { case_id: draft.id } };
@@ -43,6 +45,7 @@ export async function uploadDraft(
   const storedCase = await (answers
     ? sendAnswers(api, draft, answers, options.signal)
     : fetchCase());
+  await options.onAnswersStored();
   if (storedCase.handover) return attachPages(storedCase);
   try {
     await createPageTransfer(scope, draft, storedCase.pages, options).replacePages();

@@ -116,6 +116,18 @@ describe('a new case', () => {
     expect(backend.storedCase?.receivedDate).toBe('2025-03-03');
   });
 
+  test('keeps a correction from another phone when it repeats a lost analysis request', async () => {
+    backend.lostResponseRoutes.add('POST /cases/case-1/analyse');
+    await submitPages(PHOTO);
+    await waitForFailure();
+    backend.changeCase({ status: 'analysed', receivedDate: '2025-03-03' });
+
+    await app.restart();
+    await waitForUpload();
+
+    expect(backend.storedCase?.receivedDate).toBe('2025-03-03');
+  });
+
   test('holds back an edit until the analysis of a lost request has ended', async () => {
     backend.lostResponseRoutes.add('POST /cases/case-1/analyse');
     const [, secondId] = await submitPages(PHOTO, PHOTO);

@@ -37,9 +37,15 @@ export function startUploadQueue(
     const { signal } = job.abortController;
     const { failureCount = 0 } = store.getState().uploadsById[draft.id] ?? {};
     const onProgress = (progress: number) => setUploadState(draft.id, { progress, failureCount });
+    const onAnswersStored = async () => {
+      // Updating a draft that was removed meanwhile would create it again.
+      if (!signal.aborted)
+        await updateDraft(draft.id, { answeredRequestId: job.submission.requestId });
+    };
+    const options = { signal, onProgress, onAnswersStored };
     try {
       await updateDraft(draft.id, { mayExistOnServer: true });
-      const storedCase = await uploadDraft(scope, draft, job.submission, { signal, onProgress });
+      const storedCase = await uploadDraft(scope, draft, job.submission, options);
       cases.getState().storeCase(storedCase);
       await removeDraft(draft.id);
     } catch (error) {
