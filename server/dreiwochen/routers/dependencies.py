@@ -32,28 +32,33 @@ async def get_client_address(request: Request) -> str:
 AppContext = Annotated[Context, Depends(get_context)]
 RequestLocale = Annotated[Locale, Depends(get_locale)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
-BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-class Authentication:
-    """Identifies the caller, who must have one of `roles`."""
+def authenticate_user(
+    context: AppContext,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+) -> Identity:
+    if credentials is None:
+        raise UnauthorizedError("a bearer token is required")
+    return authenticate_token(context, credentials.credentials)
 
+
+CurrentUser = Annotated[Identity, Depends(authenticate_user)]
+
+
+class RoleRequirement:
     def __init__(self, *roles: UserRole) -> None:
         self._roles = roles
 
-    def __call__(self, context: AppContext, credentials: BearerCredentials) -> Identity:
-        if credentials is None:
-            raise UnauthorizedError("a bearer token is required")
-        user = authenticate_token(context, credentials.credentials)
+    async def __call__(self, user: CurrentUser) -> Identity:
         if user.role not in self._roles:
             raise ForbiddenError(f"role must be {' or '.join(self._roles)}, got {user.role}")
         return user
 
 
-CurrentUser = Annotated[Identity, Depends(Authentication("employee", "lawyer", "admin"))]
-CurrentEmployee = Annotated[Identity, Depends(Authentication("employee"))]
-CurrentLawyer = Annotated[Identity, Depends(Authentication("lawyer"))]
-CurrentParty = Annotated[Identity, Depends(Authentication("employee", "lawyer"))]
+CurrentEmployee = Annotated[Identity, Depends(RoleRequirement("employee"))]
+CurrentLawyer = Annotated[Identity, Depends(RoleRequirement("lawyer"))]
+CurrentParty = Annotated[Identity, Depends(RoleRequirement("employee", "lawyer"))]
 
 Cursor = Annotated[str | None, Query(max_length=200)]
 PageLimit = Annotated[int, Query(ge=1, le=100)]
