@@ -27,31 +27,36 @@ def empty_database_url(database_url):
     drop_database(url)
 
 
-def test_mail_queued_by_the_first_release_gets_a_delivery_id(empty_database_url):
+@pytest.fixture
+def first_release_connection(empty_database_url):
+    """A connection to a database with the schema of 1.0.0 and one employee."""
     command.upgrade(Config(ALEMBIC_INI, attributes={"database_url": empty_database_url}), "0008")
     with psycopg.connect(empty_database_url, autocommit=True) as connection:
         connection.execute(
-            "INSERT INTO users (email, role, locale) VALUES ('jana@example.com', 'employee', 'de');"
-            " SELECT queue_notifications(ARRAY[id], 'case_closed', id) FROM users"
+            "INSERT INTO users (email, role, locale) VALUES ('jana@example.com', 'employee', 'de')"
         )
+        yield connection
 
-        migrate_database(empty_database_url)
 
-        rows = connection.execute("SELECT kind, delivery_id IS NOT NULL FROM notifications").fetchall()
+def test_mail_queued_by_the_first_release_gets_a_delivery_id(empty_database_url, first_release_connection):
+    first_release_connection.execute("SELECT queue_notifications(ARRAY[id], 'case_closed', id) FROM users")
+
+    migrate_database(empty_database_url)
+
+    rows = first_release_connection.execute(
+        "SELECT kind, delivery_id IS NOT NULL FROM notifications"
+    ).fetchall()
     assert rows == [("case_closed", True)]
 
 
-def test_case_of_the_first_release_has_no_corrected_answers(empty_database_url):
-    command.upgrade(Config(ALEMBIC_INI, attributes={"database_url": empty_database_url}), "0008")
-    with psycopg.connect(empty_database_url, autocommit=True) as connection:
-        connection.execute(
-            "INSERT INTO users (email, role, locale) VALUES ('jana@example.com', 'employee', 'de');"
-            " INSERT INTO cases (id, owner_id, received_date, deadline_date, employer_size, works_council,"
-            " signer_is_principal, special_protections, has_legal_insurance)"
-            " SELECT id, id, '2025-03-05', '2025-03-26', 'over_20', 'no', 'no', '{}', 'no' FROM users"
-        )
+def test_case_of_the_first_release_has_no_corrected_answers(empty_database_url, first_release_connection):
+    first_release_connection.execute(
+        "INSERT INTO cases (id, owner_id, received_date, deadline_date, employer_size, works_council,"
+        " signer_is_principal, special_protections, has_legal_insurance)"
+        " SELECT id, id, '2025-03-05', '2025-03-26', 'over_20', 'no', 'no', '{}', 'no' FROM users"
+    )
 
-        migrate_database(empty_database_url)
+    migrate_database(empty_database_url)
 
-        rows = connection.execute("SELECT corrected_answer_names FROM cases").fetchall()
+    rows = first_release_connection.execute("SELECT corrected_answer_names FROM cases").fetchall()
     assert rows == [([],)]

@@ -81,11 +81,9 @@ class Database:
     def _open_session(self, role: str, user_id: str) -> Iterator[Session]:
         with Session(self.engine, expire_on_commit=False) as session:
             context = {"role": role, "user_id": user_id, "now": self._clock().isoformat()}
+            row = execute_first_statement(session, SET_TRANSACTION_CONTEXT, context).one()
             # NULL for a service role, which has no account.
-            if (
-                execute_first_statement(session, SET_TRANSACTION_CONTEXT, context).one().is_account_active
-                is False
-            ):
+            if row.is_account_active is False:
                 raise UnauthorizedError("the account was deleted")
             yield session
             session.commit()
