@@ -3,13 +3,17 @@ import { useWindowDimensions } from 'react-native';
 
 import type { CaseAnalysis } from '@/api/generated';
 import { openEvidence } from '@/components/case/routes';
-import { ExpandableRow, ListGroup, Paragraphs, Text, TextLink } from '@/components/ui';
+import {
+  ExpandableRow,
+  ListGroup,
+  MIN_REGULAR_WIDTH,
+  Paragraphs,
+  Text,
+  TextLink,
+} from '@/components/ui';
 import { addBreakHints } from '@/lib/lineBreaks';
 
 import { type Finding, getSubjectCode, getVerdict, listEvidence, VERDICT_STYLES } from './findings';
-
-// Below this width only some badges would fit beside their title, so all go under the summary.
-const MIN_INLINE_BADGE_WIDTH = 360;
 
 interface FindingListProps {
   caseId: string;
@@ -21,6 +25,8 @@ interface FindingListProps {
 export function FindingList({ caseId, analysis, findings }: FindingListProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  // With less room only some badges would fit beside their title, so all go under the summary.
+  const isBadgeBesideTitle = width / fontScale >= MIN_REGULAR_WIDTH;
   return (
     <ListGroup>
       {findings.map((finding) => {
@@ -33,7 +39,7 @@ export function FindingList({ caseId, analysis, findings }: FindingListProps) {
             tone={tone}
             title={addBreakHints(finding.title)}
             subtitle={addBreakHints(finding.summary)}
-            isBadgeBesideTitle={width / fontScale >= MIN_INLINE_BADGE_WIDTH}
+            isBadgeBesideTitle={isBadgeBesideTitle}
             badge={
               'verdict' in finding ? { label: t(`result.verdict.${verdict}`), tone } : undefined
             }

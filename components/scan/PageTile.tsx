@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Badge, Card, IconButton, spacing, Text, useTheme } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  IconButton,
+  spacing,
+  Text,
+  useIsNarrowScreen,
+  useTheme,
+} from '@/components/ui';
 import type { DraftPage } from '@/store/drafts/draft';
 
 import { PageThumbnail } from './PageThumbnail';
 import { openPageEditor } from './routes';
-
-const MIN_WIDTH_FOR_TWO_BUTTONS = 360;
 
 interface PageTileProps {
   draftId: string;
@@ -24,7 +30,7 @@ export function PageTile(props: PageTileProps) {
   const { draftId, page, pageNumber, aspectRatio, isRefused, onOpenMenu } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const hasRoomForCrop = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_BUTTONS;
+  const hasRoomForCrop = !useIsNarrowScreen();
   const problem = page.kind === 'stored' ? page.problem : null;
   const openEditor = () => openPageEditor(draftId, page.id);
 

@@ -161,6 +161,13 @@ export function useIsLargeText(): boolean {
   return useFontScale() >= 1.4;
 }
 
+/** Below this width, rows with two controls or a badge need a tighter layout. */
+export const MIN_REGULAR_WIDTH = 360;
+
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+}
+
 /** Whether the screen is so low that decoration would push the essentials out of view. */
 export function useIsShortScreen(): boolean {
   return useWindowDimensions().height < 700;

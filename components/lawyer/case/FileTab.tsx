@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseView } from '@/api/generated';
 import { CaseBanner } from '@/components/case/CaseBanner';
@@ -21,6 +21,7 @@ import {
   ScreenBody,
   Section,
   spacing,
+  useIsNarrowScreen,
 } from '@/components/ui';
 import { useCaseStore, useConnectionStore } from '@/store';
 
@@ -30,9 +31,6 @@ import { CloseCaseSheet } from './CloseCaseSheet';
 import { ClosingNotice } from './ClosingNotice';
 import { CorrectionNotice, CorrectionSection } from './CorrectionSection';
 
-// On a narrower screen the two buttons would stack, and cover much of the file.
-const MIN_WIDTH_FOR_REGULAR_BUTTONS = 360;
-
 export function FileTab({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const { id, analysis, handover, omittedPageCount } = caseView;
@@ -40,8 +38,8 @@ export function FileTab({ caseView }: { caseView: CaseView }) {
   const isOnline = useConnectionStore((state) => state.isOnline);
   const loadCase = useCaseStore((state) => state.loadCase);
   const loadError = useCaseStore((state) => state.errorsByCaseId[id]);
-  const buttonSize =
-    useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_BUTTONS ? 'compact' : 'regular';
+  // On a narrow screen two regular buttons would stack, and cover much of the file.
+  const buttonSize = useIsNarrowScreen() ? 'compact' : 'regular';
   const isOpen = caseView.status === 'accepted';
 
   const footer = (
