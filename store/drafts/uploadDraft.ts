@@ -45,7 +45,7 @@ export async function uploadDraft(
   const storedCase = await (answers
     ? sendAnswers(api, draft, answers, options.signal)
     : fetchCase());
-  await options.onAnswersStored();
+  if (answers) await options.onAnswersStored();
   if (storedCase.handover) return attachPages(storedCase);
   try {
     await createPageTransfer(scope, draft, storedCase.pages, options).replacePages();
