@@ -3,6 +3,7 @@
 import os
 import subprocess
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 
 import cv2
 
@@ -16,6 +17,8 @@ COMMAND = (
     *("-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"),
 )
 WORD_LEVEL = "5"
+# Starting a second process takes as long as reading about four lines.
+MIN_LINE_COUNT_FOR_TWO_PROCESSES = 12
 
 
 class RecognitionError(Exception):
@@ -24,6 +27,16 @@ class RecognitionError(Exception):
 
 def recognize_lines(images: Sequence[ByteImage]) -> list[list[Word]]:
     """Return the words of each line image, with boxes in that image's pixels."""
+    if len(images) < MIN_LINE_COUNT_FOR_TWO_PROCESSES:
+        return _recognize_batch(images)
+    lines: list[list[Word]] = [[] for _ in images]
+    # Neighbouring lines are about equally long, so alternating gives both processes the same work.
+    with ThreadPoolExecutor(2) as executor:
+        lines[0::2], lines[1::2] = executor.map(_recognize_batch, (images[0::2], images[1::2]))
+    return lines
+
+
+def _recognize_batch(images: Sequence[ByteImage]) -> list[list[Word]]:
     if not images:
         return []
     _, tiff = cv2.imencodemulti(".tiff", images, [cv2.IMWRITE_TIFF_COMPRESSION, 1])
