@@ -64,7 +64,7 @@ def create_slow_pdf() -> bytes:
 
 
 def create_slow_pdf_with_scan() -> bytes:
-    """Its image of 9 megapixels gives it the time limit of a scan."""
+    """Also draws an image of 9 megapixels, which has the size of a scan."""
     return _create_pdf(_create_stream(b"", SLOW_CONTENT + DRAW_IMAGE), _create_image(side=3_000))
 
 

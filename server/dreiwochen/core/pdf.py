@@ -1,5 +1,6 @@
 """The only caller of PDFium, which is not thread-safe even across documents."""
 
+import heapq
 import math
 import re
 import threading
@@ -36,14 +37,20 @@ def count_pdf_pages(content: bytes) -> int:
 def get_largest_image_pixel_count(content: bytes, page_index: int) -> int:
     """Read the sizes of the page's images without decoding them."""
     with _open_pdf(content) as document:
-        images = document[page_index].get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE])
-        return max((int(math.prod(image.get_px_size())) for image in images), default=0)
+        return max(map(_count_pixels, _list_images(document[page_index])), default=0)
 
 
-def render_pdf_page(content: bytes, page_index: int, max_side: int) -> Image.Image:
-    """Return the page as an RGB image whose longer side has max_side pixels."""
+def render_pdf_page(
+    content: bytes, page_index: int, max_side: int, omitted_image_count: int = 0
+) -> Image.Image:
+    """Return the page as an RGB image whose longer side has max_side pixels.
+
+    The page's omitted_image_count largest images are neither decoded nor drawn.
+    """
     with _open_pdf(content) as document:
         page = document[page_index]
+        for omitted_image in heapq.nlargest(omitted_image_count, _list_images(page), key=_count_pixels):
+            pdfium.raw.FPDFPageObj_SetIsActive(omitted_image, False)
         with closing(page.render(scale=max_side / max(page.get_size()))) as bitmap:
             image: Image.Image = bitmap.to_pil().convert("RGB")
             return image
@@ -72,6 +79,14 @@ def extract_pdf_words(content: bytes, page_index: int) -> list[PdfWord]:
             )
             words.append(PdfWord(match[0].replace("\x02", "-"), [(x / side, y / side) for x, y in corners]))
         return words
+
+
+def _list_images(page: pdfium.PdfPage) -> Iterator[pdfium.PdfImage]:
+    yield from page.get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE])
+
+
+def _count_pixels(image: pdfium.PdfImage) -> int:
+    return int(math.prod(image.get_px_size()))
 
 
 def _is_scan(page: pdfium.PdfPage) -> bool:

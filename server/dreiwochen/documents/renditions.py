@@ -20,6 +20,8 @@ MIN_ATTACHMENT_PIXEL_COUNT = 8_000_000
 # A page with an image of A4 at 200 dpi or more gets longer: in JPEG 2000, a real scan takes over a second.
 MIN_SCAN_PIXEL_COUNT = 3_800_000
 MAX_SCAN_DECODING_SECONDS = 5
+# A compressed scan can consist of a background, a foreground and a mask.
+MAX_SCAN_LAYER_COUNT = 3
 
 # Loads the image plugins once, before the children are forked.
 Image.preinit()
@@ -56,6 +58,8 @@ def render_page(pdf: bytes, page_index: int, max_side: int) -> Rendition:
         pixel_count = get_largest_image_pixel_count(pdf, page_index)
         require_pixel_count(pixel_count)
         if pixel_count >= MIN_SCAN_PIXEL_COUNT:
+            # Only the scan earns more time, so the rest of the page must render within the usual limit.
+            render_pdf_page(pdf, page_index, max_side, omitted_image_count=MAX_SCAN_LAYER_COUNT)
             set_remaining_time(MAX_SCAN_DECODING_SECONDS)
         image = render_pdf_page(pdf, page_index, max_side)
     return _encode_rendition(image, "image/jpeg")

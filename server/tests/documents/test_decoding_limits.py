@@ -7,6 +7,7 @@ from PIL import Image
 
 from dev import oversized_files
 from dreiwochen.core.images import ImageTooLargeError
+from dreiwochen.core.pdf import render_pdf_page
 from dreiwochen.documents import renditions
 from dreiwochen.documents.child_processes import run_tasks
 from dreiwochen.documents.conversion import convert_attachment_file, convert_letter_file
@@ -23,6 +24,7 @@ from tests.support.responses import get_error
         ("pages", oversized_files.create_pdf_with_oversized_image, "image_too_large"),
         ("pages", oversized_files.create_pdf_with_oversized_content, "pdf_too_complex"),
         ("pages", oversized_files.create_slow_pdf, "pdf_too_complex"),
+        ("pages", oversized_files.create_slow_pdf_with_scan, "pdf_too_complex"),
         ("attachments", oversized_files.create_slow_jpeg, "image_too_large"),
         ("attachments", oversized_files.create_pdf_with_oversized_image, "image_too_large"),
     ],
@@ -46,6 +48,31 @@ def test_only_a_scanned_page_gets_more_time(monkeypatch, size, expected_seconds)
     renditions.render_page(create_image("PDF", size), page_index=0, max_side=100)
 
     assert max(limits) == expected_seconds
+
+
+def test_page_gets_more_time_only_after_it_has_rendered_without_its_scan(monkeypatch):
+    calls = []
+
+    def record_rendering(*arguments, omitted_image_count=0):
+        calls.append("without the scan" if omitted_image_count else "whole page")
+        return render_pdf_page(*arguments, omitted_image_count)
+
+    monkeypatch.setattr(signal, "setitimer", lambda _timer, seconds: calls.append(seconds))
+    monkeypatch.setattr(renditions, "render_pdf_page", record_rendering)
+
+    renditions.render_page(create_image("PDF", (1654, 2339)), page_index=0, max_side=100)
+
+    assert calls == [1.5, "without the scan", 5, "whole page", 0]
+
+
+@pytest.mark.parametrize(("omitted_image_count", "expected_color"), [(0, (0, 0, 0)), (1, (255, 255, 255))])
+def test_omitted_image_is_not_drawn(omitted_image_count, expected_color):
+    output = BytesIO()
+    Image.new("L", (100, 100), "black").save(output, "PDF")
+
+    page = render_pdf_page(output.getvalue(), 0, 100, omitted_image_count)
+
+    assert page.getpixel((50, 50)) == expected_color
 
 
 def test_photo_of_108_megapixels_is_scaled_down():
