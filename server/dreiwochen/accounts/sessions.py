@@ -1,5 +1,6 @@
 """Session tokens. A token only names a session row, so deleting the row ends it at once."""
 
+from dataclasses import dataclass
 from datetime import timedelta
 from functools import lru_cache
 from uuid import UUID
@@ -14,6 +15,7 @@ from dreiwochen.core.context import Context
 from dreiwochen.core.database import execute_first_statement
 from dreiwochen.core.errors import UnauthorizedError
 from dreiwochen.core.identity import Identity
+from dreiwochen.core.locale import Locale
 from dreiwochen.core.settings import Settings
 
 IDLE_TIMEOUT = timedelta(days=90)
@@ -24,10 +26,17 @@ TOKEN_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
 
 SELECT_SESSION = (
-    select(User.id, User.role, LoginSession.last_used_at)
+    select(User.id, User.role, User.locale, LoginSession.last_used_at)
     .join(LoginSession)
     .where(LoginSession.id == bindparam("session_id"))
 )
+
+
+@dataclass(frozen=True)
+class Login:
+    identity: Identity
+    # The language that the user has chosen.
+    locale: Locale
 
 
 def create_session(session: Session, user: User) -> Identity:
@@ -43,6 +52,10 @@ def encode_token(settings: Settings, identity: Identity) -> str:
 
 
 def authenticate_token(context: Context, token: str) -> Identity:
+    return load_login(context, token).identity
+
+
+def load_login(context: Context, token: str) -> Login:
     session_id = _decode_session_id(context.settings.secret_key, token)
     now = context.clock()
     with context.database.authentication_engine.connect() as connection:
@@ -53,7 +66,7 @@ def authenticate_token(context: Context, token: str) -> Identity:
             connection.execute(
                 update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now)
             )
-    return Identity(user_id=row.id, role=row.role, session_id=session_id)
+    return Login(Identity(user_id=row.id, role=row.role, session_id=session_id), row.locale)
 
 
 def end_session(context: Context, identity: Identity) -> None:

@@ -10,11 +10,10 @@ from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from dreiwochen.accounts.models import User
 from dreiwochen.admin.security import (
     CSRF_COOKIE,
     SECURITY_HEADERS,
-    CurrentOperator,
+    OperatorLogin,
     compute_csrf_token,
     set_cookie,
 )
@@ -81,9 +80,8 @@ async def create_public_page(request: Request, context: AppContext, locale: Requ
     return Page(request, context, locale)
 
 
-def create_operator_page(request: Request, context: AppContext, operator: CurrentOperator) -> Page:
-    with context.database.open_session(operator) as session:
-        return Page(request, context, session.get_one(User, operator.user_id).locale)
+async def create_operator_page(request: Request, context: AppContext, login: OperatorLogin) -> Page:
+    return Page(request, context, login.locale)
 
 
 PublicPage = Annotated[Page, Depends(create_public_page)]

@@ -6,7 +6,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request, Response
 
-from dreiwochen.accounts.sessions import authenticate_token
+from dreiwochen.accounts.sessions import Login, load_login
 from dreiwochen.core.digests import compute_digest
 from dreiwochen.core.errors import ForbiddenError, UnauthorizedError
 from dreiwochen.core.identity import Identity
@@ -59,11 +59,18 @@ async def verify_csrf_token(request: Request, context: AppContext, form: FormVal
         raise CsrfError("csrf_token must match the browser's cookies")
 
 
-def authenticate_operator(request: Request, context: AppContext) -> Identity:
-    identity = authenticate_token(context, request.cookies.get(SESSION_COOKIE, ""))
-    if identity.role != "admin":
-        raise UnauthorizedError(f"role must be admin, got {identity.role}")
-    return identity
+def authenticate_operator(request: Request, context: AppContext) -> Login:
+    login = load_login(context, request.cookies.get(SESSION_COOKIE, ""))
+    if login.identity.role != "admin":
+        raise UnauthorizedError(f"role must be admin, got {login.identity.role}")
+    return login
 
 
-CurrentOperator = Annotated[Identity, Depends(authenticate_operator)]
+OperatorLogin = Annotated[Login, Depends(authenticate_operator)]
+
+
+async def get_operator(login: OperatorLogin) -> Identity:
+    return login.identity
+
+
+CurrentOperator = Annotated[Identity, Depends(get_operator)]

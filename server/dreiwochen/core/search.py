@@ -1,18 +1,23 @@
+import re
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, exists, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, all_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 MAX_WORD_COUNT = 10
 
 
 def build_search_condition(columns: Sequence[SQLColumnExpression[Any]]) -> ColumnElement[bool]:
-    """Match the rows in which each of the parameter `search_words` occurs in `columns`, ignoring case."""
-    word = func.unnest(bindparam("search_words", type_=ARRAY(Text))).column_valued()
-    text = func.lower(func.concat_ws(" ", *columns))
-    return ~exists().where(func.strpos(text, func.lower(word)) == 0).correlate_except(word.table)
+    """Match the rows whose `columns` fit each of the parameter `search_patterns`, ignoring case."""
+    pattern = func.unnest(bindparam("search_patterns", type_=ARRAY(Text))).column_valued()
+    # PostgreSQL lowers both sides, since Python's case mapping differs from it. ILIKE would lower a row's
+    # text again for each pattern.
+    lowered_patterns = func.array(select(func.lower(pattern)).scalar_subquery())
+    return func.lower(func.concat_ws(" ", *columns)).like(all_(lowered_patterns))
 
 
-def split_search(search: str) -> list[str]:
-    return search.split()[:MAX_WORD_COUNT]
+def build_search_patterns(search: str) -> list[str]:
+    """Return a LIKE pattern for each word. A wildcard in a word stands for itself."""
+    words = re.sub(r"[\\%_]", r"\\\g<0>", search).split()
+    return [f"%{word}%" for word in words[:MAX_WORD_COUNT]]

@@ -12,7 +12,7 @@ from dreiwochen.chat.read_markers import select_unread_count
 from dreiwochen.core.errors import ConflictError
 from dreiwochen.core.pagination import CursorPage, PagedQuery
 from dreiwochen.core.schemas import ApiModel, SingleLineText
-from dreiwochen.core.search import build_search_condition, split_search
+from dreiwochen.core.search import build_search_condition, build_search_patterns
 from dreiwochen.handover.models import DeletedCaseNotice, firm_cases
 from dreiwochen.handover.schemas import DeletedCase, FirmCase, FirmCaseStatus
 
@@ -40,7 +40,7 @@ def list_firm_cases(
     """List open cases by nearest deadline, filed claims last, or closed ones by latest deadline."""
     query = _build_list_query(case_filter.status, case_filter.is_mine, case_filter.is_unread)
     rows, next_cursor = query.fetch_page(
-        session, cursor, limit, search_words=split_search(case_filter.search)
+        session, cursor, limit, search_patterns=build_search_patterns(case_filter.search)
     )
     return CursorPage(items=[FirmCase.from_object(row) for row in rows], next_cursor=next_cursor)
 

@@ -73,6 +73,15 @@ def test_list_pages_through_every_firm_once(console, owner_connection):
     assert sorted(map(int, re.findall(r"Büro (\d+)", first_text + second_text))) == list(range(1, 41))
 
 
+def test_every_page_counts_the_whole_list(console, owner_connection):
+    owner_connection.execute(
+        "INSERT INTO firms (name, region_prefixes) SELECT 'Büro ' || n, '{20}' FROM generate_series(1, 40) n"
+    )
+
+    assert "40 entries" in console.open_page("/firms?search=büro")
+    assert "40 entries" in console.open_next_page()
+
+
 @pytest.mark.parametrize(
     ("query", "expected_text"),
     [
@@ -81,6 +90,7 @@ def test_list_pages_through_every_firm_once(console, owner_connection):
         ("search=%00", "2 entries"),
         ("status=pending", "Nothing found"),
         ("status=verified", "2 entries"),
+        ("status=unknown", "Nothing found"),
     ],
 )
 def test_firms_are_filtered(console, scenario, lawyer, query, expected_text):
@@ -113,6 +123,29 @@ def test_lawyers_are_filtered(console, scenario, lawyer):
     scenario.create_lawyer(name="RA Max Neu", is_verified=False)
 
     assert "1 entry RA Max Neu" in console.open_page("/lawyers?status=pending&search=kanzlei")
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected_status"),
+    [
+        ("UPDATE firms SET is_verified = true", "verified"),
+        ("UPDATE firms SET is_verified = false", "pending"),
+        ("UPDATE lawyer_profiles SET is_bar_admission_verified = false", "pending"),
+        ("UPDATE lawyer_profiles SET is_specialist_title_verified = false", "pending"),
+        ("UPDATE firms SET revoked_at = now()", "revoked"),
+        ("UPDATE lawyer_profiles SET revoked_at = now(), is_bar_admission_verified = false", "revoked"),
+    ],
+)
+def test_lawyer_is_listed_under_one_status(console, lawyer, owner_connection, statement, expected_status):
+    owner_connection.execute(statement)
+
+    statuses = [
+        status
+        for status in ("pending", "verified", "revoked")
+        if "1 entry" in console.open_page(f"/lawyers?status={status}")
+    ]
+
+    assert statuses == [expected_status]
 
 
 def test_invite_is_shown_once(console, client, lawyer):

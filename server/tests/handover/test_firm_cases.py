@@ -120,6 +120,17 @@ def test_search_matches_each_word_as_text(scenario, employee, lawyer, search, ex
     assert len(get_item_ids(lawyer.get("/firm/cases", params={"search": search}))) == expected_count
 
 
+@pytest.mark.parametrize(
+    ("search", "expected_count"), [("100%", 1), ("a_b\\", 1), ("1_0", 0), ("100%b", 0), ("\\a", 0)]
+)
+def test_search_takes_wildcards_literally(scenario, employee, lawyer, search, expected_count):
+    scenario.create_accepted_case(employee, lawyer, employerName="100% A_B\\C")
+
+    response = lawyer.get("/firm/cases", params={"search": f"beispiel {search}"})
+
+    assert len(get_item_ids(response)) == expected_count
+
+
 def test_search_finds_the_reference(scenario, employee, lawyer):
     case_id = scenario.create_accepted_case(employee, lawyer)
 

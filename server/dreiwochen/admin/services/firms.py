@@ -1,44 +1,54 @@
 from uuid import UUID
 
-from sqlalchemy import Integer, Text, Uuid, case, column, func, select, table, update
+from sqlalchemy import Integer, Text, Uuid, bindparam, column, func, select, table, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dreiwochen.admin.forms import FirmForm
-from dreiwochen.admin.services.lists import ListFilter, ListPage, fetch_list_page, get_row
+from dreiwochen.admin.services.lists import ListFilter, ListPage, ListQuery, build_status_column, get_row
 from dreiwochen.core.database import AnyRow
 from dreiwochen.firms.models import Firm, verified_lawyers
 
 firm_case_counts = table("firm_case_counts", column("firm_id", Uuid), column("open_case_count", Integer))
 
-FIRM_QUERY = select(
+STATUS_CONDITIONS = {
+    "revoked": Firm.revoked_at.is_not(None),
+    "verified": Firm.revoked_at.is_(None) & Firm.is_verified,
+    "pending": Firm.revoked_at.is_(None) & ~Firm.is_verified,
+}
+SELECT_FIRMS = select(
     Firm.id,
     Firm.name,
     Firm.region_prefixes,
     Firm.is_verified,
-    case((Firm.revoked_at.is_not(None), "revoked"), (Firm.is_verified, "verified"), else_="pending").label(
-        "status"
-    ),
+    build_status_column(STATUS_CONDITIONS),
     select(func.count())
     .where(verified_lawyers.c.firm_id == Firm.id)
     .scalar_subquery()
     .label("verified_lawyer_count"),
 )
+SELECT_FIRM = SELECT_FIRMS.where(Firm.id == bindparam("id"))
+FIRM_LIST = ListQuery(
+    SELECT_FIRMS,
+    STATUS_CONDITIONS,
+    searched_columns=(Firm.name, func.array_to_string(Firm.region_prefixes, " ", type_=Text)),
+    sort_keys=(func.lower(Firm.name, type_=Text), Firm.id),
+)
+SELECT_OPEN_CASE_COUNT = select(firm_case_counts.c.open_case_count).where(
+    firm_case_counts.c.firm_id == bindparam("firm_id")
+)
 
 
 def list_firms(session: Session, list_filter: ListFilter) -> ListPage:
-    searched_columns = (Firm.name, func.array_to_string(Firm.region_prefixes, " ", type_=Text))
-    sort_keys = (func.lower(Firm.name, type_=Text), Firm.id)
-    return fetch_list_page(session, FIRM_QUERY, list_filter, searched_columns, sort_keys)
+    return FIRM_LIST.fetch_page(session, list_filter)
 
 
 def get_firm(session: Session, firm_id: UUID) -> AnyRow:
-    return get_row(session, FIRM_QUERY.where(Firm.id == firm_id), f"firm {firm_id}")
+    return get_row(session, SELECT_FIRM, firm_id, "firm")
 
 
 def count_open_cases(session: Session, firm_id: UUID) -> int:
-    query = select(firm_case_counts.c.open_case_count).where(firm_case_counts.c.firm_id == firm_id)
-    return session.scalar(query) or 0
+    return session.scalar(SELECT_OPEN_CASE_COUNT, {"firm_id": firm_id}) or 0
 
 
 def save_firm(session: Session, firm_id: UUID, form: FirmForm) -> None:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.core.locale import Locale
@@ -19,11 +19,13 @@ MAIL_BODY = Text(
     "Open the app, choose “I have a law firm code” and enter it with your e-mail address. "
     "It is valid for {day_count} days and for one person.",
 )
+SELECT_OPEN_INVITES = (
+    select(Invite).where(Invite.firm_id == bindparam("firm_id"), IS_OPEN).order_by(Invite.created_at.desc())
+)
 
 
 def list_open_invites(session: Session, firm_id: UUID) -> Sequence[Invite]:
-    query = select(Invite).where(Invite.firm_id == firm_id, IS_OPEN).order_by(Invite.created_at.desc())
-    return session.scalars(query).all()
+    return session.scalars(SELECT_OPEN_INVITES, {"firm_id": firm_id}).all()
 
 
 def cancel_invite(session: Session, invite_id: UUID) -> bool:

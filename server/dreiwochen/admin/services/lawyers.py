@@ -2,14 +2,34 @@ from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import case, exists, func, select, update
+from sqlalchemy import (
+    Boolean,
+    DateTime,
+    Text,
+    Uuid,
+    bindparam,
+    column,
+    exists,
+    func,
+    literal_column,
+    select,
+    table,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import User
 from dreiwochen.admin.services.firms import count_open_cases, get_firm
-from dreiwochen.admin.services.lists import ListFilter, ListPage, count_rows, fetch_list_page, get_row
+from dreiwochen.admin.services.lists import (
+    ListFilter,
+    ListPage,
+    ListQuery,
+    build_status_column,
+    get_row,
+    select_row_count,
+)
 from dreiwochen.core.database import AnyRow
-from dreiwochen.firms.models import Firm, LawyerProfile, verified_lawyers
+from dreiwochen.firms.models import LawyerProfile, verified_lawyers
 
 Credential = Literal["bar-admission", "specialist-title"]
 
@@ -17,49 +37,65 @@ CREDENTIAL_COLUMNS = {
     "bar-admission": LawyerProfile.is_bar_admission_verified,
     "specialist-title": LawyerProfile.is_specialist_title_verified,
 }
-STATUS = case(
-    (LawyerProfile.revoked_at.is_not(None) | Firm.revoked_at.is_not(None), "revoked"),
-    (verified_lawyers.c.user_id.is_not(None), "verified"),
-    else_="pending",
-).label("status")
-LAWYER_QUERY = (
+
+lawyer_details = table(
+    "lawyer_details",
+    column("user_id", Uuid),
+    column("firm_id", Uuid),
+    column("firm_name", Text),
+    column("is_bar_admission_verified", Boolean),
+    column("is_specialist_title_verified", Boolean),
+    column("revoked_at", DateTime(timezone=True)),
+    column("is_verified", Boolean),
+    column("is_revoked", Boolean),
+)
+details = lawyer_details.c
+
+STATUS_CONDITIONS = {
+    "revoked": details.is_revoked,
+    "verified": ~details.is_revoked & details.is_verified,
+    "pending": ~details.is_revoked & ~details.is_verified,
+}
+SELECT_LAWYERS = (
     select(
         User.id,
         User.email,
         User.display_name,
         User.created_at,
-        LawyerProfile.firm_id,
-        LawyerProfile.is_bar_admission_verified,
-        LawyerProfile.is_specialist_title_verified,
-        LawyerProfile.revoked_at,
-        Firm.name.label("firm_name"),
-        STATUS,
+        lawyer_details,
+        build_status_column(STATUS_CONDITIONS),
     )
-    .join_from(LawyerProfile, Firm)
-    # Every profile has a user. An outer join keeps the planner's row estimate right, and counts skip it.
-    .outerjoin(User, User.id == LawyerProfile.user_id)
-    .outerjoin(verified_lawyers, verified_lawyers.c.user_id == LawyerProfile.user_id)
+    .join_from(User, lawyer_details, details.user_id == User.id)
+    # A literal, so that a prepared statement can use the partial index ix_users_lawyers.
+    .where(User.role == literal_column("'lawyer'"))
+)
+SELECT_LAWYER = SELECT_LAWYERS.where(User.id == bindparam("id"))
+SELECT_FIRM_LAWYERS = SELECT_LAWYERS.where(details.firm_id == bindparam("firm_id")).order_by(User.email)
+SELECT_PENDING_COUNT = select_row_count(select(details.user_id).where(STATUS_CONDITIONS["pending"]))
+LAWYER_LIST = ListQuery(
+    SELECT_LAWYERS,
+    STATUS_CONDITIONS,
+    searched_columns=(User.email, User.display_name, details.firm_name),
+    sort_keys=(User.created_at, User.id),
+    is_descending=True,
 )
 
 
 def list_lawyers(session: Session, list_filter: ListFilter) -> ListPage:
     """The newest come first."""
-    searched_columns = (User.email, User.display_name, Firm.name)
-    return fetch_list_page(
-        session, LAWYER_QUERY, list_filter, searched_columns, (User.created_at, User.id), is_descending=True
-    )
+    return LAWYER_LIST.fetch_page(session, list_filter)
 
 
 def list_firm_lawyers(session: Session, firm_id: UUID) -> Sequence[AnyRow]:
-    return session.execute(LAWYER_QUERY.where(Firm.id == firm_id).order_by(User.email)).all()
+    return session.execute(SELECT_FIRM_LAWYERS, {"firm_id": firm_id}).all()
 
 
 def count_pending_lawyers(session: Session) -> int:
-    return count_rows(session, LAWYER_QUERY.where(STATUS == "pending"))
+    return session.execute(SELECT_PENDING_COUNT).scalar_one()
 
 
 def get_lawyer(session: Session, lawyer_id: UUID) -> AnyRow:
-    return get_row(session, LAWYER_QUERY.where(LawyerProfile.user_id == lawyer_id), f"lawyer {lawyer_id}")
+    return get_row(session, SELECT_LAWYER, lawyer_id, "lawyer")
 
 
 def count_cases_closed_by_revocation(session: Session, lawyer: AnyRow) -> int:

@@ -1,21 +1,26 @@
 """Searching and paging, as all of the console's lists do it."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from itertools import product
 from typing import Annotated, Any
+from uuid import UUID
 
 from fastapi import Query
 from pydantic import BaseModel
-from sqlalchemy import SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.core.database import AnyRow, AnySelect
 from dreiwochen.core.errors import NotFoundError
 from dreiwochen.core.pagination import PagedQuery
 from dreiwochen.core.schemas import SingleLineText
-from dreiwochen.core.search import build_search_condition, split_search
+from dreiwochen.core.search import build_search_condition, build_search_patterns
 
 PAGE_SIZE = 25
+
+# The conditions exclude each other. A filter on one of them can use an index, unlike one on a CASE.
+StatusConditions = Mapping[str, ColumnElement[bool]]
 
 
 class ListFilter(BaseModel):
@@ -36,31 +41,55 @@ class ListPage:
     list_filter: ListFilter
 
 
-def count_rows(session: Session, query: AnySelect) -> int:
-    return session.execute(select(func.count()).select_from(query.subquery())).scalar_one()
+class ListQuery:
+    """The statements of one list, built once for each status, with and without a search."""
+
+    def __init__(
+        self,
+        query: AnySelect,
+        status_conditions: StatusConditions,
+        searched_columns: Sequence[SQLColumnExpression[Any]],
+        sort_keys: Sequence[SQLColumnExpression[Any]],
+        *,
+        is_descending: bool = False,
+    ) -> None:
+        self._statements: dict[tuple[str, bool], tuple[PagedQuery, Select[int]]] = {}
+        for status, has_search in product(["", *status_conditions], (False, True)):
+            filtered_query = query.where(status_conditions[status]) if status else query
+            if has_search:
+                filtered_query = filtered_query.where(build_search_condition(searched_columns))
+            self._statements[status, has_search] = (
+                PagedQuery(filtered_query, sort_keys, is_descending=is_descending),
+                select_row_count(filtered_query),
+            )
+
+    def fetch_page(self, session: Session, list_filter: ListFilter) -> ListPage:
+        """Each search word must occur in one of searched_columns. No row has an unknown status."""
+        patterns = build_search_patterns(list_filter.search)
+        statements = self._statements.get((list_filter.status, bool(patterns)))
+        if statements is None:
+            return ListPage([], 0, None, list_filter)
+        paged_query, count_query = statements
+        rows, next_cursor = paged_query.fetch_page(
+            session, list_filter.cursor, PAGE_SIZE, search_patterns=patterns
+        )
+        if list_filter.cursor is None and next_cursor is None:
+            return ListPage(rows, len(rows), None, list_filter)
+        total_count = session.execute(count_query, {"search_patterns": patterns}).scalar_one()
+        return ListPage(rows, total_count, next_cursor, list_filter)
 
 
-def fetch_list_page(
-    session: Session,
-    query: AnySelect,
-    list_filter: ListFilter,
-    searched_columns: Sequence[SQLColumnExpression[Any]],
-    sort_keys: Sequence[SQLColumnExpression[Any]],
-    *,
-    is_descending: bool = False,
-) -> ListPage:
-    """`query` must select a `status`. Each search word must occur in one of searched_columns."""
-    if list_filter.status:
-        query = query.where(query.selected_columns.status == list_filter.status)
-    if search_words := split_search(list_filter.search):
-        query = query.where(build_search_condition(searched_columns)).params(search_words=search_words)
-    paged_query = PagedQuery(query, sort_keys, is_descending=is_descending)
-    rows, next_cursor = paged_query.fetch_page(session, list_filter.cursor, PAGE_SIZE)
-    return ListPage(rows, count_rows(session, query), next_cursor, list_filter)
+def build_status_column(status_conditions: StatusConditions) -> ColumnElement[str]:
+    return case(*((condition, status) for status, condition in status_conditions.items())).label("status")
 
 
-def get_row(session: Session, query: AnySelect, description: str) -> AnyRow:
-    row = session.execute(query).one_or_none()
+def select_row_count(query: AnySelect) -> Select[int]:
+    return select(func.count()).select_from(query.subquery())
+
+
+def get_row(session: Session, query: AnySelect, row_id: UUID, kind: str) -> AnyRow:
+    """`query` must have the parameter `id`."""
+    row = session.execute(query, {"id": row_id}).one_or_none()
     if row is None:
-        raise NotFoundError(f"{description} does not exist")
+        raise NotFoundError(f"{kind} {row_id} does not exist")
     return row

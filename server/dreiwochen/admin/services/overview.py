@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import Boolean, Integer, Text, column, func, select, table
+from sqlalchemy import Boolean, ColumnElement, Integer, Text, column, func, select, table, true
 from sqlalchemy.orm import Session
 
-from dreiwochen.firms.models import Firm, verified_lawyers
-from dreiwochen.rules.filing_deadline import get_deadline_status
+from dreiwochen.core.database import AnySelect
+from dreiwochen.firms.models import verified_lawyers
+from dreiwochen.rules.filing_deadline import MAX_URGENT_DAYS_LEFT
 
 pool_counts = table(
     "pool_counts",
@@ -14,10 +15,10 @@ pool_counts = table(
     column("days_left", Integer),
     column("is_claim_filed", Boolean),
     column("case_count", Integer),
-)
+).c
 
 
-@dataclass
+@dataclass(frozen=True)
 class RegionSummary:
     """The deadline figures leave out cases whose claim is already filed."""
 
@@ -29,34 +30,41 @@ class RegionSummary:
     # Of the nearest deadline that has not passed.
     days_left: int | None = None
 
-    def add_deadlines(self, days_left: int, case_count: int) -> None:
-        status = get_deadline_status(days_left)
-        if status == "passed":
-            self.passed_count += case_count
-            return
-        if status != "open":
-            self.urgent_count += case_count
-        if self.days_left is None or days_left < self.days_left:
-            self.days_left = days_left
+
+def _select_region_summaries() -> AnySelect:
+    firms = select(verified_lawyers.c.firm_id, verified_lawyers.c.region_prefixes).distinct().subquery()
+    coverage = select(func.unnest(firms.c.region_prefixes).label("region")).subquery()
+    firm_counts = (
+        select(coverage.c.region, func.count().label("firm_count")).group_by(coverage.c.region).subquery()
+    )
+
+    def sum_cases(condition: ColumnElement[bool]) -> ColumnElement[int]:
+        return func.sum(pool_counts.case_count).filter(condition).cast(Integer)
+
+    days_left, is_unfiled = pool_counts.days_left, ~pool_counts.is_claim_filed
+    cases = (
+        select(
+            pool_counts.region,
+            sum_cases(true()).label("waiting_count"),
+            sum_cases(is_unfiled & days_left.between(0, MAX_URGENT_DAYS_LEFT)).label("urgent_count"),
+            sum_cases(is_unfiled & (days_left < 0)).label("passed_count"),
+            func.min(days_left).filter(is_unfiled & (days_left >= 0)).label("days_left"),
+        )
+        .group_by(pool_counts.region)
+        .subquery()
+    )
+    region = func.coalesce(cases.c.region, firm_counts.c.region).label("region")
+    counts = (firm_counts.c.firm_count, cases.c.waiting_count, cases.c.urgent_count, cases.c.passed_count)
+    return (
+        select(region, cases.c.days_left, *(func.coalesce(count, 0).label(count.name) for count in counts))
+        .join_from(cases, firm_counts, cases.c.region == firm_counts.c.region, full=True)
+        .order_by(firm_counts.c.region.is_not(None), cases.c.region.is_(None), cases.c.days_left, region)
+    )
+
+
+SELECT_REGION_SUMMARIES = _select_region_summaries()
 
 
 def list_region_summaries(session: Session) -> list[RegionSummary]:
     """List the regions with a case or a firm. Those without a firm come first, then the nearest deadline."""
-    coverage = (
-        select(func.unnest(Firm.region_prefixes).label("region"))
-        .where(Firm.id.in_(select(verified_lawyers.c.firm_id)))
-        .subquery()
-    )
-    firm_counts = session.execute(select(coverage.c.region, func.count()).group_by(coverage.c.region))
-    summaries = {region: RegionSummary(region, firm_count) for region, firm_count in firm_counts}
-    for region, days_left, is_claim_filed, case_count in session.execute(select(pool_counts)).all():
-        summary = summaries.setdefault(region, RegionSummary(region))
-        summary.waiting_count += case_count
-        if not is_claim_filed:
-            summary.add_deadlines(days_left, case_count)
-    return sorted(summaries.values(), key=_get_sort_key)
-
-
-def _get_sort_key(summary: RegionSummary) -> tuple[bool, bool, float, str]:
-    days_left = float("inf") if summary.days_left is None else summary.days_left
-    return (summary.firm_count > 0, summary.waiting_count == 0, days_left, summary.region)
+    return [RegionSummary(**row) for row in session.execute(SELECT_REGION_SUMMARIES).mappings()]

@@ -1,9 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import DateTime, Text, Uuid, case, column, func, select, table, update
+from sqlalchemy import DateTime, Text, Uuid, column, func, select, table, update
 from sqlalchemy.orm import Session
 
-from dreiwochen.admin.services.lists import ListFilter, ListPage, count_rows, fetch_list_page
+from dreiwochen.admin.services.lists import (
+    ListFilter,
+    ListPage,
+    ListQuery,
+    build_status_column,
+    select_row_count,
+)
 from dreiwochen.reports.models import ChatReport
 
 operator_reports = table(
@@ -20,24 +26,24 @@ operator_reports = table(
 )
 reports = operator_reports.c
 
+STATUS_CONDITIONS = {"open": reports.resolved_at.is_(None), "resolved": reports.resolved_at.is_not(None)}
+REPORT_LIST = ListQuery(
+    select(operator_reports, build_status_column(STATUS_CONDITIONS)),
+    STATUS_CONDITIONS,
+    searched_columns=(reports.text, reports.reference, reports.firm_name, reports.reporter_email),
+    sort_keys=(reports.created_at, reports.id),
+    is_descending=True,
+)
+SELECT_OPEN_COUNT = select_row_count(select(reports.id).where(STATUS_CONDITIONS["open"]))
+
 
 def list_reports(session: Session, list_filter: ListFilter) -> ListPage:
     """The newest come first."""
-    status = case((reports.resolved_at.is_(None), "open"), else_="resolved").label("status")
-    searched_columns = (reports.text, reports.reference, reports.firm_name, reports.reporter_email)
-    sort_keys = (reports.created_at, reports.id)
-    return fetch_list_page(
-        session,
-        select(operator_reports, status),
-        list_filter,
-        searched_columns,
-        sort_keys,
-        is_descending=True,
-    )
+    return REPORT_LIST.fetch_page(session, list_filter)
 
 
 def count_open_reports(session: Session) -> int:
-    return count_rows(session, select(ChatReport.id).where(ChatReport.resolved_at.is_(None)))
+    return session.execute(SELECT_OPEN_COUNT).scalar_one()
 
 
 def set_report_resolution(session: Session, report_id: UUID, *, is_resolved: bool) -> None:
