@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, union_all
+from sqlalchemy import bindparam, func, select, union_all
 
 from dreiwochen.accounts.models import Consent, ConsentKind, User
 from dreiwochen.accounts.profile import get_account
@@ -25,6 +25,17 @@ from dreiwochen.export.case_summary import get_case_title
 from dreiwochen.export.layout import Row, create_table_section, render_export_pdf
 from dreiwochen.reports.models import ChatReport
 from dreiwochen.rules.texts.formatting import format_timestamp
+
+SELECT_OWN_CASE_IDS = select(Case.id).where(Case.owner_id == bindparam("owner_id"))
+OWN_FILES = union_all(
+    select(Page.size_bytes).where(Page.case_id.in_(SELECT_OWN_CASE_IDS)),
+    select(Attachment.size_bytes).where(Attachment.case_id.in_(SELECT_OWN_CASE_IDS)),
+).subquery()
+SELECT_EXPORT_SIZE = select(
+    SELECT_OWN_CASE_IDS.with_only_columns(func.count()).scalar_subquery().label("case_count"),
+    func.count().label("file_count"),
+    func.coalesce(func.sum(OWN_FILES.c.size_bytes), 0).label("size_bytes"),
+)
 
 
 class ExportSize(ApiModel):
@@ -57,19 +68,13 @@ class AccountFile(ApiModel):
 
 
 def measure_export(context: Context, user: Identity) -> ExportSize:
-    case_ids = _select_own_case_ids(user)
-    files = union_all(
-        select(Page.size_bytes).where(Page.case_id.in_(case_ids)),
-        select(Attachment.size_bytes).where(Attachment.case_id.in_(case_ids)),
-    ).subquery()
     with context.database.open_session(user) as session:
-        case_count = len(session.scalars(case_ids).all())
-        file_count, size_bytes = session.execute(select(func.count(), func.sum(files.c.size_bytes))).one()
-    return ExportSize(case_count=case_count, file_count=file_count, size_bytes=size_bytes or 0)
+        return ExportSize.from_object(session.execute(SELECT_EXPORT_SIZE, {"owner_id": user.user_id}).one())
 
 
 def load_account_file(context: Context, user: Identity) -> AccountFile:
     reports = select(ChatReport.reference, ChatReport.text, ChatReport.created_at)
+    case_ids = SELECT_OWN_CASE_IDS.order_by(Case.created_at)
     with context.database.open_session(user) as session:
         return AccountFile(
             exported_at=context.clock(),
@@ -77,7 +82,7 @@ def load_account_file(context: Context, user: Identity) -> AccountFile:
             profile=get_account(session, user),
             consents=session.scalars(select(Consent).order_by(Consent.accepted_at)).all(),
             reports=session.execute(reports.order_by(ChatReport.created_at)).all(),
-            case_ids=session.scalars(_select_own_case_ids(user).order_by(Case.created_at)).all(),
+            case_ids=session.scalars(case_ids, {"owner_id": user.user_id}).all(),
         )
 
 
@@ -95,10 +100,6 @@ def iterate_account_entries(
             continue
         directory = f"{number:02d} {get_case_title(case_file.view, locale)}"
         yield from iterate_case_entries(context.storage, case_file, directory, locale)
-
-
-def _select_own_case_ids(user: Identity) -> Select[UUID]:
-    return select(Case.id).where(Case.owner_id == user.user_id)
 
 
 def _render_account_summary(account_file: AccountFile, locale: Locale) -> bytes:

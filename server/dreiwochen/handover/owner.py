@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, cast, func, select
+from sqlalchemy import Text, Uuid, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -16,6 +16,10 @@ from dreiwochen.documents.pages import copy_page_files, list_pages
 from dreiwochen.handover.schemas import HandoverRequest
 
 REGION_LENGTH = 2
+
+SELECT_FIRM_COUNT = select(
+    func.count_region_firms(bindparam("region"), bindparam("excluded_firm_ids", type_=ARRAY(Uuid)))
+)
 
 
 def hand_over_case(
@@ -49,7 +53,6 @@ def count_available_firms(session: Session, case_id: UUID, postcode: str) -> int
     """Count the firms that would see the case if it were handed over with this postcode."""
     case = get_case(session, case_id)
     earlier_firm_ids = [firm_id for firm_id in (*case.excluded_firm_ids, case.accepted_firm_id) if firm_id]
-    firm_count: int = session.execute(
-        select(func.count_region_firms(postcode[:REGION_LENGTH], cast(earlier_firm_ids, ARRAY(Uuid))))
-    ).scalar_one()
+    parameters = {"region": postcode[:REGION_LENGTH], "excluded_firm_ids": earlier_firm_ids}
+    firm_count: int = session.execute(SELECT_FIRM_COUNT, parameters).scalar_one()
     return firm_count

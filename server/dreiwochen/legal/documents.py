@@ -2,7 +2,7 @@
 
 import tomllib
 from datetime import date
-from functools import cache
+from functools import lru_cache
 from pathlib import Path
 from string import Template
 
@@ -39,21 +39,24 @@ class LegalDocuments(ApiModel):
 
 
 def render_legal_documents(settings: OperatorSettings) -> LegalDocuments:
-    values = settings.model_dump(include=set(OperatorSettings.model_fields))
+    return _render_documents(**settings.model_dump(include=set(OperatorSettings.model_fields)))
+
+
+@lru_cache(maxsize=1)
+def _render_documents(**values: str) -> LegalDocuments:
     return LegalDocuments(de=_render_translation("de", values), en=_render_translation("en", values))
 
 
 def _render_translation(locale: Locale, values: dict[str, str]) -> LegalTranslation:
     documents = {}
     for name in LegalTranslation.model_fields:
-        documents[name] = _load_template(name, locale).model_copy(deep=True)
+        documents[name] = _load_template(name, locale)
         for section in documents[name].sections:
             section.paragraphs = _substitute_values(section.paragraphs, values)
             section.items = _substitute_values(section.items, values)
     return LegalTranslation(**documents)
 
 
-@cache
 def _load_template(name: str, locale: Locale) -> LegalDocument:
     path = TEXT_DIRECTORY / f"{name}.{locale}.toml"
     return LegalDocument.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
