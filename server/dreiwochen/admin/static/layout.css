@@ -120,6 +120,11 @@ blockquote {
   gap: 8px;
   border-radius: 24px;
   font-size: 0.875rem;
+  container-type: inline-size;
+}
+/* Five digits fit on one line. */
+.figures .numeral {
+  font-size: min(3.5rem, 36cqi);
 }
 .figures .icon {
   position: absolute;
