@@ -1,6 +1,5 @@
 """The only caller of PDFium, which is not thread-safe even across documents."""
 
-import heapq
 import math
 import re
 import threading
@@ -34,23 +33,23 @@ def count_pdf_pages(content: bytes) -> int:
         return len(document)
 
 
-def get_largest_image_pixel_count(content: bytes, page_index: int) -> int:
-    """Read the sizes of the page's images without decoding them."""
+def list_image_pixel_counts(content: bytes, page_index: int) -> list[int]:
+    """Read the sizes of the page's images without decoding them. One that is drawn twice is listed twice."""
     with _open_pdf(content) as document:
-        return max(map(_count_pixels, _list_images(document[page_index])), default=0)
+        return [_count_pixels(image) for image in _list_images(document[page_index])]
 
 
 def render_pdf_page(
-    content: bytes, page_index: int, max_side: int, omitted_image_count: int = 0
+    content: bytes, page_index: int, max_side: int, min_omitted_pixel_count: int | None = None
 ) -> Image.Image:
     """Return the page as an RGB image whose longer side has max_side pixels.
 
-    The page's omitted_image_count largest images are neither decoded nor drawn.
+    Images with min_omitted_pixel_count pixels or more are neither decoded nor drawn.
     """
     with _open_pdf(content) as document:
         page = document[page_index]
-        for omitted_image in heapq.nlargest(omitted_image_count, _list_images(page), key=_count_pixels):
-            pdfium.raw.FPDFPageObj_SetIsActive(omitted_image, False)
+        if min_omitted_pixel_count is not None:
+            _omit_images(page, min_omitted_pixel_count)
         with closing(page.render(scale=max_side / max(page.get_size()))) as bitmap:
             image: Image.Image = bitmap.to_pil().convert("RGB")
             return image
@@ -79,6 +78,12 @@ def extract_pdf_words(content: bytes, page_index: int) -> list[PdfWord]:
             )
             words.append(PdfWord(match[0].replace("\x02", "-"), [(x / side, y / side) for x, y in corners]))
         return words
+
+
+def _omit_images(page: pdfium.PdfPage, min_pixel_count: int) -> None:
+    for image in _list_images(page):
+        if _count_pixels(image) >= min_pixel_count:
+            pdfium.raw.FPDFPageObj_SetIsActive(image, False)
 
 
 def _list_images(page: pdfium.PdfPage) -> Iterator[pdfium.PdfImage]:

@@ -8,9 +8,9 @@ from dataclasses import dataclass
 from PIL import Image
 
 from dreiwochen.core.errors import DamagedFileError
-from dreiwochen.core.images import decode_image, encode_jpeg, encode_png, require_pixel_count
+from dreiwochen.core.images import MAX_PIXEL_COUNT, decode_image, encode_jpeg, encode_png, require_pixel_count
 from dreiwochen.core.media_types import MediaType
-from dreiwochen.core.pdf import count_pdf_pages, get_largest_image_pixel_count, render_pdf_page
+from dreiwochen.core.pdf import count_pdf_pages, list_image_pixel_counts, render_pdf_page
 from dreiwochen.documents.child_processes import limit_decoding_time, set_remaining_time
 
 MAX_IMAGE_SIDE = 3500
@@ -20,8 +20,6 @@ MIN_ATTACHMENT_PIXEL_COUNT = 8_000_000
 # A page with an image of A4 at 200 dpi or more gets longer: in JPEG 2000, a real scan takes over a second.
 MIN_SCAN_PIXEL_COUNT = 3_800_000
 MAX_SCAN_DECODING_SECONDS = 5
-# A compressed scan can consist of a background, a foreground and a mask.
-MAX_SCAN_LAYER_COUNT = 3
 
 # Loads the image plugins once, before the children are forked.
 Image.preinit()
@@ -55,11 +53,12 @@ def read_page_count(pdf: bytes) -> int:
 
 def render_page(pdf: bytes, page_index: int, max_side: int) -> Rendition:
     with limit_decoding_time():
-        pixel_count = get_largest_image_pixel_count(pdf, page_index)
-        require_pixel_count(pixel_count)
-        if pixel_count >= MIN_SCAN_PIXEL_COUNT:
-            # Only the scan earns more time, so the rest of the page must render within the usual limit.
-            render_pdf_page(pdf, page_index, max_side, omitted_image_count=MAX_SCAN_LAYER_COUNT)
+        pixel_counts = list_image_pixel_counts(pdf, page_index)
+        require_pixel_count(max(pixel_counts, default=0))
+        scan_pixel_count = sum(count for count in pixel_counts if count >= MIN_SCAN_PIXEL_COUNT)
+        if 0 < scan_pixel_count <= MAX_PIXEL_COUNT:
+            # Without its scan, the page must render within MAX_DECODING_SECONDS like any other.
+            render_pdf_page(pdf, page_index, max_side, min_omitted_pixel_count=MIN_SCAN_PIXEL_COUNT)
             set_remaining_time(MAX_SCAN_DECODING_SECONDS)
         image = render_pdf_page(pdf, page_index, max_side)
     return _encode_rendition(image, "image/jpeg")

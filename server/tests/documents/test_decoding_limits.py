@@ -4,6 +4,8 @@ from io import BytesIO
 
 import pytest
 from PIL import Image
+from reportlab.lib.utils import ImageReader
+from reportlab.pdfgen.canvas import Canvas
 
 from dev import oversized_files
 from dreiwochen.core.images import ImageTooLargeError
@@ -13,6 +15,10 @@ from dreiwochen.documents.child_processes import run_tasks
 from dreiwochen.documents.conversion import convert_attachment_file, convert_letter_file
 from tests.support.files import create_image, create_pdf
 from tests.support.responses import get_error
+
+# A4 at 200 dpi.
+SCAN_SIZE = (1654, 2339)
+BLACK, WHITE = (0, 0, 0), (255, 255, 255)
 
 
 @pytest.mark.parametrize(
@@ -24,7 +30,6 @@ from tests.support.responses import get_error
         ("pages", oversized_files.create_pdf_with_oversized_image, "image_too_large"),
         ("pages", oversized_files.create_pdf_with_oversized_content, "pdf_too_complex"),
         ("pages", oversized_files.create_slow_pdf, "pdf_too_complex"),
-        ("pages", oversized_files.create_slow_pdf_with_scan, "pdf_too_complex"),
         ("attachments", oversized_files.create_slow_jpeg, "image_too_large"),
         ("attachments", oversized_files.create_pdf_with_oversized_image, "image_too_large"),
     ],
@@ -40,12 +45,30 @@ def test_unexpected_exception_in_a_child_is_not_taken_for_an_exceeded_limit():
         run_tasks([partial(int, "no number")], ImageTooLargeError)
 
 
-@pytest.mark.parametrize(("size", "expected_seconds"), [((600, 800), 1.5), ((1654, 2339), 5)])
-def test_only_a_scanned_page_gets_more_time(monkeypatch, size, expected_seconds):
+def create_pdf_with_images(sizes):
+    """Draws black images from the bottom up, each 10 points high and inside a form."""
+    output = BytesIO()
+    canvas = Canvas(output, pagesize=(100, 100))
+    for size in set(sizes):
+        canvas.beginForm(f"image{size[0]}")
+        canvas.drawImage(ImageReader(Image.new("L", size)), 0, 0, 100, 10)
+        canvas.endForm()
+    for size in sizes:
+        canvas.doForm(f"image{size[0]}")
+        canvas.translate(0, 10)
+    canvas.save()
+    return output.getvalue()
+
+
+@pytest.mark.parametrize(
+    ("sizes", "expected_seconds"),
+    [([(600, 800)], 1.5), ([SCAN_SIZE], 5), ([SCAN_SIZE] * 8, 5), ([SCAN_SIZE] * 40, 1.5)],
+)
+def test_only_a_scanned_page_gets_more_time(monkeypatch, sizes, expected_seconds):
     limits = []
     monkeypatch.setattr(signal, "setitimer", lambda _timer, seconds: limits.append(seconds))
 
-    renditions.render_page(create_image("PDF", size), page_index=0, max_side=100)
+    renditions.render_page(create_pdf_with_images(sizes), page_index=0, max_side=100)
 
     assert max(limits) == expected_seconds
 
@@ -53,26 +76,25 @@ def test_only_a_scanned_page_gets_more_time(monkeypatch, size, expected_seconds)
 def test_page_gets_more_time_only_after_it_has_rendered_without_its_scan(monkeypatch):
     calls = []
 
-    def record_rendering(*arguments, omitted_image_count=0):
-        calls.append("without the scan" if omitted_image_count else "whole page")
-        return render_pdf_page(*arguments, omitted_image_count)
+    def record_rendering(*arguments, **options):
+        image = render_pdf_page(*arguments, **options)
+        calls.append("blank" if image.getcolors() == [(100 * 100, WHITE)] else "scan")
+        return image
 
     monkeypatch.setattr(signal, "setitimer", lambda _timer, seconds: calls.append(seconds))
     monkeypatch.setattr(renditions, "render_pdf_page", record_rendering)
 
-    renditions.render_page(create_image("PDF", (1654, 2339)), page_index=0, max_side=100)
+    renditions.render_page(create_pdf_with_images([SCAN_SIZE] * 8), page_index=0, max_side=100)
 
-    assert calls == [1.5, "without the scan", 5, "whole page", 0]
+    assert calls == [1.5, "blank", 5, "scan", 0]
 
 
-@pytest.mark.parametrize(("omitted_image_count", "expected_color"), [(0, (0, 0, 0)), (1, (255, 255, 255))])
-def test_omitted_image_is_not_drawn(omitted_image_count, expected_color):
-    output = BytesIO()
-    Image.new("L", (100, 100), "black").save(output, "PDF")
+def test_only_images_of_the_given_size_are_omitted():
+    pdf = create_pdf_with_images([(20, 20), (19, 20)])
 
-    page = render_pdf_page(output.getvalue(), 0, 100, omitted_image_count)
+    page = render_pdf_page(pdf, 0, 100, min_omitted_pixel_count=400)
 
-    assert page.getpixel((50, 50)) == expected_color
+    assert [page.getpixel((50, 95)), page.getpixel((50, 85))] == [WHITE, BLACK]
 
 
 def test_photo_of_108_megapixels_is_scaled_down():
