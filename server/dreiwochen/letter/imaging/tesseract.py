@@ -17,8 +17,8 @@ COMMAND = (
     *("-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"),
 )
 WORD_LEVEL = "5"
-# Starting a second process takes as long as reading about four lines.
-MIN_LINE_COUNT_FOR_TWO_PROCESSES = 12
+# A second process costs the CPU time of about four lines, which only a long page justifies.
+MIN_LINE_COUNT_FOR_TWO_PROCESSES = 25
 
 
 class RecognitionError(Exception):
