@@ -9,7 +9,7 @@ MAX_WORD_COUNT = 10
 
 
 def build_search_condition(columns: Sequence[SQLColumnExpression[Any]]) -> ColumnElement[bool]:
-    """Match the rows whose `columns` fit each of the parameter `search_patterns`, ignoring case."""
+    """Select the rows whose `columns` match every pattern in `search_patterns`, ignoring case."""
     pattern = func.unnest(bindparam("search_patterns", type_=ARRAY(Text))).column_valued()
     # PostgreSQL lowers both sides, since Python's case mapping differs from it. ILIKE would lower a row's
     # text again for each pattern.

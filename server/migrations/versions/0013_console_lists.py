@@ -18,13 +18,14 @@ CREATE VIEW lawyer_details AS
     SELECT profile.user_id, profile.firm_id, firm.name AS firm_name, firm.region_prefixes,
         profile.is_bar_admission_verified, profile.is_specialist_title_verified, profile.revoked_at,
         firm.is_verified AND profile.is_bar_admission_verified AND profile.is_specialist_title_verified
-            AS is_verified,
+            AS has_all_verifications,
         firm.revoked_at IS NOT NULL OR profile.revoked_at IS NOT NULL AS is_revoked
     FROM lawyer_profiles profile LEFT JOIN firms firm ON firm.id = profile.firm_id;
 GRANT SELECT ON lawyer_details TO app_operator;
 
 CREATE OR REPLACE VIEW verified_lawyers AS
-    SELECT user_id, firm_id, region_prefixes FROM lawyer_details WHERE is_verified AND NOT is_revoked;
+    SELECT user_id, firm_id, region_prefixes FROM lawyer_details
+    WHERE has_all_verifications AND NOT is_revoked;
 """
 
 # The view hides no row, so it needs no security barrier, which would keep a page's LIMIT outside.

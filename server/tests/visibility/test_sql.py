@@ -101,6 +101,29 @@ def test_every_table_has_row_level_security_and_a_policy(owner_connection):
     assert unprotected_tables == []
 
 
+def test_views_are_granted_only_to_their_readers(owner_connection):
+    """A view reads with its owner's rights, so no row-level security protects it."""
+    grants = owner_connection.execute(
+        """
+        SELECT viewname, array_agg(rolname::text ORDER BY rolname) FROM pg_views, pg_roles
+        WHERE schemaname = 'public' AND starts_with(rolname, 'app_')
+            AND has_any_column_privilege(rolname, format('public.%I', viewname), 'SELECT')
+        GROUP BY viewname
+        """
+    ).fetchall()
+
+    assert dict(grants) == {
+        "case_states": ["app_maintenance"],
+        "firm_case_counts": ["app_operator"],
+        "firm_cases": ["app_lawyer"],
+        "lawyer_details": ["app_operator"],
+        "operator_reports": ["app_operator"],
+        "pool_cases": ["app_lawyer"],
+        "pool_counts": ["app_operator"],
+        "verified_lawyers": ["app_maintenance", "app_operator"],
+    }
+
+
 def test_privileged_functions_fix_their_search_path_and_are_not_public(owner_connection):
     unsafe_functions = owner_connection.execute(
         """

@@ -46,15 +46,15 @@ lawyer_details = table(
     column("is_bar_admission_verified", Boolean),
     column("is_specialist_title_verified", Boolean),
     column("revoked_at", DateTime(timezone=True)),
-    column("is_verified", Boolean),
+    column("has_all_verifications", Boolean),
     column("is_revoked", Boolean),
 )
 details = lawyer_details.c
 
 STATUS_CONDITIONS = {
     "revoked": details.is_revoked,
-    "verified": ~details.is_revoked & details.is_verified,
-    "pending": ~details.is_revoked & ~details.is_verified,
+    "verified": ~details.is_revoked & details.has_all_verifications,
+    "pending": ~details.is_revoked & ~details.has_all_verifications,
 }
 SELECT_LAWYERS = (
     select(
@@ -62,7 +62,11 @@ SELECT_LAWYERS = (
         User.email,
         User.display_name,
         User.created_at,
-        lawyer_details,
+        details.firm_id,
+        details.firm_name,
+        details.is_bar_admission_verified,
+        details.is_specialist_title_verified,
+        details.revoked_at,
         build_status_column(STATUS_CONDITIONS),
     )
     .join_from(User, lawyer_details, details.user_id == User.id)

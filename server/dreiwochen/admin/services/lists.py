@@ -64,7 +64,7 @@ class ListQuery:
             )
 
     def fetch_page(self, session: Session, list_filter: ListFilter) -> ListPage:
-        """Each search word must occur in one of searched_columns. No row has an unknown status."""
+        """Each search word must occur in one of searched_columns. An unknown status gives an empty page."""
         patterns = build_search_patterns(list_filter.search)
         statements = self._statements.get((list_filter.status, bool(patterns)))
         if statements is None:

@@ -15,7 +15,7 @@ pool_counts = table(
     column("days_left", Integer),
     column("is_claim_filed", Boolean),
     column("case_count", Integer),
-).c
+)
 
 
 @dataclass(frozen=True)
@@ -39,26 +39,27 @@ def _select_region_summaries() -> AnySelect:
     )
 
     def sum_cases(condition: ColumnElement[bool]) -> ColumnElement[int]:
-        return func.sum(pool_counts.case_count).filter(condition).cast(Integer)
+        return func.sum(pool_counts.c.case_count).filter(condition).cast(Integer)
 
-    days_left, is_unfiled = pool_counts.days_left, ~pool_counts.is_claim_filed
+    days_left, is_unfiled = pool_counts.c.days_left, ~pool_counts.c.is_claim_filed
     cases = (
         select(
-            pool_counts.region,
+            pool_counts.c.region,
             sum_cases(true()).label("waiting_count"),
             sum_cases(is_unfiled & days_left.between(0, MAX_URGENT_DAYS_LEFT)).label("urgent_count"),
             sum_cases(is_unfiled & (days_left < 0)).label("passed_count"),
             func.min(days_left).filter(is_unfiled & (days_left >= 0)).label("days_left"),
         )
-        .group_by(pool_counts.region)
+        .group_by(pool_counts.c.region)
         .subquery()
     )
     region = func.coalesce(cases.c.region, firm_counts.c.region).label("region")
+    has_firm, has_no_case = firm_counts.c.region.is_not(None), cases.c.region.is_(None)
     counts = (firm_counts.c.firm_count, cases.c.waiting_count, cases.c.urgent_count, cases.c.passed_count)
     return (
         select(region, cases.c.days_left, *(func.coalesce(count, 0).label(count.name) for count in counts))
         .join_from(cases, firm_counts, cases.c.region == firm_counts.c.region, full=True)
-        .order_by(firm_counts.c.region.is_not(None), cases.c.region.is_(None), cases.c.days_left, region)
+        .order_by(has_firm, has_no_case, cases.c.days_left.nulls_last(), region)
     )
 
 
