@@ -38,7 +38,7 @@ export default function MandatesScreen() {
       {deletions.length > 0 && listName !== 'deleted' && (
         <Notice
           tone="issue"
-          title={t('lawyer.deleted.title')}
+          title={t('mandates.recentDeletionsTitle', { count: deletions.length })}
           message={t('mandates.recentDeletions', {
             count: deletions.length,
             references: deletions.map(({ reference }) => reference).join(', '),

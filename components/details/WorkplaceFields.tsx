@@ -26,6 +26,7 @@ export function WorkplaceFields({ control }: { control: AnswersControl }) {
         name="employmentStart"
         label={t('details.labels.employmentStart')}
         hint={t('details.workplace.startHint')}
+        isOptional
       />
       <SegmentedControl
         label={t('details.labels.employerSize')}

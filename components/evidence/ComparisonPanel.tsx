@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   panel: {
     maxHeight: '50%',
     // The page continues behind the rounded corners.
-    marginTop: -spacing.lg,
+    marginTop: -radius.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,

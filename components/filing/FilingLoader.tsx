@@ -66,7 +66,12 @@ function OverviewLoader({ caseView, children }: FilingLoaderProps & { caseView: 
         </SkeletonGroup>
       )}
       {error === null && isLoaded && (
-        <StatusView icon="file" tone="neutral" title={t('filing.notApplicable')}>
+        <StatusView
+          icon="file"
+          tone="neutral"
+          title={t('filing.notApplicable')}
+          message={t('filing.notApplicableMessage')}
+        >
           <Button label={t('common.back')} variant="text" onPress={navigateBack} />
         </StatusView>
       )}

@@ -28,6 +28,7 @@ export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
     privacy: colors.unclearMuted,
     disclaimer: colors.primaryMuted,
   };
+  const letterBesideCaption = topic === 'privacy' ? styles.rightLetter : styles.leftLetter;
   return (
     <View
       aria-hidden
@@ -41,7 +42,7 @@ export function OnboardingPicture({ topic }: { topic: OnboardingTopic }) {
           <DayGrid daysLeft={18} size={isCompact ? 'banner' : 'hero'} tone="banner" />
         </View>
       ) : (
-        <View style={topic === 'privacy' ? styles.rightLetter : styles.leftLetter}>
+        <View style={isCompact ? styles.centeredLetter : letterBesideCaption}>
           <LetterIllustration
             width={isCompact ? 130 : 190}
             isHighlighted={topic === 'disclaimer'}
@@ -70,6 +71,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   grid: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
+  centeredLetter: {
+    position: 'absolute',
+    top: 22,
+    alignSelf: 'center',
+    transform: [{ rotate: '-4deg' }],
+  },
   leftLetter: { position: 'absolute', top: 22, left: '9%', transform: [{ rotate: '-4deg' }] },
   rightLetter: { position: 'absolute', top: 22, right: '9%', transform: [{ rotate: '4deg' }] },
   caption: {

@@ -35,7 +35,7 @@ export function ResultDeadline({ caseView }: { caseView: CaseView }) {
       <Notice
         icon="calendar"
         title={t('result.finishedDeadline', { date })}
-        message={t('result.deadlineKeepsRunning')}
+        message={t('result.finishedMessage')}
       />
     );
   }

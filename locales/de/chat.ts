@@ -22,7 +22,7 @@ export const chat = {
   offline: 'Senden geht nur online. Ihr Text bleibt erhalten.',
   closed: 'Der Fall ist abgeschlossen. Sie können den Chat weiter lesen.',
   sending: 'Wird gesendet …',
-  uploading: 'Wird hochgeladen … {{percent}} %',
+  uploading: 'Wird hochgeladen … {{percent}}\u00A0%',
   cancelUpload: 'Hochladen von {{name}} abbrechen',
   sent: 'Gesendet',
   read: 'Gelesen',

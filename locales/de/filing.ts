@@ -17,6 +17,8 @@ export const filing = {
   heldByFirm:
     'Eine Kanzlei hat Ihren Fall angenommen. Sprechen Sie mit ihr, bevor Sie selbst etwas abgeben. Die Kanzlei trägt den Eingang der Klage ein.',
   notApplicable: 'Diese Vorlage passt nicht zu Ihren Angaben',
+  notApplicableMessage:
+    'Welche Schreiben für Sie infrage kommen, sehen Sie im Ergebnis. Dort können Sie auch Ihre Angaben ändern.',
   courtOfficeFallback:
     'Es geht auch ohne Vorlage: Die Rechtsantragstelle des Arbeitsgerichts nimmt Ihre Klage kostenlos auf. Bringen Sie Ausweis, Kündigung, Arbeitsvertrag und die letzte Gehaltsabrechnung mit.',
   draft: {

@@ -38,7 +38,7 @@ export const handover = {
     'Sie können trotzdem übergeben, aber vorerst sieht niemand den Fall. Suchen Sie selbst eine Kanzlei oder klagen Sie selbst, damit die Frist nicht verstreicht.',
   costsTitle: 'Die Übergabe ist kostenlos',
   costs:
-    'Kosten entstehen erst, wenn Sie die Kanzlei beauftragen. Sie bespricht sie vorher mit Ihnen. Oft zahlt die Rechtsschutzversicherung. Sonst tragen Sie Ihre Anwaltskosten in der ersten Instanz selbst, auch wenn Sie gewinnen.',
+    'Kosten entstehen erst, wenn Sie die Kanzlei beauftragen. Sie bespricht sie vorher mit Ihnen. Oft zahlt die Rechtsschutz\u00ADversicherung. Sonst tragen Sie Ihre Anwaltskosten in der ersten Instanz selbst, auch wenn Sie gewinnen.',
   consent:
     'Ich willige in diese Weitergabe ein. Das gilt auch für Angaben zu Gesundheit oder Gewerkschaft, die im Schreiben oder in meinen Unterlagen stehen können. Bis zur Annahme kann ich die Übergabe zurückziehen.',
   invitation: {
@@ -48,15 +48,15 @@ export const handover = {
       title: 'Menschen, kein Chatbot',
       subtitle: 'Geprüfte Fachanwälte für Arbeitsrecht',
     },
-    privacy: { title: 'Zuerst ohne Namen', subtitle: 'Nur wer annimmt, sieht Ihren Fall' },
+    privacy: { title: 'Zuerst ohne Namen', subtitle: 'Nur wer annimmt, sieht Name und Akte' },
     costs: { title: 'Kostenlose Übergabe', subtitle: 'Anwaltskosten erfahren Sie vorher' },
     afterAnalysis: 'Sie können übergeben, sobald die Prüfung beendet ist.',
   },
   waiting: {
     title: 'Warten auf eine Kanzlei',
     noFirmTitle: 'Keine Kanzlei verfügbar',
-    firms_one: 'Eine Kanzlei in Ihrer Region sieht Ihren Fall.',
-    firms_other: '{{count}} Kanzleien in Ihrer Region sehen Ihren Fall.',
+    firms_one: 'Eine Kanzlei in Ihrer Region sieht Ihren Fall ohne Namen.',
+    firms_other: '{{count}} Kanzleien in Ihrer Region sehen Ihren Fall ohne Namen.',
     noFirm: 'In Ihrer Region nimmt gerade keine Kanzlei teil. Bitte warten Sie nicht darauf.',
     notification: 'Sobald eine Kanzlei annimmt, öffnet sich hier der Chat.',
   },

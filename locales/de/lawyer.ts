@@ -55,7 +55,8 @@ export const lawyer = {
     correctedBeforeAcceptance: 'Vor Ihrer Annahme, seither unverändert.',
     correctedOn: 'Angaben geändert am {{date}}, {{time}} Uhr',
     quotedAnswer: '„{{label}}“',
-    correctedAnswers: 'Seit Ihrer Annahme geändert: {{answers}}.',
+    correctedAnswers: 'Seit Ihrer Annahme geänderte Antworten: {{answers}}.',
+    correctedFacts: 'Korrekturen zum Inhalt des Schreibens stehen weiter unten.',
     correctedMessage:
       'Frist und Prüfung sind neu berechnet. Bitte gleichen Sie Ihren Fristenkalender ab.',
     noAnalysis:
@@ -84,9 +85,9 @@ export const lawyer = {
   verification: {
     title: 'Prüfung läuft',
     message:
-      'Wir prüfen Ihre Zulassung, bevor Sie Fälle sehen. Diese Seite wechselt danach von selbst zum Pool.',
+      'Wir prüfen Kanzlei, Zulassung und Fachanwalts\u00ADtitel, bevor Sie Fälle sehen. Diese Seite wechselt danach von selbst zum Pool.',
     nameMissing:
-      'Wir prüfen Ihre Zulassung, bevor Sie Fälle sehen. Dafür brauchen wir noch Ihren Namen.',
+      'Wir prüfen Kanzlei, Zulassung und Fachanwalts\u00ADtitel, bevor Sie Fälle sehen. Dafür brauchen wir noch Ihren Namen.',
     name: 'Ihr Name',
     nameHint: 'Wie im Anwaltsverzeichnis. Auch Ihre Mandantschaft sieht ihn.',
     saveName: 'Namen speichern',

@@ -11,6 +11,8 @@ export const mandates = {
   conflictPending: 'Konfliktprüfung offen',
   unreadCount_one: '{{count}} ungelesen',
   unreadCount_other: '{{count}} ungelesen',
+  recentDeletionsTitle_one: 'Mandant hat den Fall gelöscht',
+  recentDeletionsTitle_other: 'Mandanten haben Fälle gelöscht',
   recentDeletions_one: 'Fall {{references}}. Bitte gleichen Sie die Frist mit Ihrer Akte ab.',
   recentDeletions_other: 'Fälle {{references}}. Bitte gleichen Sie die Fristen mit Ihren Akten ab.',
   showDeletions: 'Ansehen',

@@ -3,6 +3,8 @@ export const result = {
     'Nur eine Klage bei Gericht wahrt die Frist. Übergabe, Annahme, Verhandeln oder Warten auf die Versicherung halten sie nicht an.',
   lateAdmission: 'Was noch möglich ist',
   finishedDeadline: 'Klagefrist: {{date}}',
+  finishedMessage:
+    'Die Kanzlei hat den Fall abgeschlossen. Ist für Sie noch etwas offen, fragen Sie sofort dort nach: Nur eine Klage bei Gericht wahrt die Frist.',
   continuedElsewhere: 'Dieser Fall wird als neuer Fall fortgeführt. Dort sehen Sie die Klagefrist.',
   openSuccessor: 'Neuen Fall öffnen',
   chances: 'Erfolgsaussicht',

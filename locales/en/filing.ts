@@ -19,6 +19,8 @@ export const filing: typeof de.filing = {
   heldByFirm:
     'A firm has accepted your case. Talk to them before you hand in anything yourself. They record the claim’s arrival at the court.',
   notApplicable: 'This template does not fit your details',
+  notApplicableMessage:
+    'Your result shows which letters apply to you. You can also change your details there.',
   courtOfficeFallback:
     'You can do without the template: the labour court’s filing office (Rechtsantragstelle) records your claim free of charge. Bring your ID, the letter, your contract and your last payslip.',
   draft: {

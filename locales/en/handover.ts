@@ -52,7 +52,7 @@ export const handover: typeof de.handover = {
     },
     privacy: {
       title: 'Anonymous at first',
-      subtitle: 'Only the accepting firm sees the case',
+      subtitle: 'Only the accepting firm sees your name and file',
     },
     costs: { title: 'Free handover', subtitle: 'You learn of any fees beforehand' },
     afterAnalysis: 'You can hand over as soon as the check has finished.',
@@ -60,8 +60,8 @@ export const handover: typeof de.handover = {
   waiting: {
     title: 'Waiting for a firm',
     noFirmTitle: 'No firm available',
-    firms_one: 'One firm in your region can see your case.',
-    firms_other: '{{count}} firms in your region can see your case.',
+    firms_one: 'One firm in your region can see your case, without your name.',
+    firms_other: '{{count}} firms in your region can see your case, without your name.',
     noFirm: 'No firm covers your region at present. Please do not wait for one.',
     notification: 'The chat opens once a firm accepts.',
   },

@@ -56,7 +56,8 @@ export const lawyer: typeof de.lawyer = {
     correctedBeforeAcceptance: 'Before you accepted, and unchanged since.',
     correctedOn: 'Details changed on {{date}} at {{time}}',
     quotedAnswer: '“{{label}}”',
-    correctedAnswers: 'Changed since you accepted: {{answers}}.',
+    correctedAnswers: 'Answers changed since you accepted: {{answers}}.',
+    correctedFacts: 'Corrections to what the letter says are listed below.',
     correctedMessage: 'The deadline and checks were recalculated. Please check your diary.',
     noAnalysis: 'The letter was not machine-readable. The deadline rests on the day of receipt.',
     attackPoints: 'Points of attack',
@@ -83,9 +84,9 @@ export const lawyer: typeof de.lawyer = {
   verification: {
     title: 'Verification pending',
     message:
-      'We verify your admission before you see any case. This page then switches to the pool automatically.',
+      'We verify your firm, admission and specialist title before you see any case. This page then switches to the pool automatically.',
     nameMissing:
-      'We verify your admission before you see any case. We still need your name for that.',
+      'We verify your firm, admission and specialist title before you see any case. We still need your name for that.',
     name: 'Your name',
     nameHint: 'As in the register of lawyers. Your clients see it too.',
     saveName: 'Save name',

@@ -13,6 +13,8 @@ export const mandates: typeof de.mandates = {
   conflictPending: 'Conflict check pending',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
+  recentDeletionsTitle_one: 'Client deleted case',
+  recentDeletionsTitle_other: 'Clients deleted cases',
   recentDeletions_one: 'Case {{references}}. Please check the deadline against your own file.',
   recentDeletions_other: 'Cases {{references}}. Please check the deadlines against your own files.',
   showDeletions: 'View',

@@ -13,15 +13,17 @@ import { useLanguage } from '@/locales/useLanguage';
 export function CorrectionNotice({ caseView }: { caseView: CaseView }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { correctedAt, correctedAnswerNames } = caseView;
+  const { analysis, correctedAt, correctedAnswerNames } = caseView;
   if (!correctedAt) return null;
 
   const time = { date: formatDate(correctedAt, language), time: formatTime(correctedAt) };
   const labels = ANSWER_NAMES.filter((name) => correctedAnswerNames.includes(name)).map((name) =>
     t('lawyer.file.quotedAnswer', { label: getAnswerLabel(t, name) }),
   );
+  const hasCorrectedFacts = Boolean(analysis?.correctedFactNames.length);
   const sentences = [
     labels.length > 0 && t('lawyer.file.correctedAnswers', { answers: labels.join(', ') }),
+    hasCorrectedFacts && t('lawyer.file.correctedFacts'),
     t('lawyer.file.correctedMessage'),
   ];
   return (

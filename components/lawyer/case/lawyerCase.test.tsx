@@ -70,6 +70,7 @@ test('the file shows which fact the client corrected and when', async () => {
   await openCase(CLEARED_CASE, { analysis, correctedAt: '2027-01-07T13:00:00Z' });
 
   expect(screen.getByText(/^Details changed on 7 January 2027/)).toBeVisible();
+  expect(screen.getByText(/^Corrections to what the letter says are listed below/)).toBeVisible();
   expect(screen.getByText(/2 January 2027\s.*4 January 2027/)).toBeVisible();
 });
 
@@ -80,7 +81,9 @@ test('the file names the answers that the client changed', async () => {
   });
 
   expect(
-    screen.getByText(/^Changed since you accepted: “Received on”, “Monthly gross salary”\./),
+    screen.getByText(
+      /^Answers changed since you accepted: “Received on”, “Monthly gross salary”\./,
+    ),
   ).toBeVisible();
 });
 

@@ -57,8 +57,8 @@ STEPS: dict[NextStepCode, StepText] = {
     ),
     "authority_rejection": StepText(
         title=Text(
-            de="Ohne Vollmacht: Kündigung zurückweisen",
-            en="No power of attorney: reject the dismissal",
+            de="Keine Vollmacht? Kündigung zurückweisen",
+            en="No power of attorney? Reject the dismissal",
         ),
         date_text=Text(de="Sofort, spätestens am {date}", en="Immediately, by {date} at the latest"),
         action=Text(
@@ -111,7 +111,7 @@ STEPS: dict[NextStepCode, StepText] = {
         legal_reference="§ 168 SGB IX, BAG 2 AZR 700/15",
     ),
     "altered_terms_reservation": StepText(
-        title=Text(de="Über den Vorbehalt entscheiden", en="Decide on the reservation"),
+        title=Text(de="Über den Vorbehalt entscheiden", en="Decide whether to accept under reservation"),
         date_text=Text(de="Muss bis zum {date} ankommen", en="Must arrive by {date}"),
         action=Text(
             de="Wollen Sie die Stelle behalten und die Änderung prüfen lassen? Dann schreiben Sie Ihrem "

@@ -7,7 +7,10 @@ TITLE = Text(de="Betriebsrat", en="Works council")
 
 FINDINGS: dict[ReasonCode, FindingText] = {
     "no_works_council_but_mentioned": FindingText(
-        summary=Text(de="Bitte Ihre Angabe prüfen", en="Please check your answer"),
+        summary=Text(
+            de="Laut Ihnen gibt es keinen, das Schreiben erwähnt ihn aber",
+            en="You said there is none, but the letter mentions one",
+        ),
         explanation=Text(
             de="Nach Ihrer Angabe gibt es keinen Betriebsrat. Das Schreiben erwähnt aber einen. Bitte "
             "prüfen Sie Ihre Angabe, denn sie kann das Ergebnis ändern.",

@@ -4,8 +4,8 @@ CATALOG = InstructionCatalog(
     documents={
         "claim": (
             "Klage beim Arbeitsgericht",
-            "Mit der Klage wahren Sie die Frist von drei Wochen. Sie brauchen dafür keinen Anwalt und "
-            "zahlen keinen Vorschuss.",
+            "Die Klage muss innerhalb von drei Wochen beim Gericht eingehen. Sie brauchen dafür keinen "
+            "Anwalt und zahlen keinen Vorschuss.",
         ),
         "authority_rejection": (
             "Zurückweisung der Kündigung",

@@ -4,8 +4,8 @@ CATALOG = InstructionCatalog(
     documents={
         "claim": (
             "Claim for the labour court",
-            "Filing the claim meets your three-week deadline. You do not need a lawyer for it and pay no fee "
-            "in advance.",
+            "The claim must reach the court within three weeks. You do not need a lawyer for it and pay no "
+            "fee in advance.",
         ),
         "authority_rejection": (
             "Rejection of the dismissal",
