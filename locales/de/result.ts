@@ -4,7 +4,7 @@ export const result = {
   lateAdmission: 'Was noch möglich ist',
   finishedDeadline: 'Klagefrist: {{date}}',
   finishedMessage:
-    'Die Kanzlei hat den Fall abgeschlossen. Ist für Sie noch etwas offen, fragen Sie sofort dort nach: Nur eine Klage bei Gericht wahrt die Frist.',
+    'Ist für Sie noch etwas offen, fragen Sie sofort die Kanzlei: Nur eine Klage bei Gericht wahrt die Frist.',
   continuedElsewhere: 'Dieser Fall wird als neuer Fall fortgeführt. Dort sehen Sie die Klagefrist.',
   openSuccessor: 'Neuen Fall öffnen',
   chances: 'Erfolgsaussicht',

@@ -6,7 +6,7 @@ export const result: typeof de.result = {
   lateAdmission: 'What is still possible',
   finishedDeadline: 'Filing deadline: {{date}}',
   finishedMessage:
-    'The firm has closed the case. If anything is still open for you, ask the firm at once: only a claim at the court meets the deadline.',
+    'If anything is still open for you, ask the firm at once: only a claim at the court meets the deadline.',
   continuedElsewhere: 'This case continues as a new case. You will find the filing deadline there.',
   openSuccessor: 'Open the new case',
   chances: 'Chances of success',
