@@ -60,10 +60,11 @@ test('pool and mandates', async ({ page, context, app, t }) => {
   poolCases = buildPoolCases(0, 2);
   await page.reload();
   await app.waitForText(t('deadline.lastDay'));
-  await page.waitForLoadState('networkidle');
-  poolCases = poolCases.slice(1);
-  const refusal = { code: 'already_taken', message: '' };
-  await stubResponse(page, '/cases/pool-0-0/accept', () => refusal, 409);
+  const refuseAcceptance = () => {
+    poolCases = buildPoolCases(0, 2).slice(1);
+    return { code: 'already_taken', message: '' };
+  };
+  await stubResponse(page, '/cases/pool-0-0/accept', refuseAcceptance, 409);
   await stubResponse(page, '/firm/cases/pool-0-0', () => ({ code: 'not_found', message: '' }), 404);
   await page.getByTestId('pool-case-pool-0-0').getByRole('button').click();
   await app.capture('pool-taken', new RegExp(`^${t('pool.unavailable')}$`));
