@@ -66,16 +66,17 @@ def _transcribe_page(gray: ByteImage, pdf_words: Sequence[PdfWord]) -> Transcrip
 
     geometry = estimate_geometry(glyphs)
     strips = _cut_strips(ink, glyphs, geometry)
+    turned_geometry, turned_strips = geometry.rotate_half_turn(), None
     if sum(strip.track.ascender_excess * strip.contrast**2 for strip in strips) < 0:
-        geometry = geometry.rotate_half_turn()
-        strips = _cut_strips(ink, glyphs, geometry)
+        geometry, turned_geometry = turned_geometry, geometry
+        strips, turned_strips = _cut_strips(ink, glyphs, geometry), strips
     lines = read_strips_with_text_layer(strips, geometry, pdf_words)
     transcript = _drop_table_pattern(Transcript(ink, geometry, lines), paper)
     if transcript.sure_share >= MIN_SHARE_FOR_UPRIGHT:
         return transcript
-    geometry = geometry.rotate_half_turn()
-    lines = read_strips(_cut_strips(ink, glyphs, geometry))
-    turned = _drop_table_pattern(Transcript(ink, geometry, lines), paper)
+    if turned_strips is None:
+        turned_strips = _cut_strips(ink, glyphs, turned_geometry)
+    turned = _drop_table_pattern(Transcript(ink, turned_geometry, read_strips(turned_strips)), paper)
     return max(transcript, turned, key=lambda each: each.sure_character_count)
 
 
