@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, bindparam, cast, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.consents import record_consent
@@ -13,13 +12,10 @@ from dreiwochen.cases.access import create_transition_error, get_case
 from dreiwochen.core.context import Context
 from dreiwochen.core.identity import Identity
 from dreiwochen.documents.pages import copy_page_files, list_pages
+from dreiwochen.firms.coverage import count_region_firms
 from dreiwochen.handover.schemas import HandoverRequest
 
 REGION_LENGTH = 2
-
-SELECT_FIRM_COUNT = select(
-    func.count_region_firms(bindparam("region"), bindparam("excluded_firm_ids", type_=ARRAY(Uuid)))
-)
 
 
 def hand_over_case(
@@ -53,6 +49,4 @@ def count_available_firms(session: Session, case_id: UUID, postcode: str) -> int
     """Count the firms that would see the case if it were handed over with this postcode."""
     case = get_case(session, case_id)
     earlier_firm_ids = [firm_id for firm_id in (*case.excluded_firm_ids, case.accepted_firm_id) if firm_id]
-    parameters = {"region": postcode[:REGION_LENGTH], "excluded_firm_ids": earlier_firm_ids}
-    firm_count: int = session.execute(SELECT_FIRM_COUNT, parameters).scalar_one()
-    return firm_count
+    return count_region_firms(session, postcode[:REGION_LENGTH], earlier_firm_ids)

@@ -4,12 +4,12 @@ from datetime import date, datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Exists, Uuid, cast, exists, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Exists, exists, func, select
 from sqlalchemy.orm import Session
 
 from dreiwochen.cases.progress import MAX_POOL_WORKING_DAYS, is_waiting_risky
 from dreiwochen.core.context import Context
+from dreiwochen.firms.coverage import count_region_firms
 from dreiwochen.firms.models import verified_lawyers
 from dreiwochen.notifications.models import CaseReminder, ReminderKind, case_states
 from dreiwochen.rules.dates import add_months
@@ -63,10 +63,7 @@ def _list_deadline_reminders(
 def _list_self_filing_reminders(session: Session, now: datetime, today: date) -> list[DueReminder]:
     @cache
     def count_firms(region: str, *excluded_firm_ids: UUID) -> int:
-        firm_count: int = session.execute(
-            select(func.count_region_firms(region, cast(list(excluded_firm_ids), ARRAY(Uuid))))
-        ).scalar_one()
-        return firm_count
+        return count_region_firms(session, region, excluded_firm_ids)
 
     rows = session.execute(
         select(case_states).where(
