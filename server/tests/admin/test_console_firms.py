@@ -62,22 +62,21 @@ def test_firm_name_stays_text(console):
         assert "<b>" not in console.response.text
 
 
-def test_list_pages_through_every_firm_once(console, owner_connection):
+@pytest.fixture
+def forty_firms(owner_connection):
     owner_connection.execute(
         "INSERT INTO firms (name, region_prefixes) SELECT 'Büro ' || n, '{20}' FROM generate_series(1, 40) n"
     )
 
+
+def test_list_pages_through_every_firm_once(console, forty_firms):
     first_text = console.open_page("/firms?search=büro")
     second_text = console.open_next_page()
 
     assert sorted(map(int, re.findall(r"Büro (\d+)", first_text + second_text))) == list(range(1, 41))
 
 
-def test_every_page_counts_the_whole_list(console, owner_connection):
-    owner_connection.execute(
-        "INSERT INTO firms (name, region_prefixes) SELECT 'Büro ' || n, '{20}' FROM generate_series(1, 40) n"
-    )
-
+def test_every_page_counts_the_whole_list(console, forty_firms):
     assert "40 entries" in console.open_page("/firms?search=büro")
     assert "40 entries" in console.open_next_page()
 

@@ -19,7 +19,7 @@ from dreiwochen.core.search import build_search_condition, build_search_patterns
 
 PAGE_SIZE = 25
 
-# The conditions exclude each other. A filter on one of them can use an index, unlike one on a CASE.
+# The conditions must exclude each other, since each is both a filter and a branch of the status column.
 StatusConditions = Mapping[str, ColumnElement[bool]]
 
 
