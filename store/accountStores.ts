@@ -1,5 +1,6 @@
 import type { AccountScope } from './accountScope';
 import { createAppLockStore } from './appLock';
+import { createCalendarEntryStore } from './calendarEntries';
 import { evictCasesOnStart } from './caseEviction';
 import { createCaseStore } from './cases';
 import { createComposerStore } from './chat/composer';
@@ -35,6 +36,7 @@ export function createAccountStores(scope: AccountScope) {
     documents,
     outbox,
     drafts,
+    calendarEntries: createCalendarEntryStore(scope, cases, drafts),
     filing: createFilingStore(scope, cases),
     filingOverviews: createFilingOverviewStore(scope, cases),
     reminders: createReminderStore(scope, cases, drafts),

@@ -4,6 +4,7 @@ import type { Api } from '@/api/client';
 
 import type { AccountStores } from './accountStores';
 import type { AppLockState } from './appLock';
+import type { CalendarEntryState } from './calendarEntries';
 import type { CaseState } from './cases';
 import type { ComposerState } from './chat/composer';
 import type { ChatHistoryState } from './chat/history';
@@ -55,6 +56,12 @@ export function useApi(): Api {
 
 export function useAppLockStore<Value>(selector: (state: AppLockState) => Value): Value {
   return useStore(useAccountStores().appLock, selector);
+}
+
+export function useCalendarEntryStore<Value>(
+  selector: (state: CalendarEntryState) => Value,
+): Value {
+  return useStore(useAccountStores().calendarEntries, selector);
 }
 
 export function useDateConfirmationStore<Value>(

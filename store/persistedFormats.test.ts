@@ -83,6 +83,7 @@ test.each([
   ['outbox', 'chat-outbox', { outgoingMessages: [OUTGOING_MESSAGE_V1] }],
   ['handover', 'handover', { textsByCaseId: { 'case-1': HANDOVER_TEXTS_V1 } }],
   ['filing', 'filing', { editsByCaseId: { 'case-1': { employeeStreet: 'Hafenweg 1' } } }],
+  ['calendarEntries', 'calendarEntries', { datesByCaseId: { 'case-1': ['2025-03-26'] } }],
   ['appLock', 'appLock', { isEnabled: true }],
   ['reminders', 'reminders', { isEnabled: false, isPromptAnswered: true }],
 ] as const)('the %s store opens version 1', async (storeName, storageName, state) => {

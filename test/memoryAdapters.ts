@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import type { Adapters, PermissionState, Reminder } from '@/lib/adapters/types';
+import type { Adapters, EventDialogResult, PermissionState, Reminder } from '@/lib/adapters/types';
 
 /** Returns adapters whose functions are Jest mocks, and the `device` state that they act on. */
 export function createMemoryAdapters() {
@@ -58,7 +58,7 @@ export function createMemoryAdapters() {
       authenticate: jest.fn(async () => true),
     },
     appSwitcher: { setContentHidden: jest.fn(async () => {}) },
-    calendar: { openEventDialog: jest.fn(async () => true) },
+    calendar: { openEventDialog: jest.fn(async (): Promise<EventDialogResult> => 'possiblySaved') },
     openSystemSettings: jest.fn(async () => {}),
     DatePicker: () => null,
     SheetTextInput: TextInput,

@@ -5,6 +5,7 @@ import { StatusSummary } from '@/components/analysing/StatusSummary';
 import { DeadlineBanner } from '@/components/case/DeadlineBanner';
 import { DraftFilingOffer } from '@/components/filing/DraftFilingOffer';
 import { DraftSteps } from '@/components/steps/DraftSteps';
+import { DraftCalendarNotice } from '@/components/steps/OutdatedCalendarNotice';
 import { Button, ErrorNotice, Header, navigateBack, Screen } from '@/components/ui';
 import { useConnectionStore, useDraftStore } from '@/store';
 import type { Draft } from '@/store/drafts/draft';
@@ -60,6 +61,7 @@ export function DraftScreen({ draft, phase }: DraftScreenProps) {
       {isWaiting && isOnline && <ErrorNotice error={upload?.errorCode} />}
       {draft.deadlineDate && <DeadlineBanner deadlineDate={draft.deadlineDate} />}
       <DraftFilingOffer draft={draft} />
+      <DraftCalendarNotice draft={draft} />
       <DraftSteps draft={draft} />
       <DiscardDraftDialog
         draft={draft}

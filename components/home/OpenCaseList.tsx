@@ -4,6 +4,7 @@ import type { CaseView } from '@/api/generated';
 import { DraftCard } from '@/components/drafts/DraftCard';
 import { DraftFilingOffer } from '@/components/filing/DraftFilingOffer';
 import { SelfFilingOffer } from '@/components/filing/SelfFilingOffer';
+import { CaseCalendarNotice, DraftCalendarNotice } from '@/components/steps/OutdatedCalendarNotice';
 import { sortCasesByUrgency } from '@/lib/cases';
 import { useTodayStore } from '@/store';
 import type { Draft } from '@/store/drafts/draft';
@@ -26,11 +27,13 @@ export function OpenCaseList({ drafts, cases }: { drafts: Draft[]; cases: CaseVi
       <Fragment key={entry.draft.id}>
         <DraftCard draft={entry.draft} />
         <DraftFilingOffer draft={entry.draft} />
+        <DraftCalendarNotice draft={entry.draft} />
       </Fragment>
     ) : (
       <Fragment key={entry.id}>
         <CaseCard caseView={entry} />
         <SelfFilingOffer caseView={entry} />
+        <CaseCalendarNotice caseView={entry} />
       </Fragment>
     ),
   );

@@ -10,6 +10,7 @@ import { HandoverButton } from '@/components/handover/HandoverButton';
 import { HandoverStatusCard } from '@/components/handover/HandoverStatusCard';
 import { CaseReminderPrompt } from '@/components/reminders/CaseReminderPrompt';
 import { NextSteps } from '@/components/steps/NextSteps';
+import { CaseCalendarNotice } from '@/components/steps/OutdatedCalendarNotice';
 import { Button, ErrorNotice, Footnote, Notice, ScreenBody } from '@/components/ui';
 import { isCaseFinished } from '@/lib/cases';
 import { useCaseStore, useConnectionStore } from '@/store';
@@ -51,6 +52,7 @@ export function ResultTab({ caseView, onDelete }: ResultTabProps) {
       <ResultDeadline caseView={caseView} />
       <ReceivedDateQuestion caseView={caseView} />
       <SelfFilingOffer caseView={caseView} />
+      <CaseCalendarNotice caseView={caseView} />
       {!isFinished && <HandoverStatusCard caseView={caseView} />}
       {omittedPageCount > 0 && (
         <Notice tone="unclear" message={t('result.omittedPages', { count: omittedPageCount })} />

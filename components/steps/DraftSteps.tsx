@@ -49,7 +49,7 @@ export function DraftSteps({ draft }: { draft: Draft }) {
             subtitle={t('steps.claim.withoutCheck')}
             onPress={() => setIsClaimOpen(true)}
           />
-          {hasRunningDeadline && <CalendarRow deadlineDate={deadlineDate} />}
+          {hasRunningDeadline && <CalendarRow caseId={draft.id} deadlineDate={deadlineDate} />}
         </ListGroup>
         {openStep && <StepSheet step={openStep} onClose={() => setOpenStep(null)} />}
         <DraftClaimSheet draft={draft} isOpen={isClaimOpen} onClose={() => setIsClaimOpen(false)} />

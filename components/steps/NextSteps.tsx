@@ -57,7 +57,7 @@ export function NextSteps({ caseView, isCompact = false, hasCaseName }: NextStep
       <ListGroup>
         {(isCollapsed ? firstSteps : earlySteps).map(renderStep)}
         <ClaimRow caseView={caseView} />
-        {!isCollapsed && hasCalendarRow && <CalendarRow deadlineDate={deadlineDate} />}
+        {!isCollapsed && hasCalendarRow && <CalendarRow caseId={id} deadlineDate={deadlineDate} />}
         {!isCollapsed && nextSteps.filter(isAfterClaim).map(renderStep)}
         {isCollapsed && (
           <ListRow

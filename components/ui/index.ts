@@ -58,3 +58,4 @@ export { useAndroidBack } from './useAndroidBack';
 export { useAsyncAction } from './useAsyncAction';
 export { useFormField } from './useFormField';
 export { useRefreshControl } from './useRefreshControl';
+export { WarningCard } from './WarningCard';

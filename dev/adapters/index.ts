@@ -30,7 +30,7 @@ export const browserAdapters: Adapters = {
   calendar: {
     async openEventDialog(event) {
       await updateDeviceState({ calendarEvents: [...readDeviceState().calendarEvents, event] });
-      return true;
+      return 'possiblySaved';
     },
   },
   openSystemSettings: () =>

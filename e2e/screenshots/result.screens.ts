@@ -131,6 +131,15 @@ test.describe('changed case', () => {
     await app.capture('claim-filed', t('deadline.claimFiled'));
   });
 
+  test('an outdated calendar entry', async ({ page, app, t }) => {
+    await app.press(new RegExp(t('steps.showMore', { count: 9 }).replace('9', '\\d+')));
+    await app.press(t('steps.calendar.title'));
+    await changeCase({ receivedDate: '2025-03-04' });
+    await app.capture('calendar-outdated', t('steps.calendar.outdated.title'));
+    await openPath(page, '/home');
+    await app.capture('calendar-outdated-home', t('steps.calendar.outdated.title'));
+  });
+
   test('document kinds', async ({ app }) => {
     for (const dismissalKind of DISMISSAL_KINDS.filter((kind) => kind !== 'ordinary')) {
       await changeCase({ factCorrections: { dismissalKind } });

@@ -100,9 +100,12 @@ export interface AllDayEvent {
   date: string;
 }
 
+/** Android reports no cancellation, so every dialog ends as `possiblySaved` there. */
+export type EventDialogResult = 'possiblySaved' | 'cancelled' | 'denied';
+
 export interface Calendar {
-  /** Opens the system's prefilled event dialog. Resolves to false if calendar access is refused. */
-  openEventDialog(event: AllDayEvent): Promise<boolean>;
+  /** Opens the system's prefilled event dialog. Resolves to `denied` if calendar access is refused. */
+  openEventDialog(event: AllDayEvent): Promise<EventDialogResult>;
 }
 
 /** Dates are `yyyy-MM-dd`. */

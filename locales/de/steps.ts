@@ -32,6 +32,14 @@ export const steps = {
     eventNotes:
       'Es zählt der Eingang bis Mitternacht deutscher Zeit, nicht das Absenden. Alles Weitere steht in der App.',
     denied: 'Der Kalender ist gesperrt. Erlauben Sie ihn in den Einstellungen Ihres Telefons.',
+    outdated: {
+      title: 'Ihre Frist hat sich geändert',
+      message:
+        'In Ihrem Kalender steht vielleicht noch der {{oldDates}}. Die Frist endet jetzt am {{date}}. Tragen Sie die neue Frist ein und löschen Sie den alten Eintrag.',
+      dateSeparator: ' oder der ',
+      add: 'Neue Frist eintragen',
+      dismiss: 'Kalender stimmt',
+    },
   },
   universal: {
     job_seeker_registration: {

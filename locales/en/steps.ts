@@ -34,6 +34,14 @@ export const steps: typeof de.steps = {
     eventNotes:
       'What counts is arrival by midnight German time, not posting. The app has the details.',
     denied: 'The calendar is blocked. Allow it in your phone’s settings.',
+    outdated: {
+      title: 'Your deadline has changed',
+      message:
+        'Your calendar may still show {{oldDates}}. The deadline is now {{date}}. Add the new deadline and delete the old entry.',
+      dateSeparator: ' or ',
+      add: 'Add the new deadline',
+      dismiss: 'My calendar is correct',
+    },
   },
   universal: {
     job_seeker_registration: {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { calendar } from './calendar';
 
 jest.mock('expo-calendar/legacy', () => ({
-  createEventInCalendarAsync: jest.fn(),
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'done' })),
   requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
@@ -28,5 +28,19 @@ test('the dialog opens on the given day without a permission request', async () 
 test('a refused permission stops the dialog on iOS 16 only', async () => {
   setSystemVersion('16.4');
 
-  expect(await calendar.openEventDialog(event)).toBe(Platform.OS === 'android');
+  expect(await calendar.openEventDialog(event)).toBe(
+    Platform.OS === 'ios' ? 'denied' : 'possiblySaved',
+  );
+});
+
+test.each([
+  ['saved', 'possiblySaved'],
+  ['done', 'possiblySaved'],
+  ['canceled', 'cancelled'],
+  ['deleted', 'cancelled'],
+])('the dialog action %s is reported as %s', async (action, expected) => {
+  setSystemVersion('17.0');
+  jest.mocked(createEventInCalendarAsync).mockResolvedValueOnce({ action, id: null } as never);
+
+  expect(await calendar.openEventDialog(event)).toBe(expected);
 });

@@ -11,17 +11,19 @@ function isPermissionRequired(): boolean {
 
 export const calendar: Calendar = {
   async openEventDialog({ title, notes, date }) {
-    if (isPermissionRequired() && !(await requestCalendarPermissionsAsync()).granted) return false;
+    if (isPermissionRequired() && !(await requestCalendarPermissionsAsync()).granted) {
+      return 'denied';
+    }
 
     // Calendar apps read an all-day event's instant in UTC or in local time. Noon is the same day in both.
     const noon = setHours(parseISO(date), 12);
-    await createEventInCalendarAsync({
+    const { action } = await createEventInCalendarAsync({
       title,
       notes,
       allDay: true,
       startDate: noon,
       endDate: noon,
     });
-    return true;
+    return action === 'canceled' || action === 'deleted' ? 'cancelled' : 'possiblySaved';
   },
 };
