@@ -9,11 +9,14 @@ import {
 } from './format';
 
 test.each([
-  ['de', 'long', '26. Januar 2027'],
-  ['de', 'longWithWeekday', 'Di., 26. Januar 2027'],
-  ['de', 'shortWithWeekday', 'Di., 26. Jan.'],
-  ['en', 'longWithWeekday', 'Tue, 26 January 2027'],
-  ['en', 'short', '26 Jan'],
+  ['de', 'long', '26.\u00a0Januar 2027'],
+  ['de', 'longWithWeekday', 'Di., 26.\u00a0Januar 2027'],
+  ['de', 'shortWithWeekday', 'Di., 26.\u00a0Jan.'],
+  ['de', 'short', '26.\u00a0Jan.'],
+  ['en', 'long', '26\u00a0January 2027'],
+  ['en', 'shortWithWeekday', 'Tue, 26\u00a0Jan'],
+  ['en', 'longWithWeekday', 'Tue, 26\u00a0January 2027'],
+  ['en', 'short', '26\u00a0Jan'],
 ] as const)('formats a date in %s as %s', (language, style, expected) => {
   expect(formatDate('2027-01-26', language, style)).toBe(expected);
 });

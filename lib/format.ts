@@ -9,15 +9,16 @@ const DATE_LOCALES = { de, en: enGB };
 const NUMBER_LOCALES = { de: 'de-DE', en: 'en-GB' };
 const BYTES_PER_KILOBYTE = 1024;
 
+// A no-break space keeps the day and the month on one line.
 const DATE_PATTERNS = {
   /** 26. Januar 2027 */
-  long: { de: 'd. MMMM yyyy', en: 'd MMMM yyyy' },
+  long: { de: 'd.\u00A0MMMM yyyy', en: 'd\u00A0MMMM yyyy' },
   /** Di., 26. Januar 2027 */
-  longWithWeekday: { de: 'EEE, d. MMMM yyyy', en: 'EEE, d MMMM yyyy' },
+  longWithWeekday: { de: 'EEE, d.\u00A0MMMM yyyy', en: 'EEE, d\u00A0MMMM yyyy' },
   /** 26. Jan. */
-  short: { de: 'd. MMM', en: 'd MMM' },
+  short: { de: 'd.\u00A0MMM', en: 'd\u00A0MMM' },
   /** Di., 26. Jan. */
-  shortWithWeekday: { de: 'EEE, d. MMM', en: 'EEE, d MMM' },
+  shortWithWeekday: { de: 'EEE, d.\u00A0MMM', en: 'EEE, d\u00A0MMM' },
   /** Dienstag */
   weekdayName: { de: 'EEEE', en: 'EEEE' },
 };

@@ -71,7 +71,7 @@ describe('planReminders', () => {
   test('writes the text in the given language and links the case', () => {
     expect(planReminders([DEADLINES], 'de', NOW)[0]).toMatchObject({
       title: 'Noch 14 Tage bis zu Ihrer Frist',
-      body: 'Sie endet am Di., 26. Januar 2027. Tippen Sie, um zu sehen, was zu tun ist.',
+      body: 'Sie endet am Di., 26.\u00a0Januar 2027. Tippen Sie, um zu sehen, was zu tun ist.',
       href: '/cases/case-1',
     });
   });
