@@ -12,6 +12,7 @@ interface FileLabelProps {
   isLoading?: boolean;
 }
 
+/** A long name loses its middle and keeps its extension. Android supports that for one line only. */
 export function FileLabel({ name, mimeType, details, isOwn, isLoading }: FileLabelProps) {
   const { colors } = useTheme();
   const iconColor = isOwn ? 'onBanner' : 'primary';
@@ -25,7 +26,12 @@ export function FileLabel({ name, mimeType, details, isOwn, isLoading }: FileLab
         )}
       </View>
       <View style={styles.texts}>
-        <Text variant="strong" color={isOwn ? 'onBanner' : 'text'} numberOfLines={2}>
+        <Text
+          variant="strong"
+          color={isOwn ? 'onBanner' : 'text'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {name}
         </Text>
         <Text variant="small" color={isOwn ? 'onBannerMuted' : 'textMuted'}>

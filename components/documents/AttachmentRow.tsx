@@ -37,6 +37,7 @@ export function AttachmentRow({ caseView, attachment }: AttachmentRowProps) {
           icon={getFileIcon(attachment.mime)}
           tone="primary"
           title={attachment.fileName}
+          isTitleTruncated
           subtitle={details.join(' · ')}
           hasChevron={!isRemovable}
           isLoading={isOpening}

@@ -49,6 +49,23 @@ test.each([
   expect(screen.getByText(expectedDetails)).toBeOnTheScreen();
 });
 
+describe('a long file name', () => {
+  const fileName = 'Gehaltsabrechnung_Dezember_2024.pdf';
+
+  beforeEach(() => openDocuments({ attachments: [buildAttachment({ fileName })] }));
+
+  test('is truncated in the middle of one line', () => {
+    expect(screen.getByText(fileName).props).toMatchObject({
+      numberOfLines: 1,
+      ellipsizeMode: 'middle',
+    });
+  });
+
+  test('is complete in the accessible name', () => {
+    expect(screen.getByLabelText(/^Gehaltsabrechnung_Dezember_2024\.pdf, You/)).toBeOnTheScreen();
+  });
+});
+
 test('a PDF is handed to the system under its name', async () => {
   await openDocuments({ attachments: [buildAttachment()] });
   // The timer that deletes the download would keep the test process alive.

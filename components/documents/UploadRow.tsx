@@ -19,6 +19,7 @@ export function UploadRow({ message }: { message: OutgoingMessage }) {
         tone={hasFailed ? 'danger' : 'primary'}
         isLoading={!hasFailed}
         title={message.file?.name ?? message.body}
+        isTitleTruncated={Boolean(message.file)}
         subtitle={describeDelivery(t, delivery)}
       />
       {delivery.status !== 'sending' && (

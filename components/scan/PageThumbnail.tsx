@@ -17,7 +17,7 @@ export function PageThumbnail({ draftId, page }: { draftId: string; page: DraftP
   return (
     <View style={styles.placeholder}>
       <IconTile icon="file-text" tone="primary" size="medium" />
-      <Text variant="caption" align="center" numberOfLines={2}>
+      <Text variant="caption" align="center" numberOfLines={1} ellipsizeMode="middle">
         {page.name}
       </Text>
     </View>

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  /** Shortens the title to one line in its middle, so that a file name keeps its extension. */
+  isTitleTruncated?: boolean;
   subtitle?: string;
   /** Shortens the subtitle to one line, for text without spaces such as an e-mail address. */
   isSubtitleTruncated?: boolean;
@@ -63,7 +65,13 @@ function ListRowContent(props: ListRowProps) {
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <View style={isLargeText ? styles.stackedTexts : styles.inlineTexts}>
           <View style={styles.titleLine}>
-            <Text variant="strong" color={titleColor} style={styles.title}>
+            <Text
+              variant="strong"
+              color={titleColor}
+              numberOfLines={props.isTitleTruncated ? 1 : undefined}
+              ellipsizeMode="middle"
+              style={styles.title}
+            >
               {title}
             </Text>
             {badge && props.isBadgeBesideTitle && <Badge {...badge} />}
