@@ -7,6 +7,7 @@ import { useConnectionStore } from '@/store';
 import { OfflineBar } from './OfflineBar';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { type ColorName, useTheme } from './theme';
+import { useHeaderLayoutHandler } from './Toast';
 
 interface ScreenFrameProps {
   header?: ReactNode;
@@ -22,6 +23,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useConnectionStore((state) => state.isOnline);
+  const handleHeaderLayout = useHeaderLayoutHandler();
   return (
     <View
       style={{
@@ -32,8 +34,10 @@ export function ScreenFrame(props: ScreenFrameProps) {
         backgroundColor: colors[background],
       }}
     >
-      {(isOffline || !isOnline) && <OfflineBar />}
-      {header}
+      <View testID="screen-header" onLayout={handleHeaderLayout}>
+        {(isOffline || !isOnline) && <OfflineBar />}
+        {header}
+      </View>
       {children}
     </View>
   );

@@ -1,7 +1,19 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { omitKey } from '@/lib/records';
 
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -14,6 +26,7 @@ const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'info' } a
 
 type ToastKind = keyof typeof ICONS;
 type ShowToast = (message: string, kind?: ToastKind) => void;
+type HeaderHeights = Record<string, number>;
 
 interface ToastProps {
   message: string;
@@ -21,6 +34,7 @@ interface ToastProps {
 }
 
 const ToastContext = createContext<ShowToast | null>(null);
+const HeaderHeightsContext = createContext<Dispatch<SetStateAction<HeaderHeights>> | null>(null);
 
 /** Returns `showToast(message, kind = 'success')`. A toast outlives the screen that showed it. */
 export function useToast(): ShowToast {
@@ -29,9 +43,24 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
+/** Returns the `onLayout` handler of a screen's header, which keeps toasts below that header. */
+export function useHeaderLayoutHandler(): (event: LayoutChangeEvent) => void {
+  const headerId = useId();
+  const setHeights = use(HeaderHeightsContext);
+  useEffect(
+    () => () => setHeights?.((heights) => omitKey(heights, headerId)),
+    [headerId, setHeights],
+  );
+  return ({ nativeEvent: { layout } }) =>
+    setHeights?.((heights) => ({ ...heights, [headerId]: layout.height }));
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [headerHeights, setHeaderHeights] = useState<HeaderHeights>({});
+  // A toast often accompanies a navigation, so it clears the header of every mounted screen.
+  const top = insets.top + Math.max(0, ...Object.values(headerHeights)) + spacing.sm;
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     if (kind !== 'info') playHaptic(kind);
@@ -46,8 +75,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <HeaderHeightsContext value={setHeaderHeights}>{children}</HeaderHeightsContext>
+      <View testID="toast-overlay" style={[styles.overlay, { top }]}>
         {toast && <Toast {...toast} />}
       </View>
     </ToastContext>
