@@ -36,6 +36,17 @@ describe("after a lawyer's session expired", () => {
     expect(outgoingMessages).toMatchObject([{ body: 'Claim' }]);
   });
 
+  test('a restored case does not mark the list as loaded', async () => {
+    app.server.on('GET /cases/case-1', () => app.caseView);
+
+    await signInAgain();
+
+    expect(app.getAccountStores().cases.getState()).toMatchObject({
+      isLawyerCacheRestored: true,
+      isListLoaded: false,
+    });
+  });
+
   test('the typed text stays while its case fails to load', async () => {
     app.server.on('GET /cases/case-1', () => new FakeFailure(503));
 

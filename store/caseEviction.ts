@@ -29,7 +29,7 @@ export function evictCasesOnStart(scope: AccountScope, dependencies: EvictionDep
     await Promise.all(caseIds.filter((caseId) => !isCached(caseId)).map(loadCase));
     const { errorsByCaseId } = cases.getState();
     if (caseIds.every((caseId) => isCached(caseId) || isCaseGone(errorsByCaseId[caseId]))) {
-      cases.setState({ isListLoaded: true });
+      cases.setState({ isLawyerCacheRestored: true });
     }
   }
 

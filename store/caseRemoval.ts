@@ -14,11 +14,12 @@ export function pruneRemovedCases(
   listCaseIds: () => Iterable<string>,
   removeData: (caseId: string) => void,
 ): () => void {
-  function prune({ casesById, isListLoaded }: CaseState, previous: CaseState): void {
+  function prune(state: CaseState, previous: CaseState): void {
+    // The cache can be empty while the cases exist, such as after an expired session.
+    const areUncachedCasesGone = state.isListLoaded || state.isLawyerCacheRestored;
     for (const caseId of new Set(listCaseIds())) {
-      if (caseId in casesById) continue;
-      // The cache can be empty while the cases exist, such as after an expired session.
-      if (isListLoaded || caseId in previous.casesById) removeData(caseId);
+      if (caseId in state.casesById) continue;
+      if (areUncachedCasesGone || caseId in previous.casesById) removeData(caseId);
     }
   }
 

@@ -13,11 +13,10 @@ export interface CaseState {
   casesById: Record<string, CaseView>;
   /** Why the last load of a case failed. A cached case may exist all the same. */
   errorsByCaseId: Record<string, ApiError | undefined>;
-  /**
-   * Whether a case that `casesById` lacks is gone. That holds once an employee's list has loaded, or
-   * a lawyer's cases with unsent content have.
-   */
+  /** Whether `casesById` holds an employee's whole list, from this or an earlier start. */
   isListLoaded: boolean;
+  /** Whether each case with a lawyer's unsent content is cached or known to be gone. Set after each start. */
+  isLawyerCacheRestored: boolean;
   listError: ApiError | null;
   /** Loads every page of the list. Never rejects; a failure sets `listError`. */
   loadCases(): Promise<void>;
@@ -108,6 +107,7 @@ export function createCaseStore(scope: AccountScope) {
       casesById: {},
       errorsByCaseId: {},
       isListLoaded: false,
+      isLawyerCacheRestored: false,
       listError: null,
 
       loadCases: () => runSerially('list', loadList),

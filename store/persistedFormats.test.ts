@@ -106,6 +106,25 @@ test('a cached case of version 1 has no corrected answers', async () => {
   });
 });
 
+test.each(['employee', 'lawyer'] as const)(
+  'the cached cases of version 2 open for the role %s',
+  async (role) => {
+    const app = await startTestApp();
+    const state = {
+      casesById: { a: { id: 'a', correctedAnswerNames: ['age'] } },
+      isListLoaded: true,
+    };
+    await AsyncStorage.setItem(
+      'accounts/account-1/cache/cases',
+      JSON.stringify({ version: 2, state }),
+    );
+
+    await app.signIn({ role });
+
+    expect(app.getAccountStores().cases.getState()).toMatchObject(state);
+  },
+);
+
 describe("a firm's cases of version 1, without a server", () => {
   let app: TestApp;
 
