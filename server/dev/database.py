@@ -22,8 +22,14 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     with _connect_to_cluster(database_url) as connection:
-        name = sql.Identifier(_get_database_name(database_url))
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        name = _get_database_name(database_url)
+        # WITH (FORCE) fails while autovacuum runs, unless the role may end that process too.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND backend_type = 'client backend'",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 def migrate_database(database_url: str) -> None:
