@@ -45,16 +45,11 @@ def run_tasks(tasks: Iterable[Callable[[], Result]], limit_error: type[FileTooLa
 @contextmanager
 def limit_decoding_time() -> Iterator[None]:
     """Terminate the process with SIGPROF after MAX_DECODING_SECONDS. For use inside a task only."""
-    set_remaining_time(MAX_DECODING_SECONDS)
+    signal.setitimer(signal.ITIMER_PROF, MAX_DECODING_SECONDS)
     try:
         yield
     finally:
-        set_remaining_time(0)
-
-
-def set_remaining_time(seconds: float) -> None:
-    """0 removes the limit."""
-    signal.setitimer(signal.ITIMER_PROF, seconds)
+        signal.setitimer(signal.ITIMER_PROF, 0)
 
 
 def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) -> Result:

@@ -17,7 +17,8 @@ from dreiwochen.documents.renditions import (
 )
 from dreiwochen.letter.reading import MAX_PAGE_COUNT
 
-PDF_PAGE_IMAGE_SIDE = 1800
+# Just under 150 dpi for A4, so that PDFium decodes a JPEG 2000 scan of 300 dpi at half its size.
+PDF_PAGE_IMAGE_SIDE = 1750
 
 
 class PdfTooComplexError(FileTooLargeError):
