@@ -16,7 +16,7 @@ from dreiwochen.core.locale import Locale
 _BABEL_LOCALES: dict[Locale, str] = {"de": "de_DE", "en": "en_GB"}
 _TIMESTAMP_PATTERNS: dict[Locale, str] = {"de": "d. MMMM y, HH:mm", "en": "d MMMM y, HH:mm"}
 _WHOLE_EURO_PATTERNS: dict[Locale, str] = {"de": "#,##0\N{NO-BREAK SPACE}¤", "en": "¤#,##0"}
-# Babel is the slowest part of rendering a report, and the same dates and durations recur.
+# Babel is the slowest part of rendering a report, and the same values recur.
 _CACHE_SIZE = 4096
 
 
@@ -30,6 +30,7 @@ def format_timestamp(instant: datetime, locale: Locale) -> str:
     return format_datetime(instant, _TIMESTAMP_PATTERNS[locale], BERLIN, _BABEL_LOCALES[locale])
 
 
+@lru_cache(_CACHE_SIZE)
 def format_euros(amount: Decimal, locale: Locale) -> str:
     """Format `amount` with cents only if it has any."""
     pattern = _WHOLE_EURO_PATTERNS[locale] if amount % 1 == 0 else None
