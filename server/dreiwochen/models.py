@@ -1,6 +1,7 @@
 """Imports every model, so that Base.metadata describes the whole schema."""
 
 from dreiwochen.accounts import models as account_models
+from dreiwochen.admin import models as admin_models
 from dreiwochen.analysis import models as analysis_models
 from dreiwochen.cases import models as case_models
 from dreiwochen.chat import models as chat_models
@@ -15,6 +16,7 @@ from dreiwochen.reports import models as report_models
 __all__ = [
     "Base",
     "account_models",
+    "admin_models",
     "analysis_models",
     "case_models",
     "chat_models",

@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.blocking import BlockingScheduler
 
+from dreiwochen.admin.services.pool_tallies import compact_pool_tallies
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.core.context import Context, create_production_context
 from dreiwochen.core.logs import configure_logging
@@ -17,6 +18,12 @@ from dreiwochen.notifications.reminders import queue_reminders
 
 ANALYSIS_POLL_SECONDS = 0.2
 MAIL_POLL_SECONDS = 2
+MAINTENANCE_INTERVAL_HOURS = {
+    purge_sent_notifications: 1,
+    purge_expired_rows: 1,
+    compact_pool_tallies: 1,
+    purge_orphaned_files: 6,
+}
 # Requests to an API on the same machine go before OCR.
 NICENESS = 5
 
@@ -38,8 +45,8 @@ def run_worker(context: Context) -> None:
     scheduler.add_job(send_notifications, "interval", args=[context], seconds=MAIL_POLL_SECONDS)
     scheduler.add_job(queue_reminders, "interval", args=[context], minutes=1)
     # These also run at the start, so that frequent restarts cannot postpone them.
-    for purge, hours in ((purge_sent_notifications, 1), (purge_expired_rows, 1), (purge_orphaned_files, 6)):
-        scheduler.add_job(purge, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
+    for job, hours in MAINTENANCE_INTERVAL_HOURS.items():
+        scheduler.add_job(job, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     try:
         scheduler.start()

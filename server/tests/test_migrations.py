@@ -9,6 +9,18 @@ from sqlalchemy import NullPool, create_engine, make_url
 from dev.database import ALEMBIC_INI, create_database, drop_database, migrate_database
 from dreiwochen.models import Base
 
+INSERT_CASE = """
+INSERT INTO cases (id, owner_id, received_date, deadline_date, employer_size, works_council,
+    signer_is_principal, special_protections, has_legal_insurance)
+SELECT id, id, '2025-03-05', '2025-03-26', 'over_20', 'no', 'no', '{}', 'no' FROM users
+"""
+INSERT_VERIFIED_FIRM = """
+INSERT INTO firms (name, region_prefixes, is_verified) VALUES ('Recht', '{20}', true);
+INSERT INTO users (email, role, locale) VALUES ('ra@example.com', 'lawyer', 'de');
+INSERT INTO lawyer_profiles (user_id, firm_id, is_bar_admission_verified, is_specialist_title_verified)
+SELECT users.id, firms.id, true, true FROM users, firms WHERE role = 'lawyer'
+"""
+
 
 def test_models_match_the_migrated_schema(database_url):
     with create_engine(database_url, poolclass=NullPool).connect() as connection:
@@ -50,13 +62,39 @@ def test_mail_queued_by_the_first_release_gets_a_delivery_id(empty_database_url,
 
 
 def test_case_of_the_first_release_has_no_corrected_answers(empty_database_url, first_release_connection):
-    first_release_connection.execute(
-        "INSERT INTO cases (id, owner_id, received_date, deadline_date, employer_size, works_council,"
-        " signer_is_principal, special_protections, has_legal_insurance)"
-        " SELECT id, id, '2025-03-05', '2025-03-26', 'over_20', 'no', 'no', '{}', 'no' FROM users"
-    )
+    first_release_connection.execute(INSERT_CASE)
 
     migrate_database(empty_database_url)
 
     rows = first_release_connection.execute("SELECT corrected_answer_names FROM cases").fetchall()
     assert rows == [([],)]
+
+
+def test_waiting_case_of_the_first_release_is_counted(empty_database_url, first_release_connection):
+    first_release_connection.execute(INSERT_CASE)
+    first_release_connection.execute("UPDATE cases SET status = 'handed_over', client_postcode = '20257'")
+
+    migrate_database(empty_database_url)
+
+    rows = first_release_connection.execute("SELECT region, case_count FROM pool_counts").fetchall()
+    assert rows == [("20", 1)]
+
+
+def test_firm_of_the_first_release_is_listed(empty_database_url, first_release_connection):
+    first_release_connection.execute(INSERT_VERIFIED_FIRM)
+
+    migrate_database(empty_database_url)
+
+    rows = first_release_connection.execute("SELECT list_name, status, search_text FROM console_entries")
+    assert sorted(rows) == [
+        ("firms", "verified", "recht 20"),
+        ("lawyers", "verified", "ra@example.com recht"),
+    ]
+
+
+def test_firm_of_the_first_release_covers_its_region(empty_database_url, first_release_connection):
+    first_release_connection.execute(INSERT_VERIFIED_FIRM)
+
+    migrate_database(empty_database_url)
+
+    assert first_release_connection.execute("SELECT * FROM region_firm_counts").fetchall() == [("20", 1)]

@@ -17,7 +17,6 @@ UsageKind = Literal["case", "analysis", "report"]
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
-        Index("ix_users_lawyers", "created_at", "id", postgresql_where=text("role = 'lawyer'")),
         Index("ix_users_operators", "id", postgresql_where=text("role = 'admin'")),
         Index("ix_users_purge", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )

@@ -28,13 +28,6 @@ class Case(Base):
             postgresql_where=text("status = 'handed_over'"),
         ),
         Index(
-            "ix_cases_pool_counts",
-            "region",
-            "deadline_date",
-            "claim_filed_date",
-            postgresql_where=text("status = 'handed_over'"),
-        ),
-        Index(
             "ix_cases_unfiled",
             "status",
             "deadline_date",

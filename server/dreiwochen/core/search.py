@@ -1,6 +1,4 @@
 import re
-from collections.abc import Sequence
-from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, all_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -8,13 +6,13 @@ from sqlalchemy.dialects.postgresql import ARRAY
 MAX_WORD_COUNT = 10
 
 
-def build_search_condition(columns: Sequence[SQLColumnExpression[Any]]) -> ColumnElement[bool]:
-    """Select the rows whose `columns` match every pattern in `search_patterns`, ignoring case."""
+def build_search_condition(lowered_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Select the rows whose `lowered_text` matches every pattern in `search_patterns`, ignoring case."""
     pattern = func.unnest(bindparam("search_patterns", type_=ARRAY(Text))).column_valued()
     # PostgreSQL lowers both sides, since Python's case mapping differs from it. ILIKE would lower a row's
     # text again for each pattern.
     lowered_patterns = func.array(select(func.lower(pattern)).scalar_subquery())
-    return func.lower(func.concat_ws(" ", *columns)).like(all_(lowered_patterns))
+    return lowered_text.like(all_(lowered_patterns))
 
 
 def build_search_patterns(search: str) -> list[str]:

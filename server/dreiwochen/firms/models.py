@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import FetchedValue, ForeignKey, Index, Text, Uuid, column, table, text
+from sqlalchemy import FetchedValue, ForeignKey, Index, Text, Uuid, column, table
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,10 +10,7 @@ from dreiwochen.core.database import Base
 
 class Firm(Base):
     __tablename__ = "firms"
-    __table_args__ = (
-        Index("ix_firms_name", text("lower(name)"), "id"),
-        Index("ix_firms_region_prefixes", "region_prefixes", postgresql_using="gin"),
-    )
+    __table_args__ = (Index("ix_firms_region_prefixes", "region_prefixes", postgresql_using="gin"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=FetchedValue())
     name: Mapped[str]

@@ -78,7 +78,8 @@ def close_case(session: Session, case_id: UUID, outcome: Outcome) -> None:
 def _build_list_query(status: FirmCaseStatus, is_mine: bool, is_unread: bool) -> PagedQuery:
     columns = firm_cases.c
     searched_columns = (columns.client_name, columns.employer_name, func.format_case_reference(columns.id))
-    query = SELECT_FIRM_CASES.where(columns.status == status, build_search_condition(searched_columns))
+    search_text = func.lower(func.concat_ws(" ", *searched_columns))
+    query = SELECT_FIRM_CASES.where(columns.status == status, build_search_condition(search_text))
     if is_mine:
         query = query.where(columns.accepted_by_user_id == func.get_user_id())
     if is_unread:

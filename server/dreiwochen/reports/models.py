@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dreiwochen.core.database import Base
@@ -11,12 +11,11 @@ class ChatReport(Base):
     """No role may read every column, so queries name theirs."""
 
     __tablename__ = "reports"
-    __table_args__ = (Index("ix_reports_created_at", "created_at", "id"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     client_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
+    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"), index=True)
     reference: Mapped[str]
     text: Mapped[str]
     created_at: Mapped[datetime]

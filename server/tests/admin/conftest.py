@@ -1,10 +1,12 @@
 import html
 import re
+from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 
 from dreiwochen.admin.security import SESSION_COOKIE
+from dreiwochen.admin.services.overview import list_region_summaries
 
 
 class Browser:
@@ -48,3 +50,20 @@ def console(browser, scenario):
     browser.client.cookies.set(SESSION_COOKIE, scenario.operator.token)
     browser.open_page("/")
     return browser
+
+
+@pytest.fixture
+def list_summaries(scenario, context):
+    def list_summaries():
+        with context.database.open_session(scenario.operator.identity) as session:
+            return list_region_summaries(session)
+
+    return list_summaries
+
+
+@pytest.fixture
+def reported_case_id(scenario, employee, lawyer):
+    case_id = scenario.create_accepted_case(employee, lawyer, employerName="Nordlicht Logistik GmbH")
+    scenario.send_message(lawyer, case_id, "Vertraulich")
+    employee.post(f"/cases/{case_id}/reports", json={"id": str(uuid4()), "text": "<i>Keine</i> Antwort"})
+    return case_id

@@ -1,26 +1,6 @@
 import re
-from uuid import uuid4
 
-import pytest
-
-from dreiwochen.admin.services.overview import RegionSummary, list_region_summaries
-
-
-@pytest.fixture
-def list_summaries(scenario, context):
-    def list_summaries():
-        with context.database.open_session(scenario.operator.identity) as session:
-            return list_region_summaries(session)
-
-    return list_summaries
-
-
-@pytest.fixture
-def reported_case_id(scenario, employee, lawyer):
-    case_id = scenario.create_accepted_case(employee, lawyer, employerName="Nordlicht Logistik GmbH")
-    scenario.send_message(lawyer, case_id, "Vertraulich")
-    employee.post(f"/cases/{case_id}/reports", json={"id": str(uuid4()), "text": "<i>Keine</i> Antwort"})
-    return case_id
+from dreiwochen.admin.services.overview import RegionSummary
 
 
 def test_region_counts_cases_by_deadline_and_each_firm_once(scenario, employee, lawyer, list_summaries):

@@ -3,6 +3,7 @@ import os
 import pytest
 from psycopg import sql
 
+from dreiwochen.admin.services.pool_tallies import compact_pool_tallies
 from dreiwochen.deletion.files import purge_orphaned_files
 from dreiwochen.deletion.rows import purge_expired_rows
 
@@ -30,7 +31,7 @@ def list_stored_paths(context):
 
 @pytest.fixture
 def purge_after(context):
-    """Dates all stored files to the test's clock, advances it and runs both purges."""
+    """Dates all stored files to the test's clock, advances it and runs the purges."""
 
     def purge_after(**duration):
         for path in context.storage.directory.rglob("*"):
@@ -38,5 +39,6 @@ def purge_after(context):
         context.clock.advance(**duration)
         purge_expired_rows(context)
         purge_orphaned_files(context)
+        compact_pool_tallies(context)
 
     return purge_after

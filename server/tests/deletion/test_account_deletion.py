@@ -18,8 +18,15 @@ from tests.support.responses import receive_frame
 from tests.support.scenario import DEFAULT_ANSWERS
 
 # The firm and its lawyer stay; these tables hold nothing else.
-FIRM_TABLES = {"alembic_version", "storage_bindings", "firms", "invites", "lawyer_profiles"}
-SHARED_TABLES = {"users", "consents", "login_sessions", "notifications"}
+FIRM_TABLES = {
+    "alembic_version",
+    "storage_bindings",
+    "firms",
+    "invites",
+    "lawyer_profiles",
+    "region_firm_counts",
+}
+SHARED_TABLES = {"users", "consents", "login_sessions", "notifications", "console_entries"}
 
 
 @pytest.fixture
@@ -45,7 +52,7 @@ def traces(context, scenario, employee, lawyer):
     employee.upload(f"/cases/{draft_id}/pages", create_pdf(2)).raise_for_status()
     case_ids = [accepted_id, closed_id, successor_id, deleted_id, draft_id]
     case_ids.append(scenario.create_analysing_case(employee))
-    return [str(employee.identity.user_id), employee.email, "Jana", "20257", *case_ids]
+    return [str(employee.identity.user_id), employee.email, "Jana", "20257", "unhöflich", *case_ids]
 
 
 def test_purged_account_leaves_no_trace(employee, traces, dump_tables, list_stored_paths, purge_after):

@@ -43,6 +43,12 @@ def test_views_are_visible_only_to_the_region_and_the_firm(context, case):
     assert find_readers(context, case, "SELECT 1 FROM firm_cases") == case.firm_list_readers
 
 
+@pytest.mark.parametrize("table", ["console_entries", "region_firm_counts"])
+@pytest.mark.parametrize("case", ["accepted"], indirect=True)
+def test_console_table_is_visible_only_to_the_operator(context, case, table):
+    assert find_readers(context, case, f"SELECT 1 FROM {table}") == {"operator"}
+
+
 def test_only_the_owner_writes_to_the_case(context, case):
     assert find_readers(context, case, "UPDATE cases SET age = 50 RETURNING 1") == {"owner"}
 

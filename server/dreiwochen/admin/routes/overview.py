@@ -2,9 +2,8 @@ from fastapi import APIRouter, Response
 
 from dreiwochen.admin.pages import OperatorPage
 from dreiwochen.admin.security import CurrentOperator
-from dreiwochen.admin.services.lawyers import count_pending_lawyers
+from dreiwochen.admin.services.lists import count_entries
 from dreiwochen.admin.services.overview import list_region_summaries
-from dreiwochen.admin.services.reports import count_open_reports
 from dreiwochen.routers.dependencies import AppContext
 
 router = APIRouter()
@@ -16,6 +15,6 @@ def show_overview(page: OperatorPage, operator: CurrentOperator, context: AppCon
         return page.render(
             "overview.html",
             regions=list_region_summaries(session),
-            pending_lawyer_count=count_pending_lawyers(session),
-            open_report_count=count_open_reports(session),
+            pending_lawyer_count=count_entries(session, "lawyers", "pending"),
+            open_report_count=count_entries(session, "reports", "open"),
         )

@@ -1,39 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import Integer, Text, Uuid, bindparam, column, func, select, table, update
+from sqlalchemy import Integer, Uuid, bindparam, column, func, select, table, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dreiwochen.admin.forms import FirmForm
-from dreiwochen.admin.services.lists import ListFilter, ListPage, ListQuery, build_status_column, get_row
+from dreiwochen.admin.services.lists import ListFilter, ListPage, ListQuery, add_status, get_row
 from dreiwochen.core.database import AnyRow
 from dreiwochen.firms.models import Firm, verified_lawyers
 
 firm_case_counts = table("firm_case_counts", column("firm_id", Uuid), column("open_case_count", Integer))
 
-STATUS_CONDITIONS = {
-    "revoked": Firm.revoked_at.is_not(None),
-    "verified": Firm.revoked_at.is_(None) & Firm.is_verified,
-    "pending": Firm.revoked_at.is_(None) & ~Firm.is_verified,
-}
-SELECT_FIRMS = select(
+VERIFIED_LAWYER_COUNT = (
+    select(func.count()).where(verified_lawyers.c.firm_id == Firm.id).label("verified_lawyer_count")
+)
+SELECT_FIRMS = add_status(
+    select(Firm.id, Firm.name, Firm.region_prefixes, Firm.is_verified, VERIFIED_LAWYER_COUNT),
+    "firms",
     Firm.id,
-    Firm.name,
-    Firm.region_prefixes,
-    Firm.is_verified,
-    build_status_column(STATUS_CONDITIONS),
-    select(func.count())
-    .where(verified_lawyers.c.firm_id == Firm.id)
-    .scalar_subquery()
-    .label("verified_lawyer_count"),
 )
 SELECT_FIRM = SELECT_FIRMS.where(Firm.id == bindparam("id"))
-FIRM_LIST = ListQuery(
-    SELECT_FIRMS,
-    STATUS_CONDITIONS,
-    searched_columns=(Firm.name, func.array_to_string(Firm.region_prefixes, " ", type_=Text)),
-    sort_keys=(func.lower(Firm.name, type_=Text), Firm.id),
-)
+FIRM_LIST = ListQuery("firms", SELECT_FIRMS)
 SELECT_OPEN_CASE_COUNT = select(firm_case_counts.c.open_case_count).where(
     firm_case_counts.c.firm_id == bindparam("firm_id")
 )

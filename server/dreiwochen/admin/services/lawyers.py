@@ -2,34 +2,14 @@ from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import (
-    Boolean,
-    DateTime,
-    Text,
-    Uuid,
-    bindparam,
-    column,
-    exists,
-    func,
-    literal_column,
-    select,
-    table,
-    update,
-)
+from sqlalchemy import bindparam, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from dreiwochen.accounts.models import User
 from dreiwochen.admin.services.firms import count_open_cases, get_firm
-from dreiwochen.admin.services.lists import (
-    ListFilter,
-    ListPage,
-    ListQuery,
-    build_status_column,
-    get_row,
-    select_row_count,
-)
+from dreiwochen.admin.services.lists import ListFilter, ListPage, ListQuery, add_status, get_row
 from dreiwochen.core.database import AnyRow
-from dreiwochen.firms.models import LawyerProfile, verified_lawyers
+from dreiwochen.firms.models import Firm, LawyerProfile, verified_lawyers
 
 Credential = Literal["bar-admission", "specialist-title"]
 
@@ -38,51 +18,26 @@ CREDENTIAL_COLUMNS = {
     "specialist-title": LawyerProfile.is_specialist_title_verified,
 }
 
-lawyer_details = table(
-    "lawyer_details",
-    column("user_id", Uuid),
-    column("firm_id", Uuid),
-    column("firm_name", Text),
-    column("is_bar_admission_verified", Boolean),
-    column("is_specialist_title_verified", Boolean),
-    column("revoked_at", DateTime(timezone=True)),
-    column("has_all_verifications", Boolean),
-    column("is_revoked", Boolean),
-)
-details = lawyer_details.c
-
-STATUS_CONDITIONS = {
-    "revoked": details.is_revoked,
-    "verified": ~details.is_revoked & details.has_all_verifications,
-    "pending": ~details.is_revoked & ~details.has_all_verifications,
-}
-SELECT_LAWYERS = (
+SELECT_LAWYERS = add_status(
     select(
         User.id,
         User.email,
         User.display_name,
         User.created_at,
-        details.firm_id,
-        details.firm_name,
-        details.is_bar_admission_verified,
-        details.is_specialist_title_verified,
-        details.revoked_at,
-        build_status_column(STATUS_CONDITIONS),
+        LawyerProfile.firm_id,
+        Firm.name.label("firm_name"),
+        LawyerProfile.is_bar_admission_verified,
+        LawyerProfile.is_specialist_title_verified,
+        LawyerProfile.revoked_at,
     )
-    .join_from(User, lawyer_details, details.user_id == User.id)
-    # A literal, so that a prepared statement can use the partial index ix_users_lawyers.
-    .where(User.role == literal_column("'lawyer'"))
+    .join_from(User, LawyerProfile)
+    .join(Firm),
+    "lawyers",
+    User.id,
 )
 SELECT_LAWYER = SELECT_LAWYERS.where(User.id == bindparam("id"))
-SELECT_FIRM_LAWYERS = SELECT_LAWYERS.where(details.firm_id == bindparam("firm_id")).order_by(User.email)
-SELECT_PENDING_COUNT = select_row_count(select(details.user_id).where(STATUS_CONDITIONS["pending"]))
-LAWYER_LIST = ListQuery(
-    SELECT_LAWYERS,
-    STATUS_CONDITIONS,
-    searched_columns=(User.email, User.display_name, details.firm_name),
-    sort_keys=(User.created_at, User.id),
-    is_descending=True,
-)
+SELECT_FIRM_LAWYERS = SELECT_LAWYERS.where(Firm.id == bindparam("firm_id")).order_by(User.email)
+LAWYER_LIST = ListQuery("lawyers", SELECT_LAWYERS, is_descending=True)
 
 
 def list_lawyers(session: Session, list_filter: ListFilter) -> ListPage:
@@ -92,10 +47,6 @@ def list_lawyers(session: Session, list_filter: ListFilter) -> ListPage:
 
 def list_firm_lawyers(session: Session, firm_id: UUID) -> Sequence[AnyRow]:
     return session.execute(SELECT_FIRM_LAWYERS, {"firm_id": firm_id}).all()
-
-
-def count_pending_lawyers(session: Session) -> int:
-    return session.execute(SELECT_PENDING_COUNT).scalar_one()
 
 
 def get_lawyer(session: Session, lawyer_id: UUID) -> AnyRow:

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from sqlalchemy import Boolean, ColumnElement, Integer, Text, column, func, select, table, true
 from sqlalchemy.orm import Session
 
+from dreiwochen.admin.models import RegionFirmCount
 from dreiwochen.core.database import AnySelect
-from dreiwochen.firms.models import verified_lawyers
 from dreiwochen.rules.filing_deadline import MAX_URGENT_DAYS_LEFT
 
 pool_counts = table(
@@ -32,11 +32,7 @@ class RegionSummary:
 
 
 def _select_region_summaries() -> AnySelect:
-    firms = select(verified_lawyers.c.firm_id, verified_lawyers.c.region_prefixes).distinct().subquery()
-    coverage = select(func.unnest(firms.c.region_prefixes).label("region")).subquery()
-    firm_counts = (
-        select(coverage.c.region, func.count().label("firm_count")).group_by(coverage.c.region).subquery()
-    )
+    """The columns are in the order of RegionSummary's fields."""
 
     def sum_cases(condition: ColumnElement[bool]) -> ColumnElement[int]:
         return func.sum(pool_counts.c.case_count).filter(condition).cast(Integer)
@@ -53,12 +49,12 @@ def _select_region_summaries() -> AnySelect:
         .group_by(pool_counts.c.region)
         .subquery()
     )
-    region = func.coalesce(cases.c.region, firm_counts.c.region).label("region")
-    has_firm, has_no_case = firm_counts.c.region.is_not(None), cases.c.region.is_(None)
-    counts = (firm_counts.c.firm_count, cases.c.waiting_count, cases.c.urgent_count, cases.c.passed_count)
+    region = func.coalesce(cases.c.region, RegionFirmCount.region).label("region")
+    has_firm, has_no_case = RegionFirmCount.region.is_not(None), cases.c.region.is_(None)
+    counts = (RegionFirmCount.firm_count, cases.c.waiting_count, cases.c.urgent_count, cases.c.passed_count)
     return (
-        select(region, cases.c.days_left, *(func.coalesce(count, 0).label(count.name) for count in counts))
-        .join_from(cases, firm_counts, cases.c.region == firm_counts.c.region, full=True)
+        select(region, *(func.coalesce(count, 0).label(count.name) for count in counts), cases.c.days_left)
+        .join_from(cases, RegionFirmCount, cases.c.region == RegionFirmCount.region, full=True)
         .order_by(has_firm, has_no_case, cases.c.days_left.nulls_last(), region)
     )
 
@@ -68,4 +64,4 @@ SELECT_REGION_SUMMARIES = _select_region_summaries()
 
 def list_region_summaries(session: Session) -> list[RegionSummary]:
     """List the regions with a case or a firm. Those without a firm come first, then the nearest deadline."""
-    return [RegionSummary(**row) for row in session.execute(SELECT_REGION_SUMMARIES).mappings()]
+    return [RegionSummary(*row) for row in session.execute(SELECT_REGION_SUMMARIES).all()]

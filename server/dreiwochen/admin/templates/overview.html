@@ -22,24 +22,25 @@
 
 <h2>{{ t("overview.regions") }}</h2>
 {% if regions %}
-{% set labels = [
-  t("overview.waiting"), t("overview.urgent"), t("overview.passed"), t("overview.next_deadline"), t("section.firms"),
-] %}
+{% set region_label, waiting_label = t("overview.region"), t("overview.waiting") %}
+{% set urgent_label, passed_label = t("overview.urgent"), t("overview.passed") %}
+{% set deadline_label, firms_label = t("overview.next_deadline"), t("section.firms") %}
 <table class="card regions">
   <thead>
     <tr>
-      <th scope="col">{{ t("overview.region") }}</th>
-      {% for label in labels %}<th scope="col">{{ label }}</th>{% endfor %}
+      {% for label in [region_label, waiting_label, urgent_label, passed_label, deadline_label, firms_label] %}
+      <th scope="col">{{ label }}</th>
+      {% endfor %}
     </tr>
   </thead>
   <tbody>
     {% for summary in regions %}
-    <tr class="{{ 'idle' if not summary.waiting_count }}">
-      <th scope="row" data-label="{{ t('overview.region') }}">{{ summary.region }}</th>
-      <td data-label="{{ labels[0] }}">{{ summary.waiting_count }}</td>
-      <td data-label="{{ labels[1] }}">{{ summary.urgent_count }}</td>
-      <td data-label="{{ labels[2] }}">{{ summary.passed_count }}</td>
-      <td data-label="{{ labels[3] }}">
+    <tr{% if not summary.waiting_count %} class="idle"{% endif %}>
+      <th scope="row" data-label="{{ region_label }}">{{ summary.region }}</th>
+      <td data-label="{{ waiting_label }}">{{ summary.waiting_count }}</td>
+      <td data-label="{{ urgent_label }}">{{ summary.urgent_count }}</td>
+      <td data-label="{{ passed_label }}">{{ summary.passed_count }}</td>
+      <td data-label="{{ deadline_label }}">
         {% if summary.days_left is none %}
         –
         {% elif summary.urgent_count %}
@@ -48,7 +49,7 @@
         {{ t("overview.days_left", count=summary.days_left) }}
         {% endif %}
       </td>
-      <td data-label="{{ labels[4] }}">
+      <td data-label="{{ firms_label }}">
         {{ summary.firm_count or controls.badge(t("overview.no_firm"), "issue") }}
       </td>
     </tr>
