@@ -3,8 +3,9 @@
 import os
 import signal
 from datetime import UTC, datetime
+from queue import SimpleQueue
 
-from apscheduler.schedulers.blocking import BlockingScheduler
+from apscheduler.schedulers.background import BackgroundScheduler
 
 from dreiwochen.admin.services.pool_tallies import compact_pool_tallies
 from dreiwochen.analysis.jobs import run_analysis_jobs
@@ -31,7 +32,7 @@ NICENESS = 5
 def run_worker(context: Context) -> None:
     """Run until SIGINT or SIGTERM, then finish the jobs in progress."""
     os.nice(NICENESS)
-    scheduler = BlockingScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     # Threads of its own, so that a high ANALYSIS_CONCURRENCY cannot hold up mail and purges.
     scheduler.add_executor("threadpool", "analysis", max_workers=context.settings.analysis_concurrency)
     scheduler.add_job(
@@ -47,11 +48,13 @@ def run_worker(context: Context) -> None:
     # These also run at the start, so that frequent restarts cannot postpone them.
     for job, hours in MAINTENANCE_INTERVAL_HOURS.items():
         scheduler.add_job(job, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    try:
-        scheduler.start()
-    except KeyboardInterrupt:
-        scheduler.shutdown()
+    # SimpleQueue is reentrant, so a second signal may interrupt the handler of the first.
+    stop_signals: SimpleQueue[int] = SimpleQueue()
+    for stop_signal in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(stop_signal, lambda number, _frame: stop_signals.put(number))
+    scheduler.start()
+    stop_signals.get()
+    scheduler.shutdown()
 
 
 if __name__ == "__main__":

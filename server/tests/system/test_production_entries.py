@@ -1,6 +1,7 @@
 """The API and the worker as real processes, with real SMTP, OCR and the system clock."""
 
 import re
+import signal
 from concurrent.futures import ThreadPoolExecutor
 from datetime import date
 from uuid import uuid4
@@ -93,6 +94,19 @@ def test_analysis_survives_a_killed_worker(environment, log_path, owner_connecti
         wait_until(lambda: get_case(employee, case_id)["status"] != "analysing")
 
     assert get_case(employee, case_id)["status"] == "analysed"
+
+
+def test_worker_finishes_its_analysis_after_two_stop_signals(environment, log_path, employee, case_id):
+    employee.upload(f"/cases/{case_id}/pages", LETTER)
+    employee.post(f"/cases/{case_id}/analyse")
+
+    with run_process(WORKER_COMMAND, environment, log_path) as worker:
+        wait_until(lambda: get_case(employee, case_id)["analysisStage"] != "queued")
+        worker.send_signal(signal.SIGINT)
+        worker.send_signal(signal.SIGTERM)
+        exit_code = worker.wait(timeout=60)
+
+    assert (exit_code, get_case(employee, case_id)["status"]) == (0, "analysed")
 
 
 def test_upload_repeated_after_a_killed_api_is_stored_once(context, environment, log_path, employee, case_id):
