@@ -55,7 +55,7 @@ ROUTERS = (
 def create_app(context: Context) -> FastAPI:
     app = FastAPI(
         title="Dreiwochen",
-        version="1.1.1",
+        version="1.2.0",
         lifespan=_run_event_bus,
         # The documentation pages load scripts from a third party; the schema is in openapi.json.
         openapi_url=None,

@@ -8,6 +8,8 @@ from sqlalchemy import NullPool, create_engine, make_url
 
 from dev.database import ALEMBIC_INI, create_database, drop_database, migrate_database
 from dreiwochen.models import Base
+from dreiwochen.routers import health
+from tests.support.responses import get_error
 
 INSERT_CASE = """
 INSERT INTO cases (id, owner_id, received_date, deadline_date, employer_size, works_council,
@@ -27,6 +29,16 @@ def test_models_match_the_migrated_schema(database_url):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+def test_api_is_healthy_on_the_newest_schema(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_api_is_unhealthy_on_the_schema_of_another_release(client, monkeypatch):
+    monkeypatch.setattr(health, "SCHEMA_REVISION", "9999")
+
+    assert get_error(client.get("/health")) == (503, "unavailable")
 
 
 @pytest.fixture
