@@ -7,8 +7,9 @@ from io import BytesIO
 from PIL import Image
 from PIL.PngImagePlugin import putchunk
 
+MEBIBYTE = 2**20
 DRAW_IMAGE = b"595 0 0 842 0 0 cm /Scan Do"
-SLOW_JPEG_SIDE = 4000
+SLOW_CONTENT = b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000
 
 
 def create_oversized_png() -> bytes:
@@ -42,14 +43,14 @@ def create_oversized_progressive_jpeg() -> bytes:
 def create_slow_jpeg() -> bytes:
     """A progressive JPEG of 16 megapixels that repeats its last scan 20,000 times."""
     output = BytesIO()
-    Image.new("L", (SLOW_JPEG_SIDE, SLOW_JPEG_SIDE)).save(output, "JPEG", progressive=True)
+    Image.new("L", (4000, 4000)).save(output, "JPEG", progressive=True)
     body, end_marker = output.getvalue()[:-2], b"\xff\xd9"
     return body + body[body.rindex(b"\xff\xda") :] * 20_000 + end_marker
 
 
 def create_pdf_with_oversized_image() -> bytes:
     """Its image declares 900 megapixels."""
-    return _create_pdf(_create_stream(b"", DRAW_IMAGE), _create_stream(_describe_image(30_000), b"\0"))
+    return _create_pdf(_create_stream(b"", DRAW_IMAGE), _create_image(side=30_000))
 
 
 def create_pdf_with_oversized_content() -> bytes:
@@ -59,23 +60,22 @@ def create_pdf_with_oversized_content() -> bytes:
 
 def create_slow_pdf() -> bytes:
     """Fills its whole page 50,000 times, which takes little memory."""
-    return _create_pdf(_create_stream(b"", b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000), b"null")
+    return _create_pdf(_create_stream(b"", SLOW_CONTENT), b"null")
 
 
-def create_pdf_with_slow_image() -> bytes:
-    """Its only content is the JPEG of create_slow_jpeg, which has the size of a scan."""
-    image = _create_stream(_describe_image(SLOW_JPEG_SIDE), create_slow_jpeg(), inner_filter=b"/DCTDecode")
-    return _create_pdf(_create_stream(b"", DRAW_IMAGE), image)
+def create_slow_pdf_with_scan() -> bytes:
+    """Also draws an image of 9 megapixels, which has the size of a scan."""
+    return _create_pdf(_create_stream(b"", SLOW_CONTENT + DRAW_IMAGE), _create_image(side=3_000))
 
 
-def _describe_image(side: int) -> bytes:
-    return b"/Subtype /Image /Width %d /Height %d /ColorSpace /DeviceGray /BitsPerComponent 8" % (side, side)
+def _create_image(side: int) -> bytes:
+    entries = b"/Subtype /Image /Width %d /Height %d /ColorSpace /DeviceGray /BitsPerComponent 8"
+    return _create_stream(entries % (side, side), bytes(MEBIBYTE))
 
 
-def _create_stream(entries: bytes, content: bytes, inner_filter: bytes = b"") -> bytes:
+def _create_stream(entries: bytes, content: bytes) -> bytes:
     data = zlib.compress(content, level=1)
-    dictionary = b"<< %s /Filter [/FlateDecode %s] /Length %d >>" % (entries, inner_filter, len(data))
-    return b"%s\nstream\n%s\nendstream" % (dictionary, data)
+    return b"<< %s /Filter /FlateDecode /Length %d >>\nstream\n%s\nendstream" % (entries, len(data), data)
 
 
 def _create_pdf(page_content: bytes, image: bytes) -> bytes:

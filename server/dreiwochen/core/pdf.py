@@ -28,36 +28,27 @@ class PdfWord:
     corners: list[tuple[float, float]]
 
 
-@dataclass(frozen=True)
-class PdfImage:
-    pixel_count: int
-    # As stored, before decompression.
-    size_bytes: int
-    is_jpeg_2000: bool
-
-
 def count_pdf_pages(content: bytes) -> int:
     with _open_pdf(content) as document:
         return len(document)
 
 
-def list_pdf_images(content: bytes, page_index: int) -> list[PdfImage]:
-    """Describe the page's images without decoding them. One that is drawn twice is listed twice."""
+def list_image_pixel_counts(content: bytes, page_index: int) -> list[int]:
+    """Read the sizes of the page's images without decoding them. One that is drawn twice is listed twice."""
     with _open_pdf(content) as document:
-        return [
-            PdfImage(
-                pixel_count=math.prod(image.get_px_size()),
-                size_bytes=pdfium.raw.FPDFImageObj_GetImageDataRaw(image, None, 0),
-                is_jpeg_2000="JPXDecode" in image.get_filters(),
-            )
-            for image in document[page_index].get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE])
-        ]
+        return [math.prod(image.get_px_size()) for image in _list_images(document[page_index])]
 
 
-def render_pdf_page(content: bytes, page_index: int, max_side: int) -> Image.Image:
-    """Return the page as an RGB image whose longer side has max_side pixels."""
+def render_pdf_page(content: bytes, page_index: int, max_side: int, has_images: bool = True) -> Image.Image:
+    """Return the page as an RGB image whose longer side has max_side pixels.
+
+    If has_images is false, its images are neither decoded nor drawn.
+    """
     with _open_pdf(content) as document:
         page = document[page_index]
+        if not has_images:
+            for page_image in _list_images(page):
+                pdfium.raw.FPDFPageObj_SetIsActive(page_image, False)
         with closing(page.render(scale=max_side / max(page.get_size()))) as bitmap:
             image: Image.Image = bitmap.to_pil().convert("RGB")
             return image
@@ -86,6 +77,10 @@ def extract_pdf_words(content: bytes, page_index: int) -> list[PdfWord]:
             )
             words.append(PdfWord(match[0].replace("\x02", "-"), [(x / side, y / side) for x, y in corners]))
         return words
+
+
+def _list_images(page: pdfium.PdfPage) -> Iterator[pdfium.PdfImage]:
+    yield from page.get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE])
 
 
 def _is_scan(page: pdfium.PdfPage) -> bool:

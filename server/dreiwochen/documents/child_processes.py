@@ -45,11 +45,16 @@ def run_tasks(tasks: Iterable[Callable[[], Result]], limit_error: type[FileTooLa
 @contextmanager
 def limit_decoding_time() -> Iterator[None]:
     """Terminate the process with SIGPROF after MAX_DECODING_SECONDS. For use inside a task only."""
-    signal.setitimer(signal.ITIMER_PROF, MAX_DECODING_SECONDS)
+    set_remaining_time(MAX_DECODING_SECONDS)
     try:
         yield
     finally:
-        signal.setitimer(signal.ITIMER_PROF, 0)
+        set_remaining_time(0)
+
+
+def set_remaining_time(seconds: float) -> None:
+    """0 removes the limit."""
+    signal.setitimer(signal.ITIMER_PROF, seconds)
 
 
 def _run_task(task: Callable[[], Result], limit_error: type[FileTooLargeError]) -> Result:

@@ -17,8 +17,7 @@ from dreiwochen.documents.renditions import (
 )
 from dreiwochen.letter.reading import MAX_PAGE_COUNT
 
-# Just under 150 dpi for A4, so that PDFium decodes a JPEG 2000 scan of 300 dpi at half its size.
-PDF_PAGE_IMAGE_SIDE = 1750
+PDF_PAGE_IMAGE_SIDE = 1800
 
 
 class PdfTooComplexError(FileTooLargeError):

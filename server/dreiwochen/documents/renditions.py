@@ -8,19 +8,18 @@ from dataclasses import dataclass
 from PIL import Image
 
 from dreiwochen.core.errors import DamagedFileError
-from dreiwochen.core.images import decode_image, encode_jpeg, encode_png, require_pixel_count
+from dreiwochen.core.images import MAX_PIXEL_COUNT, decode_image, encode_jpeg, encode_png, require_pixel_count
 from dreiwochen.core.media_types import MediaType
-from dreiwochen.core.pdf import count_pdf_pages, list_pdf_images, render_pdf_page
-from dreiwochen.documents.child_processes import limit_decoding_time
+from dreiwochen.core.pdf import count_pdf_pages, list_image_pixel_counts, render_pdf_page
+from dreiwochen.documents.child_processes import limit_decoding_time, set_remaining_time
 
 MAX_IMAGE_SIDE = 3500
 THUMBNAIL_SIDE = 480
 # A long screenshot of a chat would be illegible at MAX_IMAGE_SIDE.
 MIN_ATTACHMENT_PIXEL_COUNT = 8_000_000
-# JPEG 2000 decodes at about 3 MB a second, but PDFium reads only a quarter of an image for each halving.
-# A page with more of it is rendered at just under 100 dpi, which halves any scan of 200 dpi or more.
-MAX_FULL_SIZE_JPEG_2000_BYTES = 2 * 2**20
-REDUCED_PAGE_SIDE = 1150
+# A4 at 200 dpi, in one image or in strips. A real scan can take seconds in JPEG 2000 or at 600 dpi.
+MIN_SCAN_PIXEL_COUNT = 3_800_000
+MAX_SCAN_DECODING_SECONDS = 5
 
 # Loads the image plugins once, before the children are forked.
 Image.preinit()
@@ -54,12 +53,14 @@ def read_page_count(pdf: bytes) -> int:
 
 def render_page(pdf: bytes, page_index: int, max_side: int) -> Rendition:
     with limit_decoding_time():
-        images = list_pdf_images(pdf, page_index)
-        require_pixel_count(max((image.pixel_count for image in images), default=0))
-        if sum(image.size_bytes for image in images if image.is_jpeg_2000) > MAX_FULL_SIZE_JPEG_2000_BYTES:
-            max_side = min(max_side, REDUCED_PAGE_SIDE)
-        page = render_pdf_page(pdf, page_index, max_side)
-    return _encode_rendition(page, "image/jpeg")
+        pixel_counts = list_image_pixel_counts(pdf, page_index)
+        require_pixel_count(max(pixel_counts, default=0))
+        if MIN_SCAN_PIXEL_COUNT <= sum(pixel_counts) <= MAX_PIXEL_COUNT:
+            # Without its scan, the page must render within MAX_DECODING_SECONDS like any other.
+            render_pdf_page(pdf, page_index, max_side, has_images=False)
+            set_remaining_time(MAX_SCAN_DECODING_SECONDS)
+        image = render_pdf_page(pdf, page_index, max_side)
+    return _encode_rendition(image, "image/jpeg")
 
 
 def _encode_rendition(image: Image.Image, media_type: MediaType) -> Rendition:
