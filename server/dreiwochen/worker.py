@@ -2,12 +2,12 @@
 
 import os
 import signal
+import time
 from datetime import UTC, datetime
-from queue import SimpleQueue
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
-from dreiwochen.admin.services.pool_tallies import compact_pool_tallies
+from dreiwochen.admin.services.pool_count_deltas import compact_pool_count_deltas
 from dreiwochen.analysis.jobs import run_analysis_jobs
 from dreiwochen.core.context import Context, create_production_context
 from dreiwochen.core.logs import configure_logging
@@ -19,10 +19,11 @@ from dreiwochen.notifications.reminders import queue_reminders
 
 ANALYSIS_POLL_SECONDS = 0.2
 MAIL_POLL_SECONDS = 2
+SIGNAL_POLL_SECONDS = 0.2
 MAINTENANCE_INTERVAL_HOURS = {
     purge_sent_notifications: 1,
     purge_expired_rows: 1,
-    compact_pool_tallies: 1,
+    compact_pool_count_deltas: 1,
     purge_orphaned_files: 6,
 }
 # Requests to an API on the same machine go before OCR.
@@ -48,12 +49,13 @@ def run_worker(context: Context) -> None:
     # These also run at the start, so that frequent restarts cannot postpone them.
     for job, hours in MAINTENANCE_INTERVAL_HOURS.items():
         scheduler.add_job(job, "interval", args=[context], hours=hours, next_run_time=datetime.now(UTC))
-    # SimpleQueue is reentrant, so a second signal may interrupt the handler of the first.
-    stop_signals: SimpleQueue[int] = SimpleQueue()
+    received_signals: list[int] = []
     for stop_signal in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(stop_signal, lambda number, _frame: stop_signals.put(number))
+        signal.signal(stop_signal, lambda number, _frame: received_signals.append(number))
     scheduler.start()
-    stop_signals.get()
+    # Polls, because a signal that reaches another thread does not wake a blocked main thread.
+    while not received_signals:
+        time.sleep(SIGNAL_POLL_SECONDS)
     scheduler.shutdown()
 
 
