@@ -38,10 +38,10 @@ class RegionFirmCount(Base):
     firm_count: Mapped[int]
 
 
-class PoolTally(Base):
-    """A summand of the view pool_counts: positive for cases that entered the pool, negative for leavers."""
+class PoolCountDelta(Base):
+    """A summand of the view pool_counts: positive if cases entered the pool, negative if they left it."""
 
-    __tablename__ = "pool_tallies"
+    __tablename__ = "pool_count_deltas"
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(always=True), primary_key=True)
     region: Mapped[str]

@@ -40,6 +40,7 @@ CREATE INDEX ix_console_entries_status ON console_entries (list_name, status, so
 ALTER TABLE console_entries ENABLE ROW LEVEL SECURITY;
 GRANT SELECT ON console_entries TO app_operator;
 CREATE POLICY console_entries_operator ON console_entries FOR SELECT TO app_operator USING (true);
+REVOKE SELECT ON lawyer_details FROM app_operator;
 
 CREATE FUNCTION rebuild_console_entries(firm_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

@@ -3,7 +3,7 @@ import os
 import pytest
 from psycopg import sql
 
-from dreiwochen.admin.services.pool_tallies import compact_pool_tallies
+from dreiwochen.admin.services.pool_count_deltas import compact_pool_count_deltas
 from dreiwochen.deletion.files import purge_orphaned_files
 from dreiwochen.deletion.rows import purge_expired_rows
 
@@ -39,6 +39,6 @@ def purge_after(context):
         context.clock.advance(**duration)
         purge_expired_rows(context)
         purge_orphaned_files(context)
-        compact_pool_tallies(context)
+        compact_pool_count_deltas(context)
 
     return purge_after

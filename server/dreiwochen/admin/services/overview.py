@@ -32,8 +32,6 @@ class RegionSummary:
 
 
 def _select_region_summaries() -> AnySelect:
-    """The columns are in the order of RegionSummary's fields."""
-
     def sum_cases(condition: ColumnElement[bool]) -> ColumnElement[int]:
         return func.sum(pool_counts.c.case_count).filter(condition).cast(Integer)
 
@@ -64,4 +62,4 @@ SELECT_REGION_SUMMARIES = _select_region_summaries()
 
 def list_region_summaries(session: Session) -> list[RegionSummary]:
     """List the regions with a case or a firm. Those without a firm come first, then the nearest deadline."""
-    return [RegionSummary(*row) for row in session.execute(SELECT_REGION_SUMMARIES).all()]
+    return [RegionSummary(**row._asdict()) for row in session.execute(SELECT_REGION_SUMMARIES).all()]
