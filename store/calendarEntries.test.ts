@@ -34,13 +34,27 @@ describe('the recorded date of a case', () => {
     expect(getEntries().datesByCaseId).toEqual({ 'case-1': ['2027-01-26'] });
   });
 
-  test('moves to the successor case', () => {
+  test('is copied to the successor case', () => {
     const handover = buildHandover({ outcome: 'no_mandate', successorCaseId: 'case-2' });
 
     getCases().storeCase({ ...caseView, handover });
     getCases().storeCase({ ...caseView, id: 'case-2' });
 
-    expect(getEntries().datesByCaseId).toEqual({ 'case-2': ['2027-01-26'] });
+    expect(getEntries().datesByCaseId).toEqual({
+      'case-1': ['2027-01-26'],
+      'case-2': ['2027-01-26'],
+    });
+  });
+
+  test('is not copied again after the successor has dismissed it', async () => {
+    const handover = buildHandover({ outcome: 'no_mandate', successorCaseId: 'case-2' });
+    getCases().storeCase({ ...caseView, handover });
+    getCases().storeCase({ ...caseView, id: 'case-2' });
+    await getEntries().dismissOutdatedEntries('case-2', '2027-01-25');
+
+    getCases().storeCase({ ...caseView, handover });
+
+    expect(getEntries().datesByCaseId['case-2']).toEqual(['2027-01-25']);
   });
 
   test('is deleted with the case', () => {

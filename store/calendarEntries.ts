@@ -59,19 +59,20 @@ export function createCalendarEntryStore(
   }
 
   /** A second handover continues a case, and its deadline, under a new id. */
-  function moveDatesToSuccessors({ casesById }: CaseState): void {
-    for (const [caseId, dates = []] of Object.entries(store.getState().datesByCaseId)) {
+  function copyDatesToSuccessors({ casesById }: CaseState): void {
+    for (const [caseId, dates] of Object.entries(store.getState().datesByCaseId)) {
       const successorId = casesById[caseId]?.handover?.successorCaseId;
-      if (!successorId || !(successorId in casesById)) continue;
-      for (const date of dates) void store.getState().recordEntry(successorId, date);
-      removeDates(caseId);
+      const { datesByCaseId } = store.getState();
+      if (successorId && successorId in casesById && !(successorId in datesByCaseId)) {
+        store.setState({ datesByCaseId: { ...datesByCaseId, [successorId]: dates } });
+      }
     }
   }
 
   scope.onStart(() => [
     pruneRemovedCases(cases, listCaseIdsWithoutDraft, removeDates),
     drafts.subscribe(pruneDiscardedDrafts),
-    cases.subscribe(moveDatesToSuccessors),
+    cases.subscribe(copyDatesToSuccessors),
   ]);
   return store;
 }

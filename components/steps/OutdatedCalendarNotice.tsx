@@ -28,8 +28,8 @@ interface OutdatedCalendarNoticeProps {
 }
 
 /**
- * Warns that the calendar may hold an earlier version of the deadline. Only a dismissal ends it: the
- * owner still has to delete the old entry, and Android does not report whether the new one was saved.
+ * Warns that the calendar may hold the deadline as it was before a correction. Adding the new entry does
+ * not hide it: the owner still has to delete the old one, and Android does not report a cancellation.
  */
 function OutdatedCalendarNotice({ caseId, deadlineDate }: OutdatedCalendarNoticeProps) {
   const { t } = useTranslation();
