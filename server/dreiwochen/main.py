@@ -66,9 +66,10 @@ def create_app(context: Context) -> FastAPI:
     app.state.context = context
     app.state.event_bus = EventBus(context.settings.database_url)
     app.state.upload_slots = UploadSlots()
+    # First, because routes are tried in order and a mount takes one comparison.
+    app.mount(CONSOLE_PATH, create_console(context))
     for router in ROUTERS:
         app.include_router(router)
-    app.mount(CONSOLE_PATH, create_console(context))
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(PrivateResponseMiddleware)

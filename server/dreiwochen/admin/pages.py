@@ -3,7 +3,7 @@
 import secrets
 from dataclasses import dataclass
 from datetime import datetime
-from functools import partial
+from functools import cache, partial
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -38,6 +38,7 @@ templates = Environment(
 )
 templates.globals.update(
     root=CONSOLE_PATH,
+    cache=cache,
     format_regions=format_regions,
     format_time=lambda instant: f"{instant.astimezone(BERLIN):%H:%M}",
 )

@@ -1,4 +1,5 @@
-{% macro icon(name) %}
+{# Each row of a list repeats an icon and a status badge, so `cache` renders each of them once for a page. #}
+{% macro render_icon(name) %}
 <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{ {
   'pass': 'M20 6 9 17l-5-5',
   'issue': 'M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20zM12 6v6l4 2',
@@ -6,15 +7,17 @@
   'next': 'm9 18 6-6-6-6',
 }[name] }}"/></svg>
 {% endmacro %}
+{% set icon = cache(render_icon) %}
 
 {% macro badge(text, tone) %}
 <span class="badge {{ tone }}">{{ icon(tone) }}{{ text }}</span>
 {% endmacro %}
 
-{% macro status_badge(status) %}
+{% macro render_status_badge(status) %}
 {% set tones = {"verified": "pass", "resolved": "pass", "pending": "issue", "open": "issue", "revoked": "danger"} %}
 {{ badge(t("status." ~ status), tones[status]) }}
 {% endmacro %}
+{% set status_badge = cache(render_status_badge) %}
 
 {% macro notice(text, tone) %}
 <p class="notice {{ tone }}" role="status">{{ icon(tone) }}<span>{{ text }}</span></p>
