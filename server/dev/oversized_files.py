@@ -8,6 +8,7 @@ from PIL import Image
 from PIL.PngImagePlugin import putchunk
 
 MEBIBYTE = 2**20
+SLOW_JPEG_SIDE = 4000
 DRAW_IMAGE = b"595 0 0 842 0 0 cm /Scan Do"
 SLOW_CONTENT = b"0 0 m 595 1 l 594 842 l 1 841 l f\n" * 50_000
 
@@ -43,7 +44,7 @@ def create_oversized_progressive_jpeg() -> bytes:
 def create_slow_jpeg() -> bytes:
     """A progressive JPEG of 16 megapixels that repeats its last scan 20,000 times."""
     output = BytesIO()
-    Image.new("L", (4000, 4000)).save(output, "JPEG", progressive=True)
+    Image.new("L", (SLOW_JPEG_SIDE, SLOW_JPEG_SIDE)).save(output, "JPEG", progressive=True)
     body, end_marker = output.getvalue()[:-2], b"\xff\xd9"
     return body + body[body.rindex(b"\xff\xda") :] * 20_000 + end_marker
 
@@ -68,14 +69,24 @@ def create_slow_pdf_with_scan() -> bytes:
     return _create_pdf(_create_stream(b"", SLOW_CONTENT + DRAW_IMAGE), _create_image(side=3_000))
 
 
+def create_pdf_with_slow_scan() -> bytes:
+    """Its only content is the image of create_slow_jpeg, which has the size of a scan."""
+    image = _create_stream(_describe_image(SLOW_JPEG_SIDE), create_slow_jpeg(), inner_filter=b"/DCTDecode")
+    return _create_pdf(_create_stream(b"", DRAW_IMAGE), image)
+
+
 def _create_image(side: int) -> bytes:
-    entries = b"/Subtype /Image /Width %d /Height %d /ColorSpace /DeviceGray /BitsPerComponent 8"
-    return _create_stream(entries % (side, side), bytes(MEBIBYTE))
+    return _create_stream(_describe_image(side), bytes(MEBIBYTE))
 
 
-def _create_stream(entries: bytes, content: bytes) -> bytes:
+def _describe_image(side: int) -> bytes:
+    return b"/Subtype /Image /Width %d /Height %d /ColorSpace /DeviceGray /BitsPerComponent 8" % (side, side)
+
+
+def _create_stream(entries: bytes, content: bytes, inner_filter: bytes = b"") -> bytes:
     data = zlib.compress(content, level=1)
-    return b"<< %s /Filter /FlateDecode /Length %d >>\nstream\n%s\nendstream" % (entries, len(data), data)
+    dictionary = b"<< %s /Filter [/FlateDecode %s] /Length %d >>" % (entries, inner_filter, len(data))
+    return b"%s\nstream\n%s\nendstream" % (dictionary, data)
 
 
 def _create_pdf(page_content: bytes, image: bytes) -> bytes:
