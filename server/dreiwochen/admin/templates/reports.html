@@ -5,15 +5,11 @@
 {% block lead %}<p class="lead">{{ t("reports.lead") }}</p>{% endblock %}
 
 {% block rows %}
-{# A page holds reports of one status, so what they share is rendered once. #}
-{% set status = list_page.list_filter.status %}
-{% set change = "resolve" if status == "open" else "reopen" %}
-{% set badge = controls.status_badge(status) %}
-{% set change_label, reply_label, firm_label = t("reports." ~ change), t("reports.reply"), t("firm.open") %}
+{% set reply_label, firm_label = t("reports.reply"), t("firm.open") %}
 {% for report in list_page.rows %}
 <article class="card stack">
   <div>
-    <h2 class="titled">{{ t("reports.title", reference=report.reference) }} {{ badge }}</h2>
+    <h2 class="titled">{{ t("reports.title", reference=report.reference) }} {{ controls.status_badge(report.status) }}</h2>
     <p class="muted">
       {{ t("reports.from." ~ report.reporter_role) }} ({{ report.reporter_email }}) · {{ report.firm_name }} ·
       {{ format_date(report.created_at) }}, {{ format_time(report.created_at) }}
@@ -21,7 +17,8 @@
   </div>
   <blockquote>{{ report.text }}</blockquote>
   <div class="actions">
-    {{ controls.post_button("/reports/" ~ report.id ~ "/" ~ change, change_label) }}
+    {% set change = "resolve" if report.status == "open" else "reopen" %}
+    {{ controls.post_button("/reports/" ~ report.id ~ "/" ~ change, t("reports." ~ change)) }}
     <a class="button plain" href="mailto:{{ report.reporter_email | urlencode | replace('%40', '@') }}">
       {{- reply_label -}}
     </a>
