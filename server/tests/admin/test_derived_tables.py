@@ -34,8 +34,11 @@ def select_rows(owner_connection):
     ],
 )
 def test_entries_follow_a_change(reported_case_id, owner_connection, select_rows, statement):
+    previous_entries = select_rows("console_entries")
+
     owner_connection.execute(statement)
 
+    assert select_rows("console_entries") != previous_entries
     assert select_rows("console_entries") == select_rows("computed_console_entries")
 
 

@@ -62,7 +62,13 @@ def create_pdf_with_images(sizes):
 
 @pytest.mark.parametrize(
     ("sizes", "expected_seconds"),
-    [([(600, 800)], 1.5), ([SCAN_SIZE], 5), ([(1654, 300)] * 8, 5), ([SCAN_SIZE] * 40, 1.5)],
+    [
+        ([(600, 800)], 1.5),
+        ([SCAN_SIZE], 5),
+        ([SCAN_SIZE] * 8, 5),
+        ([(1654, 300)] * 8, 5),
+        ([SCAN_SIZE] * 40, 1.5),
+    ],
 )
 def test_only_a_scanned_page_gets_more_time(monkeypatch, sizes, expected_seconds):
     limits = []
