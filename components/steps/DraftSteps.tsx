@@ -5,7 +5,7 @@ import { DraftClaimSheet } from '@/components/filing/DraftClaimSheet';
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt';
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import { useTodayStore } from '@/store';
-import type { Draft } from '@/store/drafts/draft';
+import { type Draft, getRunningDeadlineDate } from '@/store/drafts/draft';
 
 import { CalendarRow } from './CalendarRow';
 import type { StepContent } from './stepDisplay';
@@ -20,8 +20,7 @@ export function DraftSteps({ draft }: { draft: Draft }) {
   const today = useTodayStore((state) => state.today);
   const [openStep, setOpenStep] = useState<StepContent | null>(null);
   const [isClaimOpen, setIsClaimOpen] = useState(false);
-  const { deadlineDate } = draft;
-  const hasRunningDeadline = deadlineDate !== null && deadlineDate >= today;
+  const deadlineDate = getRunningDeadlineDate(draft, today);
   const steps = UNIVERSAL_STEP_CODES.map((code) => ({
     ...t(`steps.universal.${code}`, { returnObjects: true }),
     code,
@@ -49,7 +48,7 @@ export function DraftSteps({ draft }: { draft: Draft }) {
             subtitle={t('steps.claim.withoutCheck')}
             onPress={() => setIsClaimOpen(true)}
           />
-          {hasRunningDeadline && <CalendarRow caseId={draft.id} deadlineDate={deadlineDate} />}
+          {deadlineDate && <CalendarRow caseId={draft.id} deadlineDate={deadlineDate} />}
         </ListGroup>
         {openStep && <StepSheet step={openStep} onClose={() => setOpenStep(null)} />}
         <DraftClaimSheet draft={draft} isOpen={isClaimOpen} onClose={() => setIsClaimOpen(false)} />

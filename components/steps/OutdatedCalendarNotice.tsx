@@ -6,7 +6,7 @@ import { isDeadlineRunning } from '@/lib/cases';
 import { formatDate } from '@/lib/format';
 import { useLanguage } from '@/locales/useLanguage';
 import { useCalendarEntryStore, useTodayStore } from '@/store';
-import type { Draft } from '@/store/drafts/draft';
+import { type Draft, getRunningDeadlineDate } from '@/store/drafts/draft';
 
 import { useAddCalendarEntry } from './useAddCalendarEntry';
 
@@ -16,10 +16,11 @@ export function CaseCalendarNotice({ caseView }: { caseView: CaseView }) {
   return <OutdatedCalendarNotice caseId={caseView.id} deadlineDate={caseView.deadlineDate} />;
 }
 
-export function DraftCalendarNotice({ draft: { id, deadlineDate } }: { draft: Draft }) {
+export function DraftCalendarNotice({ draft }: { draft: Draft }) {
   const today = useTodayStore((state) => state.today);
-  if (deadlineDate === null || deadlineDate < today) return null;
-  return <OutdatedCalendarNotice caseId={id} deadlineDate={deadlineDate} />;
+  const deadlineDate = getRunningDeadlineDate(draft, today);
+  if (deadlineDate === null) return null;
+  return <OutdatedCalendarNotice caseId={draft.id} deadlineDate={deadlineDate} />;
 }
 
 interface OutdatedCalendarNoticeProps {

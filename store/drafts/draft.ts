@@ -70,3 +70,8 @@ export function getPageFilePath(
   const extension = page.kind === 'pdf' ? 'pdf' : IMAGE_EXTENSIONS[page.mimeType];
   return `${getDraftDirectory(accountDirectory, draftId)}/${page.id}.${extension}`;
 }
+
+/** Returns null if the draft has no deadline yet or it has passed. */
+export function getRunningDeadlineDate({ deadlineDate }: Draft, today: string): string | null {
+  return deadlineDate !== null && deadlineDate >= today ? deadlineDate : null;
+}
