@@ -62,6 +62,21 @@ test('a case with a firm', async ({ page, app, t }) => {
   await app.capture('finished', t('home.finishedCases'));
 });
 
+test('an outdated calendar entry for a draft', async ({ page, app, t }) => {
+  await openAppAs(page, await authenticateUser());
+  await app.press(t('home.pickFile'));
+  await pickFile(page, new RegExp(`^${t('scan.choosePdf')}`), createPdf('Kündigung.pdf'));
+  await app.press(t('common.continue'));
+  await app.fill(t('details.labels.receivedDate'), '05.03.2025');
+  const formUrl = page.url();
+  await openPath(page, '/home');
+  await app.press(t('steps.calendar.title'));
+  await page.goto(formUrl);
+  await app.fill(t('details.labels.receivedDate'), '04.03.2025');
+  await openPath(page, '/home');
+  await app.capture('draft-calendar-outdated', t('steps.calendar.outdated.title'));
+});
+
 test('the claim for a draft', async ({ page, context, app, t }) => {
   await openAppAs(page, await authenticateUser());
   await app.press(t('home.pickFile'));
